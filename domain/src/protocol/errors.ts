@@ -1,0 +1,24 @@
+import * as z from 'zod/mini';
+
+export const ERROR_CODES = [
+  'invalid_request',
+  'body_too_large',
+  'not_found',
+  'invalid_credentials',
+  'invalid_token',
+  /** The only code on which a device wipes its copy. */
+  'account_deleted',
+  'wrong_password',
+  'invalid_reset_link',
+  'too_many_attempts',
+  'invalid_image',
+  'scan_failed',
+  'scan_busy',
+  'scan_limit',
+  'unavailable',
+  'internal',
+] as const;
+export type ErrorCode = (typeof ERROR_CODES)[number];
+
+/** The code is any string, so that an older app can read a newer server's error. */
+export const errorBodySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
