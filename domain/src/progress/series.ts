@@ -1,0 +1,115 @@
+import { PAPERS, paperById } from '../catalog/papers';
+import type { Library } from '../records/library';
+import { allSubjects, type Result, type Subject, scoresOf, subjectsById } from '../records/select';
+import { cohortOf, type Measure } from './analysis-filter';
+import { isMarked, percentOf, resultTotal, totalOfScores } from './result-total';
+
+export interface SeriesPoint {
+  readonly result: Result;
+  /** Null leaves a gap in the line. */
+  readonly value: number | null;
+  /** Only points of one strand are joined. Null stands alone, off every line. */
+  readonly strand: string | null;
+}
+
+/** Oldest first. */
+export type Series = readonly SeriesPoint[];
+
+export const ONLY_STRAND = 'all';
+
+const WHOLE_PAPERS = new Map(
+  PAPERS.map(({ id }) => [id, PAPERS.filter((each) => each.partOf === id).length] as const).filter(
+    ([, parts]) => parts,
+  ),
+);
+
+/** A blank 国語 is the sum of its parts when all of them are there. */
+function percentFromParts(library: Library, result: Result, { data }: Subject): number | null {
+  const partCount = WHOLE_PAPERS.get(data.paper ?? '');
+  if (!partCount) return null;
+  const subjects = subjectsById(library);
+  const parts = Array.from(scoresOf(library, result.id).values(), (score) => score.data).filter(
+    (score) => isMarked(score) && paperById(subjects.get(score.subjectId)?.data.paper)?.partOf === data.paper,
+  );
+  return parts.length === partCount ? (totalOfScores(subjects, parts)?.percent ?? null) : null;
+}
+
+export function subjectValue(library: Library, result: Result, subject: Subject, measure: Measure): number | null {
+  const score = scoresOf(library, result.id).get(subject.id)?.data;
+  if (score?.notSat) return null;
+  if (measure === 'deviation') return score?.deviation ?? null;
+  return isMarked(score) ? percentOf(score.raw, score.fullMarks) : percentFromParts(library, result, subject);
+}
+
+/** The overall deviation is the one that the card printed: a mean of the subjects' is another, wrong number. */
+export function totalValue(library: Library, result: Result, measure: Measure): number | null {
+  return (measure === 'percent' ? resultTotal(library, result)?.percent : result.data.overallDeviation) ?? null;
+}
+
+/** The subjects that have a value in some result, in the student's order. */
+export function measuredSubjects(library: Library, results: readonly Result[], measure: Measure): Subject[] {
+  return allSubjects(library).filter((subject) =>
+    results.some((result) => subjectValue(library, result, subject, measure) !== null),
+  );
+}
+
+const markedSubjectIds = (library: Library, result: Result): string[] =>
+  [...scoresOf(library, result.id)].filter(([, score]) => isMarked(score.data)).map(([id]) => id);
+
+/** One paper, or past papers of one category (both maths papers, say): it tells nothing about the total. */
+export function isOneSubject(library: Library, result: Result): boolean {
+  const papers = resultTotal(library, result)?.papers ?? 0;
+  if (papers <= 1 || result.data.examType !== 'pastPaper') return papers === 1;
+  const subjects = subjectsById(library);
+  const categories = new Set(markedSubjectIds(library, result).map((id) => subjects.get(id)?.data.category));
+  return categories.size === 1 && !categories.has('other');
+}
+
+/** A blank is a gap only where a value was to be expected: that exam type has had one, and it is no past paper. */
+function withGaps(results: readonly Result[], measure: Measure, read: (result: Result) => number | null): Series {
+  const points = results.map((result) => ({
+    result,
+    value: read(result),
+    strand: measure === 'deviation' ? cohortOf(result) : ONLY_STRAND,
+  }));
+  const expected = new Set(points.filter(({ value }) => value !== null).map(({ result }) => result.data.examType));
+  expected.delete('pastPaper');
+  return points.filter(({ result, value }) => value !== null || expected.has(result.data.examType)).reverse();
+}
+
+export function subjectSeries(
+  library: Library,
+  newestFirst: readonly Result[],
+  subject: Subject,
+  measure: Measure,
+): Series {
+  return withGaps(newestFirst, measure, (result) => subjectValue(library, result, subject, measure));
+}
+
+/** One-subject results stand off the line. Where there is nothing else, those of the same subject are joined. */
+export function totalSeries(library: Library, newestFirst: readonly Result[], measure: Measure): Series {
+  const series = withGaps(newestFirst, measure, (result) => totalValue(library, result, measure));
+  if (measure === 'deviation') return series;
+  const hasLine = series.some(({ result, value }) => value !== null && !isOneSubject(library, result));
+  return series.map((point) => {
+    if (!isOneSubject(library, point.result)) return point;
+    return { ...point, strand: hasLine ? null : markedSubjectIds(library, point.result).sort().join() };
+  });
+}
+
+export interface Latest {
+  readonly result: Result;
+  readonly value: number;
+  /** Since the point before it on the same line, or null when there is none. */
+  readonly change: number | null;
+}
+
+/** Rounded to four places, which is all that a form accepts: 61.3 − 58.1 is 3.2 and not 3.1999…. */
+export const difference = (value: number, before: number): number => Number((value - before).toFixed(4)) + 0;
+
+export function latestOf(series: Series): Latest | null {
+  const [last, ...earlier] = series.filter(({ value, strand }) => value !== null && strand !== null).reverse();
+  if (!last || last.value === null) return null;
+  const before = earlier.find(({ strand }) => strand === last.strand)?.value ?? null;
+  return { result: last.result, value: last.value, change: before === null ? null : difference(last.value, before) };
+}
