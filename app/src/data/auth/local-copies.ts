@@ -1,0 +1,59 @@
+import type { User } from '@grade/domain/protocol/auth';
+import * as z from 'zod/mini';
+import type { Device } from '../device';
+import { readJson } from './saved-sign-in';
+
+const KEY = 'account.copies';
+
+/** A copy without an owner is waiting to be deleted. */
+const copiesSchema = z.array(
+  z.object({ database: z.string(), owner: z.nullable(z.string()), email: z.nullable(z.string()) }),
+);
+type Copies = z.infer<typeof copiesSchema>;
+
+/** Which database on this device is whose. A copy outlives a refused token, so there may be several. */
+export interface LocalCopies {
+  /** The user's database, entered in the list if it is new. */
+  claim(user: User): string;
+  /** The database of another account with the user's address, when the user has none here. */
+  leftBehindFor(user: User): string | undefined;
+  handOver(database: string, user: User): void;
+  abandon(database: string): void;
+  /** Deletes abandoned databases. One that cannot be deleted now is tried again at the next start. */
+  sweep(): Promise<void>;
+}
+
+export function createLocalCopies({ settings, databases }: Pick<Device, 'settings' | 'databases'>): LocalCopies {
+  const read = (): Copies => copiesSchema.safeParse(readJson(settings, KEY)).data ?? [];
+  const ownedBy = (user: User): string | undefined => read().find(({ owner }) => owner === user.id)?.database;
+
+  function replace(database: string, ...entries: Copies): void {
+    settings.set(KEY, JSON.stringify([...read().filter((copy) => copy.database !== database), ...entries]));
+  }
+  const handOver = (database: string, user: User): void =>
+    replace(database, { database, owner: user.id, email: user.email });
+
+  return {
+    handOver,
+    claim(user) {
+      const owned = ownedBy(user);
+      if (owned) return owned;
+      let database = `account-${user.id.replace(/[^\w-]/g, '')}`;
+      // The name is taken when this account's earlier copy was handed to another.
+      while (read().some((copy) => copy.database === database && copy.owner !== null)) database += '-next';
+      handOver(database, user);
+      return database;
+    },
+    leftBehindFor: (user) =>
+      user.email === null || ownedBy(user) ? undefined : read().find(({ email }) => email === user.email)?.database,
+    abandon: (database) => replace(database, { database, owner: null, email: null }),
+    async sweep() {
+      for (const { database } of read().filter(({ owner }) => owner === null)) {
+        await databases
+          .remove(database)
+          .then(() => replace(database))
+          .catch(() => undefined);
+      }
+    },
+  };
+}
