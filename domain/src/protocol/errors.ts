@@ -4,6 +4,7 @@ export const ERROR_CODES = [
   'invalid_request',
   'body_too_large',
   'not_found',
+  'email_taken',
   'invalid_credentials',
   'invalid_token',
   /** The only code on which a device wipes its copy. */

@@ -1,0 +1,15 @@
+import type { Clock } from '../clock';
+import type { Database } from '../db/database';
+import type { Passwords } from './passwords';
+import type { Tokens } from './tokens';
+
+/** What the account operations work with. */
+export interface AccountContext extends Database {
+  readonly clock: Clock;
+  readonly passwords: Passwords;
+  readonly tokens: Tokens;
+}
+
+export function inTransaction<T>(context: AccountContext, work: (context: AccountContext) => Promise<T>): Promise<T> {
+  return context.query.transaction().execute((query) => work({ ...context, query }));
+}

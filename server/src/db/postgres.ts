@@ -1,0 +1,22 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import type { Database } from './database';
+
+export function connectPostgres(url: string, connections: number): Database {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString: url, max: connections, connectionTimeoutMillis: 5000, types });
+
+  // A dropped connection also fails its query, which is where it is reported. Unheard, the event ends the process.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  return {
+    query: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+    dialect: {
+      rows: (rows) => sql`jsonb_array_elements(${JSON.stringify(rows)}::jsonb)`,
+      lockRows: sql`for no key update`,
+      clustered: sql``,
+    },
+  };
+}
