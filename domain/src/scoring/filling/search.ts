@@ -1,0 +1,75 @@
+import { type Choice, type Filling, valueOfFilling } from './choice';
+import { priceOf } from './price-papers';
+
+export interface SearchLimits {
+  /** A filling must beat the best one by more than this. */
+  readonly tolerance: number;
+  readonly steps: number;
+}
+
+/** Branch and bound from a known filling. `proven` is false when the steps ran out first. */
+export function search<C extends Choice>(
+  slots: readonly (readonly C[])[],
+  start: Filling<C>,
+  prices: readonly number[],
+  { tolerance, steps }: SearchLimits,
+): { readonly filling: Filling<C>; readonly proven: boolean } {
+  const levels = slots.map((choices) => ({
+    moves: [
+      ...choices.map((choice) => ({
+        choice,
+        mask: choice.option.mask,
+        profit: choice.value - priceOf(choice, prices),
+      })),
+      { choice: undefined, mask: 0n, profit: 0 },
+    ].sort((a, b) => b.profit - a.profit),
+    profitAfter: 0,
+    wantedFromHere: 0n,
+    visited: new Map<bigint, number>(),
+  }));
+  let profitAfter = 0;
+  let wanted = 0n;
+  for (const level of [...levels].reverse()) {
+    level.profitAfter = profitAfter;
+    profitAfter += level.moves[0]?.profit ?? 0;
+    for (const move of level.moves) wanted |= move.mask;
+    level.wantedFromHere = wanted;
+  }
+
+  let filling = start;
+  let toBeat = valueOfFilling(start) + tolerance;
+  let stepsLeft = steps;
+  const path: Filling<C> = [];
+
+  const visit = (depth: number, used: bigint, value: number, credit: number): void => {
+    const level = levels[depth];
+    if (!level) {
+      if (value > toBeat) {
+        filling = path.slice();
+        toBeat = value + tolerance;
+      }
+      return;
+    }
+    const state = used & level.wantedFromHere;
+    if ((level.visited.get(state) ?? -1) >= value) return;
+    level.visited.set(state, value);
+
+    const { moves } = level;
+    const reach = credit + level.profitAfter;
+    for (let at = 0; at < moves.length && stepsLeft-- > 0; at++) {
+      const move = moves[at] as (typeof moves)[number];
+      if (reach + move.profit <= toBeat) break;
+      if (used & move.mask) continue;
+      path[depth] = move.choice;
+      visit(depth + 1, used | move.mask, value + (move.choice?.value ?? 0), credit + move.profit);
+    }
+  };
+
+  visit(
+    0,
+    0n,
+    0,
+    prices.reduce((sum, price) => sum + price, 0),
+  );
+  return { filling, proven: stepsLeft >= 0 };
+}
