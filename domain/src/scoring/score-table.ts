@@ -77,6 +77,11 @@ export class TableScore {
     return this.shownSlots;
   }
 
+  /** Both stages added, and only then rounded. */
+  plus(other: TableScore): number {
+    return roundHalfUp(this.estimate + other.estimate, 1, () => this.exactTotal.add(other.exactTotal));
+  }
+
   private rescaled(points: number): number {
     return this.table.points > 0 ? (points * this.table.fullTotal) / this.table.points : 0;
   }

@@ -1,18 +1,13 @@
-import { type Language, paperOfSubjectId } from '../catalog/papers';
+import type { Language } from '../catalog/papers';
 import type { Library } from '../records/library';
-import { allSubjects, subjectsById } from '../records/select';
-import { rosterOf } from './roster';
+import { memoizeByObject } from '../records/memoize';
+import { allSubjects, type Subject } from '../records/select';
+import { type SubjectGuide, subjectGuide } from './subject-guide';
 
-const UNKNOWN = { ja: '不明な科目', en: 'Unknown subject' } as const;
+const guides = memoizeByObject((subjects: readonly Subject[]) => subjectGuide(subjects));
+
+export const guideOf = (library: Library): SubjectGuide => guides(allSubjects(library));
 
 /** The student's own name for a subject or paper, or else the catalog's name for a paper that they do not take. */
-export function subjectName(library: Library, subjectId: string, language: Language): string {
-  const subjects = subjectsById(library);
-  const ownId = rosterOf(allSubjects(library)).seatOf.get(subjectId)?.subjectId ?? subjectId;
-  return (
-    (subjects.get(subjectId) ?? subjects.get(ownId))?.data.name ??
-    paperOfSubjectId(subjectId)?.name[language] ??
-    library.subject.get(subjectId)?.data.name ??
-    UNKNOWN[language]
-  );
-}
+export const subjectName = (library: Library, subjectId: string, language: Language): string =>
+  guideOf(library).of(subjectId).name[language];

@@ -2,10 +2,9 @@ import * as z from 'zod/mini';
 import { PAPERS, paperById } from '../catalog/papers';
 import { paperSubjectId } from '../records/ids';
 import type { Subject } from '../records/select';
-import { weightTableSchema } from '../records/university';
 import { scoreTable } from './score-table';
 import { buildSheet } from './sheet';
-import { type TableRules, unknownRules } from './table-rules';
+import { rulesSchema, type TableRules, unknownRules } from './table-rules';
 
 const caseSchema = z.object({
   name: z.string(),
@@ -17,7 +16,6 @@ const caseSchema = z.object({
   total: z.nullish(z.union([z.string(), z.number()])),
   totalToFourPlaces: z.nullish(z.union([z.string(), z.number()])),
 });
-const rulesSchema = z.pick(weightTableSchema, { slots: true, rescaleTo: true });
 
 export interface CaseOutcome {
   readonly name: string;

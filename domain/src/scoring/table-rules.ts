@@ -1,8 +1,11 @@
-import type { Slot, WeightTableData } from '../records/university';
+import * as z from 'zod/mini';
+import { type Slot, type WeightTableData, weightTableSchema } from '../records/university';
 import { tidy } from './exact';
 
 /** The part of a weight table that decides a total. */
 export type TableRules = Pick<WeightTableData, 'slots' | 'rescaleTo'>;
+
+export const rulesSchema = z.pick(weightTableSchema, { slots: true, rescaleTo: true });
 
 const TABLE_KEYS = ['universityId', 'stage', 'slots', 'rescaleTo'];
 const SLOT_KEYS = ['points', 'options', 'firstAnswered', 'adjust'];

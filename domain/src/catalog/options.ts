@@ -1,0 +1,25 @@
+import { paperSubjectId } from '../records/ids';
+import type { Slot } from '../records/university';
+
+export type Option = Slot['options'][number];
+
+/** Catalog papers counted together, by weight. */
+export const blend = (weights: Readonly<Record<string, number>>): Option =>
+  Object.fromEntries(Object.entries(weights).map(([paper, weight]) => [paperSubjectId(paper), weight]));
+
+export const oneOf = (...papers: readonly string[]): Option[] => papers.map((paper) => blend({ [paper]: 1 }));
+
+const pairsOf = (...papers: readonly string[]): Option[] =>
+  papers.flatMap((first, at) => papers.slice(at + 1).map((second) => blend({ [first]: 1, [second]: 1 })));
+
+export const english = (reading: number, listening: number): Option => blend({ reading, listening });
+
+export const JAPANESE = oneOf('japanese');
+export const JAPANESE_WITHOUT_KANBUN = [blend({ modernJapanese: 110, classicalJapanese: 45 })];
+export const SOCIAL = oneOf('geography', 'japaneseHistory', 'worldHistory', 'ethics', 'politics');
+export const MATH = [blend({ math1A: 1, math2BC: 1 })];
+export const SCIENCE = oneOf('physics', 'chemistry', 'biology', 'earthScience');
+export const SCIENCE_PAIRS = pairsOf('physics', 'chemistry', 'biology', 'earthScience');
+export const BASIC_SCIENCE_PAIRS = pairsOf('basicPhysics', 'basicChemistry', 'basicBiology', 'basicEarthScience');
+export const ENGLISH = [english(1, 1)];
+export const INFORMATION = oneOf('information');
