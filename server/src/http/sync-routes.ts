@@ -60,13 +60,13 @@ export const syncRoutes: Routes = async (app, { context, push }) => {
     {
       schema: {
         summary: 'Records changed since a cursor',
-        querystring: z.object({ cursor: z.string().optional() }),
+        querystring: z.object({ cursor: z.string().optional(), limit: z.coerce.number().int().min(1).optional() }),
         response: documents(pullResponseSchema),
       },
     },
     ({ caller, query }, reply) => {
       reply.type('application/json');
-      return pull(context.query, caller, query.cursor, context.clock());
+      return pull(context.query, caller, query, context.clock());
     },
   );
 };
