@@ -1,0 +1,114 @@
+import { nameKey } from '../../records/typed-text';
+import { UnreadableFile } from '../file-problem';
+import type { Grid } from './cell';
+import { type ColumnRoles, columnRoles } from './column-roles';
+import type { Heading, Vocabulary } from './heading';
+
+export interface Table extends ColumnRoles {
+  /** The lines under the headings: from `first` up to, but not including, `end`. */
+  readonly first: number;
+  readonly end: number;
+}
+
+/** A sheet turned so that exams run down it, whichever way it was written. */
+export interface Layout {
+  readonly examsIn: 'rows' | 'columns';
+  readonly lines: Grid;
+  readonly tables: readonly Table[];
+}
+
+const SEARCH_LINES = 50;
+const SEARCH_CELLS = 400;
+const HEADING_ROWS_MAX = 3;
+const HEADINGS_MAX = 2000;
+const FIGURE = /^[\d０-９][\d０-９\s/／.．:年月日-]*点?$/;
+
+function transposed(grid: Grid, count = Number.POSITIVE_INFINITY): Grid {
+  const width = grid.reduce((most, row) => Math.max(most, row.length), 0);
+  return Array.from({ length: Math.min(width, count) }, (_, column) => grid.map((row) => row[column] ?? ''));
+}
+
+const headingsOf = (line: readonly string[], words: Vocabulary): Heading[] =>
+  line.slice(0, SEARCH_CELLS).filter(Boolean).map(words.heading);
+
+/** Headings such as 科目, 得点, 偏差値, each once: every line is one subject of one exam. */
+function isBySubject(headings: readonly Heading[], words: Vocabulary): boolean {
+  const counts = ['raw', 'deviation'].map(
+    (kind) => headings.filter(({ measure, label }) => measure === kind && !label).length,
+  );
+  return (
+    headings.some(({ field }) => field === 'subject') &&
+    Math.max(...counts) === 1 &&
+    !headings.some(({ label }) => words.isSubject(label))
+  );
+}
+
+/** How many different subjects and exam fields a line names. */
+function strength(line: readonly string[], words: Vocabulary): number {
+  const headings = headingsOf(line, words);
+  if (isBySubject(headings, words)) return SEARCH_CELLS;
+  const named = headings.flatMap(({ field, label }) => {
+    if (field) return field === 'subject' ? [] : [field];
+    return label && words.isSubject(label) ? [nameKey(label)] : [];
+  });
+  return new Set(named).size;
+}
+
+const hasFigures = (line: readonly string[]): boolean => line.some((text) => FIGURE.test(text));
+
+/** The first of the lines that are most like headings. */
+function strongestLine(lines: Grid, words: Vocabulary): { index: number; strength: number } {
+  const strengths = lines.slice(0, SEARCH_LINES).map((line) => strength(line, words));
+  const most = Math.max(0, ...strengths);
+  const earlier = strengths.findIndex(
+    (each, index) => each >= 2 && most < SEARCH_CELLS && !hasFigures(lines[index] ?? []),
+  );
+  const index = strengths.indexOf(most);
+  return { index: earlier >= 0 ? Math.min(earlier, index) : index, strength: most };
+}
+
+/** The rows of one heading block around the line at `at`, as [first, end). */
+function headingBlock(lines: Grid, at: number, floor: number, words: Vocabulary): [number, number] {
+  const belongs = (line: readonly string[] = []): boolean =>
+    !hasFigures(line) &&
+    headingsOf(line, words).some(
+      ({ field, measure, full, label }) => words.isSubject(label) || (!label && (field || measure || full)),
+    );
+  // A second row such as R, L holds no known word, but leaves the exam's own columns blank.
+  const corner = Math.max(0, lines[at]?.findIndex(Boolean) ?? 0);
+  const continues = (line: readonly string[] = []): boolean =>
+    belongs(line) || (!line[corner] && !hasFigures(line) && line.filter(Boolean).length > 1);
+  let [first, end] = [at, at + 1];
+  while (end - first < HEADING_ROWS_MAX && continues(lines[end])) end += 1;
+  while (end - first < HEADING_ROWS_MAX && first > floor && belongs(lines[first - 1])) first -= 1;
+  return [first, end];
+}
+
+/** Finds which way a sheet runs and its headings. A sheet may hold several tables, one under another. */
+export function findTables(grid: Grid, words: Vocabulary): Layout {
+  const inRows = strongestLine(grid, words);
+  const inColumns = strongestLine(transposed(grid.slice(0, SEARCH_CELLS), SEARCH_LINES), words);
+  const examsIn = inColumns.strength > inRows.strength ? 'columns' : 'rows';
+  const start = examsIn === 'rows' ? inRows : inColumns;
+  if (start.strength === 0) throw new UnreadableFile({ code: 'noHeadings' });
+  const lines = examsIn === 'rows' ? grid : transposed(grid);
+  if (lines.some((line) => line.length > HEADINGS_MAX)) {
+    throw new UnreadableFile({ code: 'tooManySubjects', max: HEADINGS_MAX });
+  }
+
+  const blocks: { top: number; first: number; bySubject: boolean }[] = [];
+  for (let at = start.index; at < lines.length; at += 1) {
+    const line = lines[at] ?? [];
+    if (at > start.index && (hasFigures(line) || strength(line, words) < 2)) continue;
+    const bySubject = isBySubject(headingsOf(line, words), words);
+    const [top, first] = bySubject ? [at, at + 1] : headingBlock(lines, at, blocks.at(-1)?.first ?? 0, words);
+    blocks.push({ top, first, bySubject });
+    at = first - 1;
+  }
+
+  const tables = blocks.map(({ top, first, bySubject }, index) => {
+    const end = blocks[index + 1]?.top ?? lines.length;
+    return { first, end, ...columnRoles(lines.slice(top, first), lines.slice(first, end), bySubject, words) };
+  });
+  return { examsIn, lines, tables };
+}

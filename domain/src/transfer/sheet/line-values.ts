@@ -1,0 +1,79 @@
+import { nameKey } from '../../records/typed-text';
+import { type Cell, type CellProblem, unguardText } from './cell';
+import type { Vocabulary } from './heading';
+import { EXAM_FACTS, isBlank, readValue, type ValueKind } from './read-value';
+import type { TableLine } from './table-lines';
+
+/** One thing that a cell says about an exam or, with a label, about one of its subjects. */
+export interface SheetValue {
+  readonly kind: ValueKind;
+  readonly value: number | string;
+  readonly cell: Cell;
+  readonly text: string;
+  readonly label?: string;
+  /** The full marks that a heading or a 満点 line gives. Full marks in the exam's own line win over them. */
+  readonly headingFull?: number;
+}
+
+const WHOLE_EXAM = /^(?:合計|総合計?|全体|総合成績|total|overall|\d+(?:教科|科目)(?:合計|総合|計)?)$/;
+const OVERALL: Partial<Record<ValueKind, ValueKind>> = { deviation: 'overallDeviation', grade: 'overallGrade' };
+
+/** Returns a reader for the lines of one sheet, which adds their bad cells to `problems`. */
+export function lineValues(words: Vocabulary, problems: CellProblem[]): (line: TableLine) => SheetValue[] {
+  const spellings = new Map<string, string>();
+  const labels = new Map<string, string>();
+  let totalLabel: string | undefined;
+
+  /** Spellings that differ only in width, case or spaces become the first of them. */
+  function labelOf(text: string): string {
+    let label = labels.get(text);
+    if (label === undefined) {
+      const key = nameKey(text);
+      label = spellings.get(key) ?? text;
+      spellings.set(key, label);
+      labels.set(text, label);
+      if (WHOLE_EXAM.test(key) && !words.isSubject(label)) totalLabel ??= label;
+    }
+    return label;
+  }
+
+  return (line) => {
+    const { fields, values: columns } = line.table;
+    const examName = line.head.name.text;
+    const values: SheetValue[] = [];
+
+    function read(kind: ValueKind, column: number, label?: string, headingFull?: number): void {
+      const text = line.text(column);
+      const reading = readValue(kind, text);
+      if (!reading) return;
+      const cell = line.cell(column);
+      if ('code' in reading) problems.push({ ...reading, cell, text, examName, label });
+      else {
+        values.push({ kind, value: reading.value, cell, text, label, headingFull });
+        if (reading.outOf) values.push({ kind: 'full', value: reading.outOf, cell, text, label });
+      }
+    }
+
+    for (const fact of EXAM_FACTS) {
+      const column = fields[fact];
+      if (column !== undefined) read(fact, column);
+    }
+    const subject = unguardText(line.text(fields.subject) || line.text(fields.area));
+    for (const { index, label: heading, measure, full } of columns) {
+      const kind = measure ?? line.measure ?? 'raw';
+      if (kind === 'other') continue;
+      if (!heading && !subject) {
+        const text = line.text(index);
+        if (kind !== 'raw' || isBlank(text) || !/\d/.test(text)) continue;
+        const cell = line.cell(fields.subject ?? index);
+        problems.push({ code: 'missingSubject', cell, text: fields.subject === undefined ? text : '', examName });
+        continue;
+      }
+      const label = labelOf(heading ?? subject);
+      const overall = label === totalLabel ? OVERALL[kind] : undefined;
+      if (overall && fields[overall as 'overallGrade'] === undefined) read(overall, index);
+      else read(kind, index, label, line.fullMarks.get(index) ?? full);
+    }
+    return values;
+  };
+}

@@ -1,0 +1,44 @@
+import Encoding from 'encoding-japanese';
+import Papa from 'papaparse';
+import { BACKUP_FORMAT } from '../backup/backup-file';
+import { checkSize, SHEET_BYTES_MAX, UnreadableFile } from '../file-problem';
+import type { Grid } from './cell';
+
+const CELLS_MAX = 3_000_000;
+/** How .xlsx, .ods and .numbers files begin, and how .xls files do. */
+const WORKBOOK_STARTS = [
+  [0x50, 0x4b, 0x03, 0x04],
+  [0xd0, 0xcf, 0x11, 0xe0],
+];
+
+/** Reads CSV, or cells pasted from a spreadsheet. Empty rows stay, so that rows keep their numbers. */
+export function gridOfText(text: string): Grid {
+  checkSize(text.length, SHEET_BYTES_MAX);
+  if (text.includes('\0')) throw new UnreadableFile({ code: 'notText' });
+  if (text.slice(0, 100).includes(BACKUP_FORMAT)) throw new UnreadableFile({ code: 'isBackup' });
+
+  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { newline: '\n' });
+  // An unclosed quote swallows the rows after it.
+  const broken = errors.find(({ type }) => type === 'Quotes');
+  if (broken) throw new UnreadableFile({ code: 'brokenQuotes', row: (broken.row ?? 0) + 1 });
+
+  let width = 0;
+  const grid = data.map((row) => {
+    const cells = row.map((cell) => cell.trim());
+    while (cells.at(-1) === '') cells.pop();
+    width = Math.max(width, cells.length);
+    return cells;
+  });
+  while (grid.at(-1)?.length === 0) grid.pop();
+  if (width === 0) throw new UnreadableFile({ code: 'empty' });
+  if (width * grid.length > CELLS_MAX) throw new UnreadableFile({ code: 'tooManyCells', max: CELLS_MAX });
+  return grid;
+}
+
+export function gridOfFile(bytes: Uint8Array): Grid {
+  checkSize(bytes.length, SHEET_BYTES_MAX);
+  if (WORKBOOK_STARTS.some((start) => start.every((byte, index) => bytes[index] === byte))) {
+    throw new UnreadableFile({ code: 'workbook' });
+  }
+  return gridOfText(Encoding.convert(bytes, { to: 'UNICODE', from: 'AUTO', type: 'string' }));
+}

@@ -1,0 +1,120 @@
+import Encoding from 'encoding-japanese';
+import { describe, expect, test } from 'vitest';
+import { importText, summary } from '../testing/import-text';
+
+const read = (source: string | Uint8Array, options = {}) => {
+  const { plan, library } = importText(source, options);
+  expect(plan.problems).toEqual([]);
+  return summary(library);
+};
+const turned = (csv: string) => {
+  const rows = csv.split('\n').map((row) => row.split(','));
+  const width = Math.max(...rows.map((row) => row.length));
+  return Array.from({ length: width }, (_, column) => rows.map((row) => row[column] ?? '').join(',')).join('\n');
+};
+
+const PLAIN = '試験名,日付,国語,数学ⅠA\n第1回マーク,2026/5/3,150,80\n第2回マーク,2026/7/26,162,0';
+const SCORES = [
+  '2026-05-03 第1回マーク [choiceMock] 国語 150/200, 数学ⅠA 80/100',
+  '2026-07-26 第2回マーク [choiceMock] 国語 162/200, 数学ⅠA 0/100',
+];
+const DEVIATIONS = [
+  '2026-05-03 第1回マーク [choiceMock] 国語 150/200 d61.2, 数学ⅠA 80/100 d58',
+  '2026-07-26 第2回マーク [choiceMock] 国語 162/200 d64, 数学ⅠA 0/100 d25.5',
+];
+
+describe.each([
+  ['rows', (csv: string) => csv],
+  ['columns', turned],
+])('exams in %s', (_, lay) => {
+  test.each([
+    ['plain headings', PLAIN],
+    [
+      'titles and empty lines',
+      `高3 模試の記録\n作成日,2026/12/1\n\n${PLAIN.replace('\n第2', '\n,,,\n第2')}\n\n※ 自己採点を含む`,
+    ],
+    ['a margin and no corner headings', ',,,国語,数学ⅠA\n,第1回マーク,2026/5/3,150,80\n,第2回マーク,2026/7/26,162,0'],
+    [
+      'totals, averages and ranks',
+      'No.,模試名,実施日,国語,数学ⅠA,合計,得点率,順位\n1,第1回マーク,2026/5/3,150,80,230,77%,12\n2,第2回マーク,2026/7/26,162,0,162,54%,80\n,平均,,156,40,196\n,目標,,170,90,260',
+    ],
+    [
+      'typed numbers',
+      '試験名,日付,国語,数学ⅠA\n第1回マーク,令和8年5月3日,１５０点, 80/100 \n第2回マーク,7月26日,１６２／２００,0',
+    ],
+    ['a line of units', PLAIN.replace('\n', '\n,,（点）,-\n')],
+    ['a line of remarks', `${PLAIN}\n備考,確認済み,よい,苦手`],
+    ['an exam still to come', `${PLAIN}\n第3回マーク,2027/2/1,-,－`],
+    ['a date in three cells', '年,月,日,模試,国語,数学ⅠA\n2026,5,3,第1回マーク,150,80\n2026,7,26,第2回マーク,162,0'],
+    [
+      'a second table in another order',
+      '試験名,日付,国語,数学ⅠA\n第1回マーク,2026/5/3,150,80\n\n夏\n日付,試験名,数学ⅠA,国語\n2026/7/26,第2回マーク,0,162',
+    ],
+  ])('%s', (_, csv) => expect(read(lay(csv), { answers: { year: 2026 } })).toEqual(SCORES));
+
+  const lines = '\n第1回マーク,2026/5/3,150,61.2,80,58\n第2回マーク,2026/7/26,162,64,0,25.5';
+  test.each([
+    ['two heading rows', `試験名,日付,国語,,数学ⅠA,\n,,得点,偏差値,得点,偏差値${lines}`],
+    ['the exam headings in the lower row', `,,国語,,数学ⅠA,\n試験名,日付,得点,偏差値,得点,偏差値${lines}`],
+    ['a bare 偏差値 after each subject', `試験名,日付,国語,偏差値,数学ⅠA,偏差値${lines}`],
+    ['joined headings', `試験名,日付,国語（点）,国語偏差値,数学ⅠA 得点,偏差値（数学ⅠA）${lines}`],
+    [
+      'measures over subjects',
+      ',,得点,,偏差値,\n試験名,日付,国語,数学ⅠA,国語,数学ⅠA\n第1回マーク,2026/5/3,150,80,61.2,58\n第2回マーク,2026/7/26,162,0,64,25.5',
+    ],
+    [
+      'a line for each measure',
+      '試験名,日付,科目,国語,数学ⅠA\n第1回マーク,2026/5/3,得点,150,80\n,,偏差値,61.2,58\n,,平均点,110,52\n第2回マーク,2026/7/26,得点,162,0\n,,偏差値,64,25.5',
+    ],
+    [
+      'a line for each subject',
+      '試験名,日付,教科,科目,得点,偏差値,順位\n第1回マーク,2026/5/3,国語,,150,61.2,9\n,,数学,数学ⅠA,80,58,20\n,,合計,,230\n第2回マーク,2026/7/26,国語,国語,162,64\n第2回マーク,2026/7/26,数学,数学IA,0,25.5',
+    ],
+  ])('deviations with %s', (_, csv) => expect(read(lay(csv))).toEqual(DEVIATIONS));
+
+  test('full marks come from the cell, a 満点 line or the heading', () => {
+    const csv =
+      '試験名,日付,国語(100),物理,化学 50点満点\n満点,,,120\n中間,2026/5/20,85,110,40\n期末,2026/7/1,120/150,欠,-';
+    expect(read(lay(csv))).toEqual([
+      '2026-05-20 中間 [schoolTest] 国語 85/100, 物理 110/120, 化学 40/50',
+      '2026-07-01 期末 [schoolTest] 国語 120/150, 物理 欠/120',
+    ]);
+  });
+
+  test('a lone 偏差値 or 判定 at the end belongs to the exam', () => {
+    const expected = ['2026-05-03 全統 [writtenMock d60.5 B] 国語 150/200, 物理 80/100'];
+    expect(read(lay('模試,日付,種類,国語,物理,偏差値,判定\n全統,2026/5/3,記述,150,80,60.5,B判定'))).toEqual(expected);
+    expect(read(lay('模試,日付,種類,国語,物理,合計,偏差値,判定\n全統,2026/5/3,記述,150,80,230,60.5,ｂ'))).toEqual(
+      expected,
+    );
+  });
+
+  test('papers stand under their subject area', () => {
+    const csv = '試験名,日付,英語,,理科,\n,,R,L,物理,化学\nマーク,2026/5/3,81,72,63,54';
+    expect(read(lay(csv))).toEqual([
+      '2026-05-03 マーク [choiceMock] 英語 R 81/100, 英語 L 72/100, 物理 63/100, 化学 54/100',
+    ]);
+  });
+});
+
+test.each([
+  ['pasted cells', `成績\n${PLAIN.replaceAll(',', '\t')}\n`],
+  ['semicolons', PLAIN.replaceAll(',', ';')],
+  ['UTF-8 with a mark', Buffer.from(`\uFEFF${PLAIN}`)],
+  [
+    'Shift_JIS',
+    new Uint8Array(Encoding.convert(Encoding.stringToCode(PLAIN.replaceAll('\n', '\r\n')), 'SJIS', 'UNICODE')),
+  ],
+  ["Excel's Unicode text", Buffer.from(`\uFEFF${PLAIN.replaceAll(',', '\t')}`, 'utf16le')],
+])('reads %s', (_, source) => expect(read(source)).toEqual(SCORES));
+
+test.each([
+  ['workbook', new Uint8Array([0x50, 0x4b, 3, 4, 0])],
+  ['notText', new Uint8Array([0x89, 0x50, 0x4e, 0x47, 0, 0, 0, 0x0d, 0xff, 0])],
+  ['tooLarge', new Uint8Array(21 * 1024 * 1024)],
+  ['empty', new Uint8Array()],
+  ['empty', '\n,,\n'],
+  ['noHeadings', '1,2,3\n4,5,6'],
+  ['brokenQuotes', `${PLAIN}\n"第3回,2026/9/1,1,2\n第4回,2026/10/1,3,4`],
+  ['tooManyCells', `${'a,'.repeat(2000)}${'\nb,c'.repeat(2000)}`],
+])('refuses a file as %s', (code, source) => expect(() => importText(source)).toThrow(code));
