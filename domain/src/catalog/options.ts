@@ -3,6 +3,16 @@ import type { Slot } from '../records/university';
 
 export type Option = Slot['options'][number];
 
+/** Adds up the weights of a subject that is named twice. */
+export function optionOf(terms: readonly (readonly [string, number])[]): Option {
+  const weights = new Map<string, number>();
+  for (const [id, weight] of terms) weights.set(id, (weights.get(id) ?? 0) + weight);
+  return Object.fromEntries(weights);
+}
+
+export const renamed = (option: Option, rename: (subjectId: string) => string): Option =>
+  optionOf(Object.entries(option).map(([id, weight]) => [rename(id), weight]));
+
 /** Catalog papers counted together, by weight. */
 export const blend = (weights: Readonly<Record<string, number>>): Option =>
   Object.fromEntries(Object.entries(weights).map(([paper, weight]) => [paperSubjectId(paper), weight]));

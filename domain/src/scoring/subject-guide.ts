@@ -22,6 +22,7 @@ export interface SubjectFacts {
   readonly paper: Paper | undefined;
   readonly secondStage: boolean;
   readonly taken: boolean;
+  readonly archived: boolean;
 }
 
 /** Answers for any id that a table can hold: the student's subjects, the catalog's papers and new subjects. */
@@ -53,6 +54,7 @@ export function subjectGuide(subjects: readonly Subject[], added: readonly NewSu
       paper,
       secondStage: Boolean(data?.secondStage ?? secondStagePaperOf(id)),
       taken: seat?.active ?? false,
+      archived: data?.archived ?? false,
     };
   };
 

@@ -1,3 +1,4 @@
+import { renamed } from '../../catalog/options';
 import { PAPERS } from '../../catalog/papers';
 import type { Tables } from '../../catalog/presets';
 import { secondStagePaperOf } from '../../catalog/second-stage-papers';
@@ -5,7 +6,7 @@ import { paperSubjectId } from '../../records/ids';
 import { nameKey } from '../../records/typed-text';
 import type { SubjectGuide } from '../subject-guide';
 import { subjectIdsOf } from '../table-rules';
-import { optionOf, type SharedTable } from './shared-table';
+import type { SharedTable } from './shared-table';
 
 /** A shared table's subject id to the id that the receiver's table will use in its place. */
 export type Matches = Readonly<Record<string, string>>;
@@ -47,9 +48,7 @@ export function withMatches(shared: SharedTable, matches: Matches): SharedTable 
     Object.entries(shared.tables).map(([stage, table]) => {
       const slots = table.slots.map((slot) => ({
         ...slot,
-        options: slot.options.map((option) =>
-          optionOf(Object.entries(option).map(([id, weight]) => [matches[id] ?? id, weight])),
-        ),
+        options: slot.options.map((option) => renamed(option, (id) => matches[id] ?? id)),
       }));
       return [stage, { ...table, slots }];
     }),

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import type { Option } from '../../catalog/options';
+import { type Option, optionOf } from '../../catalog/options';
 import { PAPERS } from '../../catalog/papers';
 import type { Heading, Tables } from '../../catalog/presets';
 import { SECOND_STAGE_PAPERS } from '../../catalog/second-stage-papers';
@@ -77,13 +77,6 @@ export function shareTables(
     typed.map((facts) => [facts.name.ja, facts.category, facts.fullMarks, facts.secondStage]),
   ]);
   return code.length > CODE_MAX ? 'tooLarge' : { code };
-}
-
-/** Adds up the weights of a subject that is named twice. */
-export function optionOf(terms: readonly (readonly [string, number])[]): Option {
-  const weights = new Map<string, number>();
-  for (const [id, weight] of terms) weights.set(id, (weights.get(id) ?? 0) + weight);
-  return Object.fromEntries(weights);
 }
 
 /** Reads a link or a pasted message. It only reads: nothing is stored until the student saves. */
