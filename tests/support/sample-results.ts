@@ -29,7 +29,7 @@ const CALENDAR: readonly Exam[] = [
   ['11-22', '全統プレ共通テスト', 'choiceMock', '河合塾', COMMON_SUBJECTS],
   ['12-02', '2学期 期末テスト', 'schoolTest', null, SCHOOL_SUBJECTS],
   ['12-13', '駿台 プレ共通テスト', 'choiceMock', '駿台', COMMON_SUBJECTS],
-  ['12-20', '京大 英語 2024年度', 'pastPaper', null, [SECOND_STAGE.english]],
+  ['12-20', '京大 英語 2024年度', 'pastPaper', null, [SECOND_STAGE.foreign]],
   ['12-27', '共通テスト 2025年度 本試験', 'pastPaper', null, COMMON_SUBJECTS],
   ['01-04', '共通テスト 直前模試', 'choiceMock', '東進', COMMON_SUBJECTS],
 ];

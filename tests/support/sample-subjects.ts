@@ -1,6 +1,7 @@
 import { paperById } from '@grade/domain/catalog/papers';
-import { derivedId, paperSubjectId } from '@grade/domain/records/ids';
-import type { Category, SubjectData } from '@grade/domain/records/subject';
+import { SECOND_STAGE_PAPERS } from '@grade/domain/catalog/second-stage-papers';
+import { paperSubjectId } from '@grade/domain/records/ids';
+import type { SubjectData } from '@grade/domain/records/subject';
 
 export interface SampleSubject {
   readonly id: string;
@@ -18,9 +19,18 @@ function paper(paperId: string, ...[rates, ...comments]: Traits): SampleSubject 
   return { id: paperSubjectId(paperId), data, rates, comments };
 }
 
-function written(name: string, category: Category, fullMarks: number, ...[rates, ...comments]: Traits): SampleSubject {
-  const data = { name, category, fullMarks, archived: false, secondStage: true };
-  return { id: derivedId('sample', 'subject', name), data, rates, comments };
+function written(
+  key: keyof typeof SECOND_STAGE_PAPERS,
+  fullMarks: number,
+  ...[rates, ...comments]: Traits
+): SampleSubject {
+  const { subjectId, name, category } = SECOND_STAGE_PAPERS[key];
+  return {
+    id: subjectId,
+    data: { name: name.ja, category, fullMarks, archived: false, secondStage: true },
+    rates,
+    comments,
+  };
 }
 
 export const COMMON_SUBJECTS: readonly SampleSubject[] = [
@@ -37,18 +47,10 @@ export const COMMON_SUBJECTS: readonly SampleSubject[] = [
 ];
 
 export const SECOND_STAGE = {
-  japanese: written('二次国語', 'japanese', 100, [0.42, 0.5], '記述の要素が1つ足りない。'),
-  math: written(
-    '二次数学',
-    'math',
-    200,
-    [0.4, 0.58],
-    '2完2半。整数は方針が立たなかった。',
-    '積分の計算ミスで15点落とした。',
-  ),
-  physics: written('二次物理', 'science', 100, [0.42, 0.68], '電磁気の後半まで解けた。'),
-  chemistry: written('二次化学', 'science', 100, [0.36, 0.57], '平衡の計算に時間がかかる。'),
-  english: written('二次英語', 'foreign', 150, [0.5, 0.61], '和訳は良い。英作文の冠詞で減点。'),
+  japanese: written('japanese', 100, [0.42, 0.5], '記述の要素が1つ足りない。'),
+  math: written('math', 200, [0.4, 0.58], '2完2半。整数は方針が立たなかった。', '積分の計算ミスで15点落とした。'),
+  science: written('science', 200, [0.39, 0.62], '化学の平衡計算に時間がかかる。', '電磁気の後半まで解けた。'),
+  foreign: written('foreign', 150, [0.5, 0.61], '和訳は良い。英作文の冠詞で減点。'),
 } as const;
 
 export const WRITTEN_SUBJECTS: readonly SampleSubject[] = Object.values(SECOND_STAGE);

@@ -1,3 +1,4 @@
+import { PRESETS } from '@grade/domain/catalog/presets';
 import { paperSubjectId, preferenceId, weightTableId } from '@grade/domain/records/ids';
 import type { AnyRecord } from '@grade/domain/records/record';
 import type { Slot, Stage, UniversityData, WeightTableData } from '@grade/domain/records/university';
@@ -15,10 +16,6 @@ const oneOf = (points: number, ...papers: string[]): Slot => ({
   points,
   options: papers.map((paper) => ({ [paperSubjectId(paper)]: 1 })),
 });
-const pairsOf = (papers: string[]): Slot['options'] =>
-  papers.flatMap((a, index) =>
-    papers.slice(index + 1).map((b) => ({ [paperSubjectId(a)]: 1, [paperSubjectId(b)]: 1 })),
-  );
 const first = (slot: Slot): Slot => ({ ...slot, firstAnswered: true });
 const secondStage = (points: Partial<Record<keyof typeof SECOND_STAGE, number>>): Table => ({
   slots: Object.entries(SECOND_STAGE).flatMap(([key, { id }]) => {
@@ -29,70 +26,18 @@ const secondStage = (points: Partial<Record<keyof typeof SECOND_STAGE, number>>)
 
 const SOCIAL = ['geography', 'japaneseHistory', 'worldHistory', 'ethics', 'politics'];
 const SCIENCE = ['physics', 'chemistry', 'biology', 'earthScience'];
-const BASIC_SCIENCE = ['basicPhysics', 'basicChemistry', 'basicBiology', 'basicEarthScience'];
 const MATH = { math1A: 1, math2BC: 1 };
 
-const kyoto = (faculty: string, targetScore: number, note: string | null): UniversityData => ({
-  name: '京都大学',
-  faculty,
-  route: '前期',
-  admissionYear: 2027,
-  targetScore,
-  note,
+const KYOTO: readonly Choice[] = (
+  [
+    ['kyoto-engineering-2027', 190, '地理と情報の配点が高い。'],
+    ['kyoto-economics-science-2027', 255, null],
+    ['kyoto-letters-2027', 210, null],
+  ] as const
+).map(([presetId, targetScore, note]) => {
+  const { heading, tables } = PRESETS.find(({ id }) => id === presetId)!;
+  return { data: { ...heading.ja, targetScore, note }, tables };
 });
-
-const KYOTO: readonly Choice[] = [
-  {
-    data: kyoto('工学部', 190, '地理と情報の配点が高い。'),
-    tables: {
-      commonTest: {
-        slots: [
-          oneOf(25, 'japanese'),
-          first(oneOf(50, ...SOCIAL)),
-          blend(25, MATH),
-          oneOf(12.5, 'physics'),
-          oneOf(12.5, 'chemistry', 'biology'),
-          blend(50, { reading: 1, listening: 1 }),
-          oneOf(50, 'information'),
-        ],
-      },
-      secondStage: secondStage({ japanese: 100, math: 250, physics: 125, chemistry: 125, english: 200 }),
-    },
-  },
-  {
-    data: kyoto('経済学部 理系', 255, null),
-    tables: {
-      commonTest: {
-        slots: [
-          oneOf(50, 'japanese'),
-          first(oneOf(50, ...SOCIAL)),
-          blend(50, MATH),
-          first(oneOf(50, ...SCIENCE)),
-          blend(50, { reading: 3, listening: 1 }),
-          oneOf(50, 'information'),
-        ],
-      },
-      secondStage: secondStage({ japanese: 150, math: 300, english: 200 }),
-    },
-  },
-  {
-    data: kyoto('文学部', 210, null),
-    tables: {
-      commonTest: {
-        slots: [
-          oneOf(50, 'japanese'),
-          oneOf(25, ...SOCIAL),
-          oneOf(25, ...SOCIAL),
-          blend(50, MATH),
-          { points: 50, options: [...pairsOf(BASIC_SCIENCE), ...pairsOf(SCIENCE)] },
-          blend(50, { reading: 3, listening: 1 }),
-          oneOf(15, 'information'),
-        ],
-        rescaleTo: 250,
-      },
-    },
-  },
-];
 
 const FICTIONAL = [
   ['サンプル大学', '理工学部', '後期'],
@@ -119,7 +64,7 @@ function fictional(index: number): Choice {
     data: { name: round ? `${name} ${round + 1}` : name, faculty, route, targetScore, note: '架空の大学です。' },
     tables: {
       commonTest,
-      ...(route !== '共通テスト利用' && { secondStage: secondStage({ math: 300, physics: 200 }) }),
+      ...(route !== '共通テスト利用' && { secondStage: secondStage({ math: 300, science: 200 }) }),
     },
   };
 }

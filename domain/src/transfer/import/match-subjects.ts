@@ -1,8 +1,9 @@
 import { isTotalLabel, matchLabels, paperOfLabel } from '../../catalog/match-label';
 import { PAPERS, type Paper } from '../../catalog/papers';
+import { SECOND_STAGE_PAPERS } from '../../catalog/second-stage-papers';
 import { paperSubjectId } from '../../records/ids';
 import type { Library } from '../../records/library';
-import { allSubjects, liveRecords, type Subject } from '../../records/select';
+import { allSubjects, liveRecords, type Subject, subjectsById } from '../../records/select';
 import { type Category, SUBJECT_NAME_MAX } from '../../records/subject';
 import { nameKey } from '../../records/typed-text';
 import { UnreadableFile } from '../file-problem';
@@ -74,10 +75,17 @@ function usageByLabel({ exams, problems }: Sheet): Map<string, Usage> {
 
 function newSubject(library: Library, label: string, paper: Paper | undefined, usage: Usage): Subject {
   const key = wordKey(label);
-  const linked = paper && !allSubjects(library).some(({ id }) => id === paperSubjectId(paper.id)) ? paper : undefined;
+  const isFree = (id: string): boolean => !subjectsById(library).has(id);
+  const linked = paper && isFree(paperSubjectId(paper.id)) ? paper : undefined;
+  // The ids that the presets' tables name.
+  const secondStage = Object.values(SECOND_STAGE_PAPERS).find(
+    ({ subjectId, name }) => isFree(subjectId) && [name.ja, name.en].some((each) => wordKey(each) === key),
+  );
   return {
     type: 'subject',
-    id: linked ? paperSubjectId(linked.id) : unusedId('subject', nameKey(label), library.subject),
+    id: linked
+      ? paperSubjectId(linked.id)
+      : (secondStage?.subjectId ?? unusedId('subject', nameKey(label), library.subject)),
     updatedAt: '',
     deleted: false,
     data: {
@@ -86,7 +94,7 @@ function newSubject(library: Library, label: string, paper: Paper | undefined, u
       fullMarks: linked?.fullMarks ?? usage.statedFull ?? Math.max(100, Math.ceil(usage.highest / 100) * 100),
       archived: false,
       ...(linked && { paper: linked.id }),
-      ...(/[二2]次/.test(key) && { secondStage: true }),
+      ...((secondStage || /[二2]次/.test(key)) && { secondStage: true }),
     },
   };
 }
