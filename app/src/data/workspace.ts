@@ -1,5 +1,6 @@
 import type { Change } from '@grade/domain/records/change';
 import type { Library } from '@grade/domain/records/library';
+import type { AnyRecord } from '@grade/domain/records/record';
 import type { StoreApi } from 'zustand/vanilla';
 
 /** Puts the records of one write back as they were. It is a new write, so it syncs. */
@@ -23,6 +24,8 @@ export interface Drafts {
 export interface Workspace {
   readonly library: StoreApi<Library>;
   readonly drafts: Drafts;
+  /** Every record that this version can read, for a backup: deleted ones and those of unknown types too. */
+  allRecords(): Promise<AnyRecord[]>;
   /** The one write path. All or nothing; it resolves after the commit and rejects when nothing was stored. */
   write(changes: readonly Change[], options?: WriteOptions): Promise<Undo>;
 }

@@ -25,5 +25,12 @@ export async function openWorkspace(
     };
   }
 
-  return { library: replica.library, drafts, write };
+  const allRecords: Workspace['allRecords'] = async () => {
+    const [row] = await replica.use((driver) =>
+      driver.execute(`SELECT '[' || group_concat(body) || ']' AS bodies FROM records WHERE shelf IS NOT NULL`),
+    );
+    return JSON.parse(String(row?.bodies ?? '[]'));
+  };
+
+  return { library: replica.library, drafts, write, allRecords };
 }
