@@ -16,7 +16,7 @@ export function readJson(store: KeyValueStore, key: string): unknown {
   }
 }
 
-/** Both halves are needed: on iOS the keychain outlives an uninstall, and must not sign in the next install. */
+/** The tokens are secret, and the profile is not. A sign-in needs both. */
 export function readSignIn({ secrets, settings }: Stores): Session | undefined {
   return sessionSchema.safeParse({ ...Object(readJson(secrets, TOKENS)), user: readJson(settings, USER) }).data;
 }

@@ -11,7 +11,7 @@ export interface Mark {
   readonly change: number;
   /** The stamp of the server's version that the edit started from. */
   readonly base: string | null;
-  /** The stamp of this device's previous edit, which the server holds if only its answer was lost. */
+  /** The stamp of this device's last pushed edit, which the server holds if only its answer was lost. */
   readonly earlier: string | null;
   /** The lowest stamp that still exceeds the replaced one. Null once the stamp has met the server's clock. */
   readonly floor: number | null;

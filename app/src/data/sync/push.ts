@@ -28,13 +28,15 @@ async function nextBatch(driver: SqlDriver, bytesMax: number): Promise<{ records
   return { records, full: bytes > bytesMax };
 }
 
-function markAfter(mark: Mark, sent: AnyRecord, result: PushResult): Mark {
+function markAfter(mark: Mark, sent: AnyRecord, result: PushResult): Mark | null {
   // An edit made during the push has a stamp that no pull has checked yet. It stays in the queue.
   const editedSince = mark.floor !== null;
   if (result.status === 'rejected') {
     const rejection = JSON.stringify({ code: result.code, reason: result.reason });
     return editedSince ? mark : { ...mark, state: 'rejected', rejection };
   }
+  const cameBackAlready = result.status === 'applied' && mark.earlier === sent.updatedAt;
+  if (cameBackAlready && !editedSince) return null;
   // The version that superseded this one comes with the next pull, which keeps the loser.
   const base = result.status === 'applied' ? sent.updatedAt : mark.base;
   return { ...mark, base, state: editedSince ? 'waiting' : 'sent' };

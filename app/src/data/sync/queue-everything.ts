@@ -4,9 +4,10 @@ import type { Transaction } from '../store/replica';
 export async function queueEverything(transaction: Transaction): Promise<void> {
   const change = transaction.progress.lastChange + 1;
   await transaction.driver.execute(
-    `INSERT OR IGNORE INTO queue (key, state, change, stamp) SELECT key, 'waiting', ?, body ->> 'updatedAt' FROM records`,
+    `INSERT OR IGNORE INTO queue (key, state, change, stamp, base)
+     SELECT key, 'waiting', ?, body ->> 'updatedAt', body ->> 'updatedAt' FROM records`,
     [change],
   );
-  await transaction.driver.execute(`UPDATE queue SET state = 'waiting', rejection = NULL WHERE state != 'waiting'`);
+  await transaction.driver.execute(`UPDATE queue SET state = 'waiting', rejection = NULL, earlier = NULL`);
   transaction.progress = { ...transaction.progress, cursor: null, lastChange: change };
 }

@@ -1,0 +1,54 @@
+import { deepEqual } from 'fast-equals';
+import { useEffect, useState } from 'react';
+import { type DefaultValues, type FieldValues, type Resolver, type UseFormReturn, useForm } from 'react-hook-form';
+import { useWorkspace } from './use-workspace';
+
+interface Draft<F> {
+  readonly opened: F;
+  readonly typed: F;
+}
+
+export interface DraftForm<F extends FieldValues> {
+  readonly form: UseFormReturn<F>;
+  /** The values before any typing. Save only what differs from them, so that another device's edits survive. */
+  readonly opened: F;
+  /** The form started from an earlier, unsaved visit. */
+  readonly restored: boolean;
+  discard(): void;
+}
+
+/**
+ * A form that survives Back, a reload and the app being closed, and that no pull overwrites. Pass `key` as
+ * `discardDraft` to the write that saves it.
+ */
+export function useDraftForm<F extends FieldValues>(key: string, open: () => F, resolver: Resolver<F>): DraftForm<F> {
+  const { drafts } = useWorkspace();
+  const [start, setStart] = useState(() => {
+    const draft = drafts.read(key) as Draft<F> | undefined;
+    const opened = draft?.opened ?? open();
+    return { opened, typed: draft?.typed ?? opened, restored: Boolean(draft) };
+  });
+  const form = useForm<F>({ defaultValues: start.typed as DefaultValues<F>, resolver });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          const draft: Draft<F> = { opened: start.opened, typed: values };
+          // Storage that refuses a draft refuses the save too, which is where the student is told.
+          (deepEqual(values, start.opened) ? drafts.discard(key) : drafts.save(key, draft)).catch(() => {});
+        },
+      }),
+    [form, drafts, key, start.opened],
+  );
+
+  function discard(): void {
+    const opened = open();
+    setStart({ opened, typed: opened, restored: false });
+    form.reset(opened);
+    drafts.discard(key).catch(() => {});
+  }
+
+  return { form, opened: start.opened, restored: start.restored, discard };
+}
