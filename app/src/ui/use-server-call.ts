@@ -12,6 +12,7 @@ const WORDINGS: Partial<Record<string, Wording>> = {
   bad_response: 'bad_response',
   not_found: 'bad_response',
   invalid_credentials: 'invalid_credentials',
+  email_taken: 'email_taken',
   wrong_password: 'wrong_password',
   invalid_reset_link: 'invalid_reset_link',
   too_many_attempts: 'too_many_attempts',

@@ -1,0 +1,33 @@
+import type { Language } from '@grade/domain/catalog/papers';
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+import { NAMESPACES } from './namespaces';
+
+/** The first of the device's languages that the app speaks, else Japanese. */
+function systemLanguage(): Language {
+  const codes = getLocales().map((locale) => locale.languageCode);
+  return codes.find((code) => code === 'ja' || code === 'en') ?? 'ja';
+}
+
+const texts = (language: Language): Record<string, object> =>
+  Object.fromEntries(Object.entries(NAMESPACES).map(([name, both]) => [name, both[language]]));
+
+export function speak(choice: Language | 'system'): Language {
+  const language = choice === 'system' ? systemLanguage() : choice;
+  if (!i18next.isInitialized) {
+    void i18next.use(initReactI18next).init({
+      lng: language,
+      resources: { ja: texts('ja'), en: texts('en') },
+      defaultNS: 'common',
+      initAsync: false,
+      // React shows text as text, so escaping would only garble names.
+      interpolation: { escapeValue: false },
+    });
+  } else if (i18next.language !== language) void i18next.changeLanguage(language);
+  return language;
+}
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language === 'en' ? 'en' : 'ja';
+}

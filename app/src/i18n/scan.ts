@@ -1,0 +1,5 @@
+import type { Translation } from './translation';
+
+export const ja = {} as const;
+
+export const en: Translation<typeof ja> = {};

@@ -1,0 +1,2 @@
+/** Phones get updates from their store. */
+export function watchForUpdate(_onReady: (apply: () => void) => void): void {}

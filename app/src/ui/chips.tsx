@@ -1,0 +1,86 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { Field, type FieldProps } from './field';
+import { Icon } from './icon';
+import { Inline } from './layout';
+import { Text } from './text';
+import { themedStyles } from './theme';
+import { RADIUS, space } from './tokens';
+import { Touchable } from './touchable';
+
+export interface Option<V extends string> {
+  readonly value: V;
+  readonly label: string;
+  readonly detail?: string;
+}
+
+interface ChipProps {
+  readonly label: string;
+  readonly checked: boolean;
+  readonly onPress: () => void;
+  readonly role?: 'checkbox' | 'radio';
+  readonly disabled?: boolean;
+  /** A SubjectTab, say. */
+  readonly leading?: ReactNode;
+}
+
+/** A choice that is on or off. Lay several out in `<Inline wrap>`. */
+export function Chip({ label, checked, role = 'checkbox', leading, ...rest }: ChipProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable {...rest} role={role} aria-checked={checked} style={[styles.chip, checked && styles.checked]}>
+      {leading}
+      {checked && role === 'checkbox' && <Icon glyph={Check} size={16} />}
+      <Text bold={checked} tone={checked ? 'accent' : 'ink'} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export interface ChoiceProps<V extends string> extends FieldProps {
+  readonly options: readonly Option<V>[];
+  readonly value: V | null;
+  readonly onChange: (value: V) => void;
+  /** Keeps the label for screen readers only, where the options speak for themselves. */
+  readonly hideLabel?: boolean;
+}
+
+/** One of a few, all on view. For many, use Select. */
+export function Choice<V extends string>({
+  options,
+  value,
+  onChange,
+  hideLabel,
+  ...field
+}: ChoiceProps<V>): ReactElement {
+  const group = (
+    <Inline wrap role="radiogroup" aria-label={field.label}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Inline>
+  );
+  return hideLabel ? group : <Field {...field}>{group}</Field>;
+}
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.m,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: RADIUS,
+  },
+  checked: { backgroundColor: colors.tint, borderColor: colors.accent, borderWidth: 2, paddingHorizontal: space.m - 1 },
+  label: { flexShrink: 1 },
+}));

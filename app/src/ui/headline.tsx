@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from './text';
+import { themedStyles } from './theme';
+
+interface HeadlineProps {
+  readonly value: string;
+  /** The full total or the unit, as in "/ 225". */
+  readonly suffix?: string;
+}
+
+/** The screen's one large number, over a highlighter stroke. It reads as one text: "174.3 / 225". */
+export function Headline({ value, suffix }: HeadlineProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.box}>
+      <View style={styles.stroke} />
+      <Text size="headline" bold maxFontSizeMultiplier={1.5}>
+        {value}
+        {suffix ? <Text size="title">{` ${suffix}`}</Text> : null}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  box: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 2 },
+  stroke: { position: 'absolute', left: 0, right: 0, bottom: 3, height: 14, backgroundColor: colors.highlighter },
+}));

@@ -1,0 +1,70 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps, type TextStyle, type ViewStyle } from 'react-native';
+import { Field, type FieldProps } from './field';
+import { typeStyle } from './text';
+import { themedStyles, useColors } from './theme';
+import { type Colors, fontSize, RADIUS, space, TARGET } from './tokens';
+
+export interface InputProps extends TextInputProps {
+  readonly label: string;
+  readonly invalid?: boolean;
+  /** A number pad, with the digits set to the right. */
+  readonly numeric?: boolean;
+  /** Makes the return key Next, which keeps the keyboard open. */
+  readonly onNext?: () => void;
+  readonly ref?: Ref<TextInput>;
+}
+
+const NUMERIC: TextInputProps = { inputMode: 'decimal', selectTextOnFocus: true, autoComplete: 'off' };
+
+/** A bare box, for a row that shows the label itself. Otherwise use TextField. */
+export function Input({ label, invalid, numeric, onNext, style, ...rest }: InputProps): ReactElement {
+  const styles = useStyles();
+  const next: TextInputProps | undefined = onNext && {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    blurOnSubmit: false,
+    onSubmitEditing: onNext,
+  };
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={invalid}
+      placeholderTextColor={useColors().pencil}
+      {...(numeric && NUMERIC)}
+      {...next}
+      {...rest}
+      style={[styles.box, numeric && styles.numeric, rest.multiline && styles.lines, invalid && styles.invalid, style]}
+    />
+  );
+}
+
+export type TextFieldProps = FieldProps & InputProps;
+
+export function TextField({ hint, error, grow, ...input }: TextFieldProps): ReactElement {
+  return (
+    <Field label={input.label} hint={hint} error={error} grow={grow}>
+      <Input {...input} invalid={Boolean(error)} />
+    </Field>
+  );
+}
+
+/** The outline that every typed or picked value sits in. */
+export const boxStyle = (colors: Colors): TextStyle & ViewStyle => ({
+  minHeight: TARGET,
+  minWidth: 0,
+  paddingHorizontal: space.m,
+  paddingVertical: space.s,
+  backgroundColor: colors.page,
+  borderWidth: 1,
+  borderColor: colors.outline,
+  borderRadius: RADIUS,
+});
+
+const useStyles = themedStyles((colors) => ({
+  // Safari zooms the page on a field whose text is under 16 px.
+  box: { ...boxStyle(colors), ...typeStyle(fontSize.title, 1.3), color: colors.ink },
+  numeric: { textAlign: 'right' },
+  lines: { minHeight: 2 * TARGET, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.danger, borderWidth: 2 },
+}));

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from './notice';
+import { Screen } from './screen';
+
+/** For an address that names a record which is deleted, or not on this device yet. */
+export function NotFound({ title }: { readonly title: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={title}>
+      <EmptyState message={t('notFound')} />
+    </Screen>
+  );
+}

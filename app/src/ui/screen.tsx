@@ -1,0 +1,132 @@
+import { NavigationContext } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { createContext, type ReactElement, type ReactNode, type Ref, useContext, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announcePage } from '../platform/page';
+import { IconButton } from './button';
+import { useIsWide } from './layout';
+import { Text } from './text';
+import { themedStyles } from './theme';
+import { ToastBar } from './toast';
+import { space } from './tokens';
+import { useInFront } from './use-in-front';
+
+/** True inside one of the five tabs, which have no Back and stand above the tab bar. */
+export const InTabContext = createContext(false);
+
+interface ScreenProps {
+  readonly title: string;
+  /** Icon buttons or a plain button at the end of the title bar. */
+  readonly actions?: ReactNode;
+  /** Stays in view under the title while the rest scrolls. Keep it short. */
+  readonly pinned?: ReactNode;
+  /** Stays in view above the keyboard: the main action. */
+  readonly footer?: ReactNode;
+  /** Lets the content use a tablet's width, for `Columns`, graphs and tables. */
+  readonly wide?: boolean;
+  /** The child is a list that scrolls by itself. Give it `useScrollProps`. */
+  readonly list?: boolean;
+  readonly scrollRef?: Ref<ScrollView>;
+  /** Replaces going back in the navigator. */
+  readonly onBack?: () => void;
+  readonly children: ReactNode;
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, actions, pinned, footer, wide = false, list, scrollRef, onBack, children } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  const inTab = useContext(InTabContext);
+  const tabsAtSide = useIsWide();
+  const scrollProps = useScrollProps(wide);
+  const column = wide ? styles.wideColumn : styles.column;
+  const goBack = onBack ?? (navigation && !inTab ? navigation.goBack : undefined);
+  const clear = {
+    paddingTop: insets.top,
+    paddingBottom: inTab && !tabsAtSide ? 0 : insets.bottom,
+    paddingLeft: inTab && tabsAtSide ? 0 : insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <View role="main" style={[styles.page, clear]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <View style={styles.titleBar}>
+          <View style={[column, styles.titleLine, goBack && styles.afterBack]}>
+            {goBack && <IconButton label={t('back')} icon={ChevronLeft} onPress={() => goBack()} />}
+            <Text
+              role="heading"
+              aria-level={1}
+              size={inTab ? 'heading' : 'title'}
+              bold
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {actions}
+          </View>
+        </View>
+        {pinned && (
+          <View style={styles.pinned}>
+            <View style={column}>{pinned}</View>
+          </View>
+        )}
+        {list ? (
+          children
+        ) : (
+          <ScrollView ref={scrollRef} {...scrollProps}>
+            <View style={styles.sections}>{children}</View>
+          </ScrollView>
+        )}
+        <WhileInFront title={title} />
+        {footer && (
+          <View style={styles.footer}>
+            <View style={[column, styles.footerLine]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function WhileInFront({ title }: { readonly title: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const inFront = useInFront();
+  useEffect(() => {
+    if (inFront) announcePage(`${title} · ${t('appName')}`);
+  }, [inFront, title, t]);
+  return inFront ? <ToastBar /> : null;
+}
+
+/** What a screen's ScrollView or FlatList needs to sit in the page's column. */
+export function useScrollProps(wide = false): ScrollViewProps {
+  const styles = useStyles();
+  return {
+    contentContainerStyle: [wide ? styles.wideColumn : styles.column, styles.content],
+    keyboardShouldPersistTaps: 'handled',
+    // A page of plain text has no control to tab to, and must still scroll by keyboard.
+    tabIndex: 0,
+  };
+}
+
+const COLUMN = { width: '100%', alignSelf: 'center', paddingHorizontal: space.l } as const;
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { ...COLUMN, maxWidth: 720 },
+  wideColumn: { ...COLUMN, maxWidth: 1120 },
+  titleBar: { borderBottomWidth: 1, borderColor: colors.rule },
+  titleLine: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingRight: space.s },
+  afterBack: { paddingLeft: space.xs },
+  title: { flex: 1 },
+  pinned: { backgroundColor: colors.tint, borderBottomWidth: 1, borderColor: colors.rule },
+  content: { paddingTop: space.l, paddingBottom: space.xxl },
+  sections: { gap: space.xl },
+  footer: { borderTopWidth: 1, borderColor: colors.rule },
+  footerLine: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingVertical: space.s },
+}));
