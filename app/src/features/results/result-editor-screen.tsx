@@ -1,0 +1,86 @@
+import { EXAM_TYPES } from '@grade/domain/records/result';
+import { liveRecord, type Result } from '@grade/domain/records/select';
+import { useNavigation } from '@react-navigation/native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { type ReactElement, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLibrary } from '../../data/use-workspace';
+import { Button } from '../../ui/button';
+import { Choice } from '../../ui/chips';
+import { DraftNotice, FormDate, FormText } from '../../ui/form';
+import { Columns, Stack } from '../../ui/layout';
+import { NotFound } from '../../ui/not-found';
+import type { RouteProps } from '../../ui/route';
+import { Screen } from '../../ui/screen';
+import { AnswerOrder } from './answer-order';
+import { LiveTotals } from './live-totals';
+import { ScoreRows } from './score-rows';
+import { useResultForm } from './use-result-form';
+import { WholeExamFields } from './whole-exam-fields';
+
+export function ResultEditorScreen({ route }: RouteProps<'ResultEditor'>): ReactElement {
+  const { t } = useTranslation('results');
+  const id = route.params?.id;
+  const current = useLibrary((library) => liveRecord(library.result, id));
+  // The form outlives a delete on another device, and saving it brings the result back.
+  const [opened] = useState(current);
+  const result = current ?? opened;
+  return id && !result ? <NotFound title={t('editor.editTitle')} /> : <ResultEditor key={id} result={result} />;
+}
+
+function ResultEditor({ result }: { readonly result: Result | undefined }): ReactElement {
+  const { t } = useTranslation(['results', 'common']);
+  const navigation = useNavigation();
+  const { form, examType, defaultName, subjectIds, restored, discard, setExamType, addRow, submit } =
+    useResultForm(result);
+  const { control } = form;
+  const scan = (): void => navigation.navigate('Scan', { ...(result && { resultId: result.id }), examType });
+
+  const examAndScores = (
+    <>
+      {restored && <DraftNotice onDiscard={discard} />}
+      <Stack>
+        <Choice
+          hideLabel
+          label={t('editor.examType')}
+          options={EXAM_TYPES.map((value) => ({ value, label: t(`common:examType.${value}`) }))}
+          value={examType}
+          onChange={setExamType}
+        />
+        <FormText
+          control={control}
+          name="name"
+          label={t('editor.name')}
+          placeholder={defaultName}
+          autoFocus={!result && !restored}
+          onNext={() => form.setFocus(`scores.${subjectIds[0]}.raw`)}
+        />
+        <FormDate control={control} name="date" label={t('editor.date')} />
+      </Stack>
+      <ScoreRows subjectIds={subjectIds} onAdd={addRow} />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        wide
+        title={t(result ? 'editor.editTitle' : 'add')}
+        actions={<Button kind="plain" icon={ScanLine} label={t('editor.scan')} onPress={scan} />}
+        pinned={<LiveTotals examType={examType} />}
+        footer={<Button grow kind="primary" label={t('common:save')} onPress={submit} />}
+      >
+        <Columns
+          first={examAndScores}
+          second={
+            <>
+              <AnswerOrder examType={examType} />
+              <WholeExamFields />
+            </>
+          }
+        />
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ResultForm } from '@grade/domain/records/result-form';
+import { activeSubjects } from '@grade/domain/records/select';
+import { subjectName } from '@grade/domain/scoring/subject-name';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLibrary } from '../../data/use-workspace';
+import { useLanguage } from '../../i18n/language';
+import { Button } from '../../ui/button';
+import { Disclosure } from '../../ui/disclosure';
+import { Inline } from '../../ui/layout';
+import { EmptyState } from '../../ui/notice';
+import { Section } from '../../ui/section';
+import { ScoreRow } from './score-row';
+
+interface ScoreRowsProps {
+  readonly subjectIds: readonly string[];
+  onAdd(subjectId: string): void;
+}
+
+export function ScoreRows({ subjectIds, onAdd }: ScoreRowsProps): ReactElement {
+  const { t } = useTranslation('results');
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const library = useLibrary();
+  const { setFocus, getValues } = useFormContext<ResultForm>();
+  const others = activeSubjects(library).filter(({ id }) => !subjectIds.includes(id));
+
+  const focusAfter = (index: number): void => {
+    const next = subjectIds.slice(index + 1).find((id) => !getValues(`scores.${id}.notSat`));
+    if (next) setFocus(`scores.${next}.raw`);
+  };
+
+  return (
+    <Section title={t('editor.scores')}>
+      {subjectIds.map((id, index) => (
+        <ScoreRow
+          key={id}
+          subjectId={id}
+          subject={library.subject.get(id)}
+          name={subjectName(library, id, language)}
+          onNext={index < subjectIds.length - 1 ? () => focusAfter(index) : undefined}
+        />
+      ))}
+      {others.length > 0 && (
+        <Disclosure label={t('editor.otherSubjects')}>
+          <Inline wrap>
+            {others.map(({ id, data: { name } }) => (
+              <Button
+                key={id}
+                icon={Plus}
+                label={name}
+                fullLabel={t('editor.addRow', { name })}
+                onPress={() => onAdd(id)}
+              />
+            ))}
+          </Inline>
+        </Disclosure>
+      )}
+      {subjectIds.length + others.length === 0 && (
+        <EmptyState message={t('editor.noSubjects')}>
+          <Button label={t('editor.setUpSubjects')} onPress={() => navigation.navigate('Subjects')} />
+        </EmptyState>
+      )}
+    </Section>
+  );
+}

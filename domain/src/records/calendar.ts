@@ -1,0 +1,11 @@
+const two = (value: number): string => String(value).padStart(2, '0');
+
+/** The day that it is at `moment` where the device is, as YYYY-MM-DD. */
+export function calendarDate(moment: Date): string {
+  return `${moment.getFullYear()}-${two(moment.getMonth() + 1)}-${two(moment.getDate())}`;
+}
+
+/** The device's wall clock at `moment`, as HH:MM. */
+export function clockTime(moment: Date): string {
+  return `${two(moment.getHours())}:${two(moment.getMinutes())}`;
+}
