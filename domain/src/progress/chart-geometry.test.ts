@@ -16,28 +16,28 @@ const dateAfter = (days: number) => new Date(Date.UTC(2026, 0, 1 + days)).toISOS
 test('uneven dates are spaced by time, and every rise and fall is kept', () => {
   const days = [0, 1, 3, 100, 101, 200];
   const { lines, dates } = draw([50, 90, 40, 70, 65, 80].map((value, at) => point(dateAfter(days[at]!), value)));
-  const { dots, paths } = lines[0]!;
+  const { dots, strands } = lines[0]!;
   const width = dots[5]!.x - dots[0]!.x;
   for (const [at, dot] of dots.entries()) expect((dot.x - dots[0]!.x) / width).toBeCloseTo(days[at]! / 200);
   expect(dots.slice(1).map((dot, at) => dot.y < dots[at]!.y)).toEqual([true, false, true, false, true]);
-  expect(paths[0]!.path).toMatch(/^M[\d.,]+(L[\d.,]+){5}$/);
+  expect(strands[0]!.path).toMatch(/^M[\d.,]+(L[\d.,]+){5}$/);
   expect(dates.ticks.map(({ date }) => date)).toEqual(['2026-01-01', '2026-03-01', '2026-05-01', '2026-07-01']);
 });
 
 test('a gap breaks the line and has no dot, where 0 has one', () => {
-  const { dots, paths } = draw([60, 0, null, 70, 75].map((value, at) => point(dateAfter(at), value))).lines[0]!;
+  const { dots, strands } = draw([60, 0, null, 70, 75].map((value, at) => point(dateAfter(at), value))).lines[0]!;
   expect(dots.map(({ value }) => value)).toEqual([60, 0, 70, 75]);
-  expect(paths[0]!.path.match(/M/g)).toHaveLength(2);
+  expect(strands[0]!.path.match(/M/g)).toHaveLength(2);
 });
 
 test('strands are separate paths, and a point that stands alone is on none', () => {
-  const { dots, paths } = draw([
+  const { dots, strands } = draw([
     point('2026-01-01', 60, 'a'),
     point('2026-01-02', 50, 'b'),
     point('2026-01-03', 20, null),
     point('2026-01-04', 62, 'a'),
   ]).lines[0]!;
-  expect(paths.map(({ strand, path }) => [strand, path.split('L').length])).toEqual([
+  expect(strands.map(({ key, path }) => [key, path.split('L').length])).toEqual([
     ['a', 2],
     ['b', 1],
   ]);
@@ -65,7 +65,7 @@ test('a tap finds the nearest point within reach', () => {
 test('3,000 results keep every point on the line, with few ticks, labels and drawn dots', () => {
   const geometry = draw(Array.from({ length: 3000 }, (_, at) => point(dateAfter(at), 60 + ((at * 7) % 11))));
   const line = geometry.lines[0]!;
-  expect(line.paths[0]!.path.split('L')).toHaveLength(3000);
+  expect(line.strands[0]!.path.split('L')).toHaveLength(3000);
   expect(geometry.dates.unit).toBe('year');
   expect(geometry.dates.ticks.length).toBeLessThanOrEqual(7);
   expect(dotLabels(line, geometry.plot.bottom).map(({ dot }) => dot)).toEqual([line.dots[2999]]);

@@ -17,8 +17,8 @@ export interface Dot {
 }
 
 export interface LineGeometry {
-  /** An SVG path for each strand, broken at its gaps. */
-  readonly paths: readonly { readonly strand: string; readonly path: string }[];
+  /** Each has an SVG path, broken at its gaps. */
+  readonly strands: readonly { readonly key: string; readonly path: string; readonly dots: readonly Dot[] }[];
   readonly dots: readonly Dot[];
 }
 
@@ -63,8 +63,12 @@ function lineGeometry(series: Series, dates: DateAxis, values: ValueAxis): LineG
   )
     .defined((dot) => dot !== null)
     .digits(1);
-  const paths = [...strands].map(([strand, points]) => ({ strand, path: draw(points) ?? '' }));
-  return { paths: paths.filter(({ path }) => path), dots };
+  const drawn = [...strands].map(([key, points]) => ({
+    key,
+    path: draw(points) ?? '',
+    dots: points.filter((dot) => dot !== null),
+  }));
+  return { strands: drawn.filter(({ path }) => path), dots };
 }
 
 /** Null when no line has a value. */
