@@ -36,8 +36,8 @@ export const ja = {
     title: '記録',
     subjects: '科目',
     countdowns: 'カウントダウン',
-    import: '読み込み',
-    export: '書き出し',
+    import: '表から取り込む',
+    export: '書き出しと復元',
   },
   display: {
     title: '表示',
@@ -151,8 +151,8 @@ export const en: Translation<typeof ja> = {
     title: 'Records',
     subjects: 'Subjects',
     countdowns: 'Countdowns',
-    import: 'Import',
-    export: 'Export',
+    import: 'Import a spreadsheet',
+    export: 'Export and restore',
   },
   display: {
     title: 'Display',

@@ -6,14 +6,12 @@ import type { Library } from '../../records/library';
 import { allSubjects, liveRecords, type Subject, subjectsById } from '../../records/select';
 import { type Category, SUBJECT_NAME_MAX } from '../../records/subject';
 import { nameKey } from '../../records/typed-text';
-import { UnreadableFile } from '../file-problem';
 import { type Vocabulary, vocabulary, wordKey } from '../sheet/heading';
 import type { Sheet } from '../sheet/read-sheet';
 import { unusedId } from './unused-id';
 
 export const NEW_SUBJECT = 'new';
 export const IGNORE = 'ignore';
-const LABELS_MAX = 500;
 
 /** A subject label of the sheet, and where its values go. */
 export interface LabelPlan {
@@ -69,7 +67,6 @@ function usageByLabel({ exams, problems }: Sheet): Map<string, Usage> {
     if (kind === 'raw' && typeof value === 'number') usage.highest = Math.max(usage.highest, value);
   }
   for (const { label, text } of problems) if (label !== undefined) usageOf(label, text).bad += 1;
-  if (usages.size > LABELS_MAX) throw new UnreadableFile({ code: 'tooManySubjects', max: LABELS_MAX });
   return usages;
 }
 

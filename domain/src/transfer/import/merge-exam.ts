@@ -23,6 +23,8 @@ export interface Merged {
   /** Only those that are new or changed. */
   readonly scores: readonly ScoreFields[];
   readonly differences: readonly Difference[];
+  /** False when every difference is a recorded value that the student keeps. */
+  readonly changes: boolean;
   readonly problems: readonly CellProblem[];
   /** Subjects whose full marks neither the sheet nor the record gave. */
   readonly assumed: readonly Subject[];
@@ -90,17 +92,17 @@ export function mergeExam(
       ? take('fullMarks', old?.fullMarks, full, subject)
       : (full ?? rules.assumedFullMarks(base.examType, subject));
 
-    const changes = {
+    const taken = {
       ...(raw !== undefined &&
         (raw === NOT_SAT ? { raw: null, notSat: true } : { raw, ...(old?.notSat && { notSat: false }) })),
       ...(fullMarks !== undefined && { fullMarks }),
     };
     for (const field of ['deviation', 'grade', 'comment'] as const) {
       const value = take(field, old?.[field], values[field]?.value, subject);
-      if (value !== undefined) Object.assign(changes, { [field]: value });
+      if (value !== undefined) Object.assign(taken, { [field]: value });
     }
-    if (Object.keys(changes).length === 0) return;
-    const score = { subjectId: subject.id, raw: null, ...old, ...changes } as ScoreFields;
+    if (Object.keys(taken).length === 0) return;
+    const score = { subjectId: subject.id, raw: null, ...old, ...taken } as ScoreFields;
     if (score.raw !== null && score.raw > score.fullMarks) {
       const { cell, text, label } = values.raw ?? values.full ?? stated;
       problems.push({
@@ -129,5 +131,6 @@ export function mergeExam(
     if (take('first', rival?.data.name, subject.data.name) === undefined) continue;
     result.firstAnswered = [...(result.firstAnswered ?? []).filter((id) => id !== rival?.id), subject.id].slice(-10);
   }
-  return { result, scores, differences, problems, assumed };
+  const changes = differences.some(({ before }) => replace || before === null);
+  return { result, scores, differences, changes, problems, assumed };
 }

@@ -1,4 +1,5 @@
 import { nameKey } from '../../records/typed-text';
+import { UnreadableFile } from '../file-problem';
 import { type Cell, type CellProblem, unguardText } from './cell';
 import type { Vocabulary } from './heading';
 import { EXAM_FACTS, isBlank, readValue, type ValueKind } from './read-value';
@@ -15,6 +16,7 @@ export interface SheetValue {
   readonly headingFull?: number;
 }
 
+const LABELS_MAX = 500;
 const WHOLE_EXAM = /^(?:合計|総合計?|全体|総合成績|total|overall|\d+(?:教科|科目)(?:合計|総合|計)?)$/;
 const OVERALL: Partial<Record<ValueKind, ValueKind>> = { deviation: 'overallDeviation', grade: 'overallGrade' };
 
@@ -31,6 +33,7 @@ export function lineValues(words: Vocabulary, problems: CellProblem[]): (line: T
       const key = nameKey(text);
       label = spellings.get(key) ?? text;
       spellings.set(key, label);
+      if (spellings.size > LABELS_MAX) throw new UnreadableFile({ code: 'tooManySubjects', max: LABELS_MAX });
       labels.set(text, label);
       if (WHOLE_EXAM.test(key) && !words.isSubject(label)) totalLabel ??= label;
     }

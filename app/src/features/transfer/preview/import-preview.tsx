@@ -1,0 +1,99 @@
+import { cellName } from '@grade/domain/transfer/sheet/cell';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/button';
+import { Confirm } from '../../../ui/dialog';
+import { Disclosure } from '../../../ui/disclosure';
+import { Headline } from '../../../ui/headline';
+import { Columns } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
+import { Screen } from '../../../ui/screen';
+import { Panel } from '../../../ui/section';
+import { Caption, Text } from '../../../ui/text';
+import { CellProblems } from './cell-problems';
+import { lineName } from './cell-words';
+import { DateQuestions } from './date-questions';
+import { AddedResults, DifferingResults } from './result-lists';
+import { AssumedFullMarks, SubjectMatches } from './subject-matches';
+import { type Preview, type PreviewProps, usePreview } from './use-preview';
+
+interface ImportPreviewProps extends Omit<PreviewProps, 'plan'> {
+  readonly onImport: (preview: Preview) => void;
+  readonly onClose: () => void;
+}
+
+const LISTED_MAX = 20;
+
+export function ImportPreview({ opened, onChange, onImport, onClose }: ImportPreviewProps): ReactElement {
+  const { t } = useTranslation(['transfer', 'common']);
+  const preview = usePreview(opened);
+  const [leaving, setLeaving] = useState(false);
+  const { plan, ready } = preview;
+  const { sheet, context } = opened;
+  const parts = { opened, plan, onChange };
+  const hasWork = plan.added.length > 0 || plan.differing.some(({ changes }) => changes);
+  const list = (items: readonly string[]): string =>
+    [...items.slice(0, LISTED_MAX), ...(items.length > LISTED_MAX ? ['…'] : [])].join(t('common:listSeparator'));
+  const skipped = [...sheet.skippedLines.map((line) => lineName(sheet.examsIn, line, t)), ...sheet.unusedHeadings];
+  const unusual = plan.unusualDeviations.map(({ cell, text }) => `${text} (${cellName(cell)})`);
+
+  const first = (
+    <>
+      <Panel>
+        <Caption>{opened.name}</Caption>
+        <Headline value={String(plan.added.length)} suffix={t('preview.added', { count: plan.added.length })} />
+        <Text>{t('preview.others', { differing: plan.differing.length, unchanged: plan.unchanged })}</Text>
+      </Panel>
+      {!ready && <Notice kind="warning" message={t('preview.notReady')} />}
+      {ready && !hasWork && (
+        <Notice message={t(plan.unchanged + plan.differing.length > 0 ? 'preview.nothingNew' : 'preview.noScores')} />
+      )}
+      {unusual.length > 0 && <Notice kind="warning" message={t('preview.unusual', { cells: list(unusual) })} />}
+      <DateQuestions {...parts} />
+      <CellProblems {...parts} />
+      <SubjectMatches {...parts} />
+    </>
+  );
+  const second = (
+    <>
+      <AssumedFullMarks {...parts} />
+      <DifferingResults {...parts} />
+      <AddedResults {...parts} />
+      {skipped.length > 0 && (
+        <Disclosure label={t('preview.skipped')} startsOpen>
+          <Caption>{list(skipped)}</Caption>
+        </Disclosure>
+      )}
+    </>
+  );
+  const footer = (
+    <Button
+      grow
+      kind="primary"
+      label={t('preview.import')}
+      disabled={!ready || !hasWork}
+      onPress={() => onImport(preview)}
+    />
+  );
+
+  return (
+    <Screen
+      wide
+      title={t('preview.title')}
+      footer={footer}
+      onBack={context.corrections?.cells ? () => setLeaving(true) : onClose}
+    >
+      <Columns first={first} second={second} />
+      {leaving && (
+        <Confirm
+          destructive
+          title={t('preview.leaveTitle')}
+          message={t('preview.leaveMessage')}
+          confirmLabel={t('common:discardDraft')}
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { lazy } from 'react';
+import type { Route } from '../../ui/route';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Import: undefined;
+      Export: undefined;
+    }
+  }
+}
+
+// The CSV and encoding libraries load with these screens, not with the app.
+const ImportScreen = lazy(async () => ({ default: (await import('./import-screen')).ImportScreen }));
+const ExportScreen = lazy(async () => ({ default: (await import('./export-screen')).ExportScreen }));
+
+export const transferRoutes: readonly Route[] = [
+  { name: 'Import', path: 'import', screen: ImportScreen },
+  { name: 'Export', path: 'export', screen: ExportScreen },
+];
