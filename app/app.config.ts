@@ -42,13 +42,10 @@ const config: ExpoConfig = {
     // A minor's scores stay out of the phone's cloud backup. Sync is the backup.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#1656B8' },
-    blockedPermissions: [
-      'SYSTEM_ALERT_WINDOW',
-      'VIBRATE',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      'ACCESS_WIFI_STATE',
-    ].map((name) => `android.permission.${name}`),
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera needs it before Android 10.
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'VIBRATE', 'READ_EXTERNAL_STORAGE', 'ACCESS_WIFI_STATE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { bundler: 'metro', output: 'single', lang: 'ja' },
   plugins: [

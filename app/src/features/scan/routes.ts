@@ -1,4 +1,5 @@
 import type { Route } from '../../ui/route';
+import { ScanScreen } from './scan-screen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,4 @@ declare global {
   }
 }
 
-export const scanRoutes: readonly Route[] = [];
+export const scanRoutes: readonly Route[] = [{ name: 'Scan', path: 'results/scan', screen: ScanScreen }];

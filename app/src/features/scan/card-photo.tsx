@@ -1,0 +1,66 @@
+import type { ReviewLine } from '@grade/domain/review/review-line';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import Svg, { Polygon } from 'react-native-svg';
+import type { Photo } from '../../platform/photos';
+import { useIsWide } from '../../ui/layout';
+import { COLORS } from '../../ui/tokens';
+
+interface CardPhotoProps {
+  readonly photo: Photo;
+  readonly page: number;
+  /** Zooms to this line and marks it. */
+  readonly line: ReviewLine | undefined;
+}
+
+const MARGIN = 0.03;
+
+/** The part of the photo to show, as shares of its width and height. */
+function regionOf(outline: ReviewLine['outline']): { x: number; y: number; width: number; height: number } {
+  if (!outline?.length) return { x: 0.5, y: 0.5, width: 1, height: 1 };
+  const [left, right, top, bottom] = (['x', 'y'] as const).flatMap((axis) => {
+    const along = outline.map((corner) => corner[axis]);
+    return [Math.min(...along) - MARGIN, Math.max(...along) + MARGIN];
+  }) as [number, number, number, number];
+  return { x: (left + right) / 2, y: (top + bottom) / 2, width: right - left, height: bottom - top };
+}
+
+export function CardPhoto({ photo, page, line }: CardPhotoProps): ReactElement {
+  const { t } = useTranslation('scan');
+  const frameHeight = useIsWide() ? 300 : 168;
+  const [frameWidth, setFrameWidth] = useState(0);
+  const source = useMemo(() => ({ uri: `data:image/jpeg;base64,${photo.base64}` }), [photo]);
+
+  const region = regionOf(line?.outline);
+  const scale = Math.min(1, frameWidth / (region.width * photo.width), frameHeight / (region.height * photo.height));
+  const [width, height] = [photo.width * scale, photo.height * scale];
+  const [left, top] = [frameWidth / 2 - region.x * width, frameHeight / 2 - region.y * height];
+  const corners = line?.outline?.map(({ x, y }) => `${left + x * width},${top + y * height}`).join(' ');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={line && corners ? t('photoMarked', { page, label: line.label }) : t('photo', { page })}
+      onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
+      style={[styles.frame, { height: frameHeight }]}
+    >
+      <Image source={source} style={[styles.photo, { left, top, width, height }]} />
+      {corners ? (
+        <Svg width={frameWidth} height={frameHeight} style={StyleSheet.absoluteFill}>
+          {/* The card is white paper in either theme. */}
+          <Polygon
+            points={corners}
+            fill={COLORS.light.highlighter}
+            fillOpacity={0.3}
+            stroke={COLORS.light.accent}
+            strokeWidth={2}
+          />
+        </Svg>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' }, photo: { position: 'absolute' } });
