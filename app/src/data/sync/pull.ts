@@ -10,10 +10,24 @@ import { createPace } from './pace';
 import { queueEverything } from './queue-everything';
 import { settleStamps } from './settle-stamps';
 
-async function mergePage(transaction: Transaction, page: PullResponse, deviceTime: number): Promise<void> {
+/** By the device's clock. */
+interface Trip {
+  readonly sent: number;
+  readonly answered: number;
+}
+
+/**
+ * The server read its clock at some moment of the trip, which bounds the offset. Moving it no further than that keeps
+ * a right clock right, even when an answer sat for a minute in a suspended app.
+ */
+const offsetAfter = (offset: number, serverTime: number, { sent, answered }: Trip): number =>
+  Math.max(serverTime - answered, Math.min(offset, serverTime - sent));
+
+async function mergePage(transaction: Transaction, page: PullResponse, trip: Trip): Promise<void> {
   const { driver } = transaction;
   const serverTime = Date.parse(page.serverTime);
-  await settleStamps(transaction, serverTime);
+  const clockOffset = offsetAfter(transaction.progress.clockOffset, serverTime, trip);
+  await settleStamps(transaction, trip.answered + clockOffset);
   if (page.reset) await queueEverything(transaction);
 
   const stored = await findRows(driver, page.records.map(keyOf));
@@ -37,7 +51,7 @@ async function mergePage(transaction: Transaction, page: PullResponse, deviceTim
     cursor: page.cursor,
     firstPullDone: transaction.progress.firstPullDone || !page.more,
     lastContact: serverTime,
-    clockOffset: serverTime - deviceTime,
+    clockOffset,
   };
 }
 
@@ -50,13 +64,13 @@ export function createPull(replica: Replica, request: ApiRequest, now: () => num
     do {
       const { cursor } = replica.progress();
       const query = `limit=${pace.size()}${cursor === null ? '' : `&cursor=${encodeURIComponent(cursor)}`}`;
+      const sent = now();
       page = await pace.run(
         async () => readPullAnswer(await request(`/sync/pull?${query}`)),
         ({ more }) => more,
       );
-      // Taken on arrival, the offset errs early, so a corrected stamp is never ahead of the server.
-      const deviceTime = now();
-      await replica.transact((transaction) => mergePage(transaction, page, deviceTime));
+      const trip = { sent, answered: now() };
+      await replica.transact((transaction) => mergePage(transaction, page, trip));
     } while (page.more);
   };
 }

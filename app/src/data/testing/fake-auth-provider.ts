@@ -60,10 +60,9 @@ export function createFakeAuthProvider(): FakeAuthProvider {
       const { data } = registerRequestSchema.safeParse(credentials);
       if (!data) throw new ApiError('invalid_request', 400);
       const { email, password } = data;
-      if (!accounts.has(email)) {
-        const user = { id: `user-${++serial}`, email, displayName: '', hasPassword: true };
-        accounts.set(email, { user: { ...user, createdAt: new Date().toISOString() }, password, deleted: false });
-      }
+      if (accounts.has(email)) throw new ApiError('email_taken', 409);
+      const user = { id: `user-${++serial}`, email, displayName: '', hasPassword: true };
+      accounts.set(email, { user: { ...user, createdAt: new Date().toISOString() }, password, deleted: false });
       return provider.login(credentials);
     },
     async login({ email, password }) {

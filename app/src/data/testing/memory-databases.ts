@@ -7,15 +7,15 @@ export interface MemoryDatabases extends Databases {
   failWhen: ((sql: string) => boolean) | null;
 }
 
-/** Real SQLite in memory. A database outlives `close`, as a file does. */
-export function createMemoryDatabases(): MemoryDatabases {
+/** Real SQLite, in memory unless given a file. A database outlives `close` either way. */
+export function createMemoryDatabases(path = ':memory:'): MemoryDatabases {
   const files = new Map<string, { database: Database.Database; statements: Map<string, Database.Statement> }>();
 
   const databases: MemoryDatabases = {
     failWhen: null,
     names: () => [...files.keys()],
     async open(name): Promise<SqlDriver> {
-      const file = files.get(name) ?? { database: new Database(':memory:'), statements: new Map() };
+      const file = files.get(name) ?? { database: new Database(path), statements: new Map() };
       files.set(name, file);
       let closed = false;
       return {

@@ -46,9 +46,7 @@ export function CredentialsForm({ email, serverUrl, onServer, canMail }: Credent
   }
   const submit = form.handleSubmit(({ email, password }) => {
     applyServer();
-    return isNew
-      ? call.run(() => accounts.register({ email, password }), { invalid_credentials: 'cannotRegister' })
-      : call.run(() => accounts.signIn({ email, password }));
+    return call.run(() => (isNew ? accounts.register : accounts.signIn)({ email, password }));
   });
   const switchMode = (): void => {
     setIsNew(!isNew);
