@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Result } from '../records/select';
-import { chartGeometry, distinctDots, dotLabels, dotNear } from './chart-geometry';
+import { chartGeometry, distinctDots, dotNear } from './chart-geometry';
+import { dotLabels } from './dot-labels';
 import type { SeriesPoint } from './series';
 
 const point = (date: string, value: number | null, strand: string | null = 'all'): SeriesPoint => ({
@@ -62,13 +63,23 @@ test('a tap finds the nearest point within reach', () => {
   expect(dotNear(geometry, x + 100, y)).toBeUndefined();
 });
 
+test('a value is written over a peak and under a dip, clear of the line', () => {
+  const labels = dotLabels(draw([60, 80, 50, 75].map((value, at) => point(dateAfter(at * 10), value))));
+  expect(labels.map(({ dot, y }) => [dot.value, y < dot.y])).toEqual([
+    [75, true],
+    [50, false],
+    [80, true],
+    [60, false],
+  ]);
+});
+
 test('3,000 results keep every point on the line, with few ticks, labels and drawn dots', () => {
   const geometry = draw(Array.from({ length: 3000 }, (_, at) => point(dateAfter(at), 60 + ((at * 7) % 11))));
   const line = geometry.lines[0]!;
   expect(line.strands[0]!.path.split('L')).toHaveLength(3000);
   expect(geometry.dates.unit).toBe('year');
   expect(geometry.dates.ticks.length).toBeLessThanOrEqual(7);
-  expect(dotLabels(line, geometry.plot.bottom).map(({ dot }) => dot)).toEqual([line.dots[2999]]);
+  expect(dotLabels(geometry).map(({ dot }) => dot)).toEqual([line.dots[2999]]);
   expect(distinctDots(line.dots, 4).length).toBeLessThan(1000);
 });
 

@@ -114,31 +114,3 @@ export function dotNear(geometry: ChartGeometry, x: number, y: number): Dot | un
 export function distinctDots(dots: readonly Dot[], size: number): Dot[] {
   return [...new Map(dots.map((dot) => [Math.round(dot.x / size) * 4096 + Math.round(dot.y / size), dot])).values()];
 }
-
-export interface DotLabel {
-  readonly dot: Dot;
-  /** The text's baseline. */
-  readonly y: number;
-}
-
-const LABEL_WIDTH = 34;
-const MOST_LABELLED = 24;
-
-/** The values that fit beside their points, the latest first. One in a dip goes under its point, clear of the line. */
-export function dotLabels({ dots }: LineGeometry, bottom: number): DotLabel[] {
-  const onLine = dots.filter((dot) => !dot.alone);
-  const labels: DotLabel[] = [];
-  const candidates = onLine.map((dot, index) => {
-    const neighbours = [onLine[index - 1], onLine[index + 1]].flatMap((each) => (each ? [each.y - dot.y] : []));
-    const inDip = neighbours.reduce((sum, rise) => sum + rise, 0) < -4 && index < onLine.length - 1;
-    return { dot, y: inDip && dot.y + 20 < bottom ? dot.y + 18 : dot.y - 9 };
-  });
-  for (const label of candidates.reverse().slice(0, onLine.length > MOST_LABELLED ? 1 : undefined)) {
-    const isClear = ({ dot, y }: DotLabel): boolean =>
-      Math.abs(dot.x - label.dot.x) >= LABEL_WIDTH || Math.abs(y - label.y) >= 16;
-    const coversDot = (dot: Dot): boolean =>
-      dot !== label.dot && Math.abs(dot.x - label.dot.x) < LABEL_WIDTH / 2 && Math.abs(dot.y - (label.y - 4)) < 9;
-    if (labels.length === 0 || (labels.every(isClear) && !dots.some(coversDot))) labels.push(label);
-  }
-  return labels;
-}

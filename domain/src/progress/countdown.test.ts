@@ -42,7 +42,7 @@ test('national dates that are past or already there are not offered', () => {
   expect(offered('2026-04-01')).toEqual(['01-16', '01-17', '01-23', '01-25', '02-03', '02-25', '03-12']);
   expect(offered('2027-01-26')).toEqual(['02-03', '02-25', '03-12']);
   expect(offered('2027-01-26', { ...mock, id: NATIONAL_DATES.at(-1)!.id })).toEqual(['02-03', '02-25']);
-  expect(offered('2026-04-01', event('本番', '2027-01-16T00:30:00Z', 'commonTest'))).not.toContain('01-16');
+  expect(offered('2026-04-01', event('本番', '2027-01-15T23:00:00Z', 'commonTest'))).not.toContain('01-16');
   expect(offered('2027-04-01')).toEqual([]);
 });
 

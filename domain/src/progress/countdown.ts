@@ -54,12 +54,14 @@ export function homeCountdown(
   return event ? { event } : null;
 }
 
+const dayInJapan = (instant: number): number => Math.floor((instant / 3_600_000 + 9) / 24);
+
 /** The national dates that are still ahead and not among the events, whether added here or typed by hand. */
 export function nationalDatesToOffer(events: readonly CountdownEvent[], nowMs: number): NationalDate[] {
   return NATIONAL_DATES.filter(({ id, at, kind }) => {
     const instant = Date.parse(at);
     const isSame = (event: CountdownEvent): boolean =>
-      event.id === id || (event.data.kind === kind && instantOf(event) === instant);
+      event.id === id || (event.data.kind === kind && dayInJapan(instantOf(event)) === dayInJapan(instant));
     return instant > nowMs && !events.some(isSame);
   });
 }

@@ -29,6 +29,16 @@ describe('the total line', () => {
     expect(latestOf(series)).toMatchObject({ value: 75, change: 5 });
   });
 
+  test('written and multiple-choice exams part once each can show a trend', () => {
+    const exams = [70, 45, 72, 48, 75, 50].map((raw, at) =>
+      exam(`2026-0${at + 1}-01`, { math1A: raw, reading: raw }, { examType: at % 2 ? 'writtenMock' : 'choiceMock' }),
+    );
+    expect(new Set(total(libraryOf(...exams.slice(0, 5))).map(({ strand }) => strand)).size).toBe(1);
+    const series = total(libraryOf(...exams));
+    expect(values(series.filter(({ strand }) => strand === 'choice'))).toEqual([70, 72, 75]);
+    expect(latestOf(series)).toMatchObject({ value: 50, change: 2 });
+  });
+
   test('with nothing but one-subject results, joins each subject to itself', () => {
     const series = total(
       libraryOf(

@@ -1,7 +1,7 @@
 import { PAPERS, paperById } from '../catalog/papers';
 import type { Library } from '../records/library';
 import { allSubjects, type Result, type Subject, scoresOf, subjectsById } from '../records/select';
-import { cohortOf, type Measure } from './analysis-filter';
+import { cohortOf, examTypeOf, type Measure, type ShownExamType } from './analysis-filter';
 import { isMarked, percentOf, resultTotal, totalOfScores } from './result-total';
 
 export interface SeriesPoint {
@@ -86,14 +86,46 @@ export function subjectSeries(
   return withGaps(newestFirst, measure, (result) => subjectValue(library, result, subject, measure));
 }
 
-/** One-subject results stand off the line. Where there is nothing else, those of the same subject are joined. */
+export const EXAM_STYLES = ['choice', 'written', 'school', 'other'] as const;
+type ExamStyle = (typeof EXAM_STYLES)[number];
+
+const STYLE_OF_TYPE: Record<ShownExamType, ExamStyle> = {
+  commonTest: 'choice',
+  choiceMock: 'choice',
+  pastPaper: 'choice',
+  writtenMock: 'written',
+  secondStage: 'written',
+  schoolTest: 'school',
+  other: 'other',
+};
+
+function styleOf(library: Library, result: Result): ExamStyle {
+  const isSecondStage = (id: string): boolean => Boolean(subjectsById(library).get(id)?.data.secondStage);
+  const type = examTypeOf(result);
+  return type === 'pastPaper' && markedSubjectIds(library, result).some(isSecondStage)
+    ? 'written'
+    : STYLE_OF_TYPE[type];
+}
+
+const ENOUGH_FOR_A_LINE = 3;
+
+/**
+ * One-subject results stand off the line; where there is nothing else, those of the same subject are joined. A written
+ * mock's 50% is no fall from a multiple-choice 70%, so the styles part once two of them can each show a trend.
+ */
 export function totalSeries(library: Library, newestFirst: readonly Result[], measure: Measure): Series {
   const series = withGaps(newestFirst, measure, (result) => totalValue(library, result, measure));
   if (measure === 'deviation') return series;
-  const hasLine = series.some(({ result, value }) => value !== null && !isOneSubject(library, result));
-  return series.map((point) => {
-    if (!isOneSubject(library, point.result)) return point;
-    return { ...point, strand: hasLine ? null : markedSubjectIds(library, point.result).sort().join() };
+  const styles = series
+    .filter(({ result, value }) => value !== null && !isOneSubject(library, result))
+    .map(({ result }) => styleOf(library, result));
+  const trends = EXAM_STYLES.filter((style) => styles.filter((each) => each === style).length >= ENOUGH_FOR_A_LINE);
+
+  return series.map(({ result, value, strand }) => {
+    if (!isOneSubject(library, result)) {
+      return { result, value, strand: trends.length > 1 ? styleOf(library, result) : strand };
+    }
+    return { result, value, strand: styles.length > 0 ? null : markedSubjectIds(library, result).sort().join() };
   });
 }
 

@@ -56,8 +56,9 @@ export function AnalysisScreen(): ReactElement {
   const { results, matching } = analysis;
 
   const graph = (
-    <Stack gap="l">
+    <Stack>
       <ViewChoice {...controls} />
+      <Filters {...controls} />
       <Figure {...controls} />
       <SubjectChips {...controls} />
       {matching > RECENT_RESULTS && (
@@ -80,7 +81,6 @@ export function AnalysisScreen(): ReactElement {
 
   return (
     <Screen wide title={t('title')} actions={share}>
-      <Filters {...controls} />
       <Columns first={graph} second={table} />
       {listed && <Comments results={listed.results} />}
     </Screen>

@@ -3,6 +3,7 @@ import type { Measure } from '@grade/domain/progress/analysis-filter';
 import type { Balance } from '@grade/domain/progress/balance';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { LineGraph } from '../../ui/charts/line-graph';
 import { Headline } from '../../ui/headline';
@@ -10,9 +11,10 @@ import { Inline, Stack } from '../../ui/layout';
 import { Meter } from '../../ui/meter';
 import { EmptyState } from '../../ui/notice';
 import { Row } from '../../ui/row';
-import { Panel, Section } from '../../ui/section';
+import { Panel } from '../../ui/section';
 import { SubjectTab } from '../../ui/subject-tab';
 import { Caption, Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
 import { graphOf } from './graph-of';
 import { balanceCaptions, balanceEntries, summaryOf } from './summary-of';
 import { useWording } from './use-wording';
@@ -28,16 +30,23 @@ export function Figure(props: ControlProps): ReactElement {
   const graph = useMemo(() => (hasFigure(analysis) ? graphOf(analysis, wording) : null), [analysis, wording]);
   const summary = summaryOf(analysis, wording);
   const title = figureTitle(analysis, wording);
+  const heading = (
+    <Text role="heading" aria-level={2} bold>
+      {title}
+    </Text>
+  );
 
   return (
-    <Section padded title={title}>
+    <Stack>
       <FigureChoice {...props} />
+      {!summary && heading}
       {summary && (
         <Panel>
-          <Inline wrap align="baseline" gap="m">
+          {heading}
+          <Inline wrap gap="m" style={styles.headline}>
             <Headline value={summary.value} suffix={summary.suffix} />
             {summary.remark && (
-              <Text bold tone={summary.remark.tone}>
+              <Text bold tone={summary.remark.tone} style={styles.remark}>
                 {summary.remark.text}
               </Text>
             )}
@@ -45,19 +54,19 @@ export function Figure(props: ControlProps): ReactElement {
           <Caption>{summary.caption}</Caption>
         </Panel>
       )}
-      {graph && (
+      {graph && figure.kind !== 'balance' && (
         <>
           <LineGraph
             graph={graph}
             label={t('graphLabel', { title })}
             onOpen={(id) => navigation.navigate('ResultDetail', { id })}
           />
-          <Caption>{t(figure.kind === 'university' ? 'note.university' : `note.${measure}`)}</Caption>
+          <Caption>{t(measure === 'deviation' ? 'note.deviation' : `note.${figure.kind}`)}</Caption>
         </>
       )}
       {figure.kind === 'balance' && figure.balance && <BalanceBars balance={figure.balance} measure={measure} />}
       {!hasFigure(analysis) && <NoFigure {...props} />}
-    </Section>
+    </Stack>
   );
 }
 
@@ -71,7 +80,7 @@ function BalanceBars({ balance, measure }: { readonly balance: Balance; readonly
           <Stack gap="xs" grow>
             <Inline wrap>
               <SubjectTab subject={balance.rows[index]?.subject} />
-              <Text style={{ flexGrow: 1, flexBasis: 80 }}>{label}</Text>
+              <Text style={styles.subject}>{label}</Text>
               {detail && <Caption>{detail}</Caption>}
               {remark && (
                 <Caption bold tone={remark.tone ?? 'pencil'}>
@@ -116,3 +125,9 @@ function NoFigure({ analysis, onChange }: ControlProps): ReactElement {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: { alignItems: 'flex-end', rowGap: 0 },
+  remark: { flexShrink: 1, paddingBottom: space.xs },
+  subject: { flexGrow: 1, flexBasis: 80 },
+});

@@ -1,12 +1,12 @@
 import type { Analysis, SubjectLine } from '@grade/domain/progress/analysis';
 import { examTypeOf, type Measure } from '@grade/domain/progress/analysis-filter';
-import { latestOf, type Series } from '@grade/domain/progress/series';
+import { EXAM_STYLES, latestOf, type Series } from '@grade/domain/progress/series';
 import type { UniversityProgress } from '@grade/domain/progress/university-progress';
 import { DEVIATION_POSSIBLE } from '@grade/domain/records/result';
 import { formatPlain } from '../../i18n/format';
 import { type Graph, type LegendEntry, type Pen, targetPen } from '../../ui/charts/graph-shapes';
 import { subjectColor } from '../../ui/subject-color';
-import { COLORS } from '../../ui/tokens';
+import { COLORS, type Scheme } from '../../ui/tokens';
 import { valueText, type Wording } from './wording';
 
 const RANGES = {
@@ -15,12 +15,19 @@ const RANGES = {
 } as const;
 const DASHES = [undefined, '6 3', '2 3', '9 3 2 3'];
 
+/** The first is the pen's plain blue line. The rest are in pencil, each with its own marker and dash. */
+const nthPen = (marker: number, scheme: Scheme, color = COLORS[scheme][marker ? 'pencil' : 'accent']): Pen => ({
+  color,
+  marker,
+  dash: DASHES[marker % DASHES.length],
+});
+
 interface Cohorts {
   penOf(strand: string, color?: string): Pen;
   legend(color?: string): LegendEntry[];
 }
 
-/** Each provider gets a marker and a dash of its own. The one with the most points has the plain line. */
+/** A pen for each provider. The one with the most points comes first. */
 function cohortsOf(series: Series, { t, names, scheme }: Wording): Cohorts {
   const found = new Map<string, { strand: string; label: string; points: number }>();
   for (const { strand, value, result } of series) {
@@ -33,14 +40,12 @@ function cohortsOf(series: Series, { t, names, scheme }: Wording): Cohorts {
     found.set(strand, { ...cohort, points: cohort.points + 1 });
   }
   const cohorts = [...found.values()].sort((a, b) => b.points - a.points);
-  const penOf = (strand: string, color?: string): Pen => {
-    const marker = cohorts.findIndex((each) => each.strand === strand);
-    return {
-      color: color ?? COLORS[scheme][marker ? 'pencil' : 'accent'],
-      marker,
-      dash: DASHES[marker % DASHES.length],
-    };
-  };
+  const penOf = (strand: string, color?: string): Pen =>
+    nthPen(
+      cohorts.findIndex((each) => each.strand === strand),
+      scheme,
+      color,
+    );
   return { penOf, legend: (color) => cohorts.map(({ strand, label }) => ({ label, pen: penOf(strand, color) })) };
 }
 
@@ -49,13 +54,15 @@ function totalGraph(series: Series, measure: Measure, wording: Wording): Graph {
     const cohorts = cohortsOf(series, wording);
     return { ...RANGES.deviation, lines: [{ series, penOf: cohorts.penOf }], legend: cohorts.legend() };
   }
-  const pen = { color: COLORS[wording.scheme].accent, marker: 0 };
-  const legend = [
-    { label: wording.t('total'), pen },
-    { label: wording.t('oneSubject'), pen: null },
-  ];
-  const someAlone = series.some(({ strand }) => strand === null);
-  return { ...RANGES.percent, lines: [{ series, penOf: () => pen }], legend: someAlone ? legend : [] };
+  const { t, scheme } = wording;
+  const styles = EXAM_STYLES.filter((style) => series.some(({ strand, value }) => strand === style && value !== null));
+  const penOf = (strand: string): Pen => nthPen(Math.max(0, styles.indexOf(strand as (typeof styles)[number])), scheme);
+  const legend: LegendEntry[] = styles.map((style) => ({ label: t(`style.${style}`), pen: penOf(style) }));
+  if (series.some(({ strand }) => strand === null)) {
+    if (styles.length === 0) legend.push({ label: t('total'), pen: nthPen(0, scheme) });
+    legend.push({ label: t('oneSubject'), pen: null });
+  }
+  return { ...RANGES.percent, lines: [{ series, penOf }], legend };
 }
 
 function subjectsGraph(subjectLines: readonly SubjectLine[], measure: Measure, wording: Wording): Graph {
@@ -80,7 +87,7 @@ function subjectsGraph(subjectLines: readonly SubjectLine[], measure: Measure, w
 function universityGraph({ series, latest }: UniversityProgress, { t, scheme }: Wording): Graph | null {
   if (!latest?.verdict.score) return null;
   const { target, score } = latest.verdict;
-  const pen = { color: COLORS[scheme].accent, marker: 0 };
+  const pen = nthPen(0, scheme);
   const legend: LegendEntry[] = [{ label: t('weighted'), pen }];
   if (target !== null) {
     legend.push({ label: t('standing:target', { target: formatPlain(target) }), pen: targetPen(COLORS[scheme]) });

@@ -22,7 +22,7 @@ import { valueText } from './wording';
 
 const FIRST_ROWS = 8;
 const MORE_ROWS = 20;
-const CELL_WIDTH = 76;
+const CELL_WIDTH = 70;
 
 /** The subjects on the graph come first, beside the exam's name. */
 function columnsOf({ figure, subjects }: Analysis): readonly Subject[] {
@@ -36,8 +36,13 @@ export const ResultsTable = memo(function ResultsTable({ analysis }: { readonly 
   const sticky = useStickyColumn();
   const [shown, setShown] = useState(FIRST_ROWS);
   const cell = [styles.cell, { width: scaled(CELL_WIDTH * useWindowDimensions().fontScale) }];
-  const { results, measure } = analysis;
+  const library = useLibrary();
+  const { measure } = analysis;
   const subjects = columnsOf(analysis);
+  const hasDeviation = (result: Result): boolean =>
+    totalValue(library, result, measure) !== null ||
+    subjects.some((subject) => subjectValue(library, result, subject, measure) !== null);
+  const results = measure === 'deviation' ? analysis.results.filter(hasDeviation) : analysis.results;
   if (results.length === 0) return null;
 
   return (

@@ -5,13 +5,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useLibrary } from '../../data/use-workspace';
-import { Headline } from '../../ui/headline';
 import { Icon } from '../../ui/icon';
 import { Inline, Stack } from '../../ui/layout';
-import { TextRow } from '../../ui/row';
-import { Panel } from '../../ui/section';
+import { Rule, TextRow } from '../../ui/row';
 import { Caption, Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { twoDigits, useEventWords } from './event-words';
 import { useNow } from './use-now';
@@ -44,7 +44,7 @@ function TickingCard({ events, onPress }: TickingCardProps): ReactElement | null
   );
   return (
     <Touchable aria-label={`${t('title')}: ${spoken.join(', ')}`} onPress={onPress}>
-      <Panel>
+      <Stack gap="none" style={styles.card}>
         <Inline>
           <Stack gap="none" grow>
             <Text bold size="title" numberOfLines={2}>
@@ -54,14 +54,21 @@ function TickingCard({ events, onPress }: TickingCardProps): ReactElement | null
           </Stack>
           <Icon glyph={ChevronRight} size={18} />
         </Inline>
-        {seconds > 0 ? <Clock seconds={seconds} /> : <Headline value={t('finished')} />}
+        {seconds > 0 ? (
+          <Clock seconds={seconds} />
+        ) : (
+          <Text size="heading" bold>
+            {t('finished')}
+          </Text>
+        )}
         {next && (
           <Inline wrap spread>
             <Text numberOfLines={2}>{t('next', { title: next.data.title })}</Text>
             <Text bold>{words.left(secondsUntil(next, now))}</Text>
           </Inline>
         )}
-      </Panel>
+      </Stack>
+      <Rule />
     </Touchable>
   );
 }
@@ -70,14 +77,17 @@ function Clock({ seconds }: { readonly seconds: number }): ReactElement {
   const { t } = useTranslation('countdowns');
   const left = timeLeft(seconds);
   return (
-    <Inline wrap align="baseline" gap="m" role="timer" aria-live="off">
-      <Headline value={String(left.days)} suffix={t('unit.days')} />
-      <Text size="heading" bold>
-        {(['hours', 'minutes', 'seconds'] as const).flatMap((unit) => [
-          twoDigits(left[unit]),
-          <Caption key={unit}>{`\u00a0${t(`unit.${unit}`)}  `}</Caption>,
-        ])}
-      </Text>
-    </Inline>
+    <Text role="timer" aria-live="off" size="headline" bold maxFontSizeMultiplier={1.5}>
+      {left.days}
+      <Text size="title">{`\u00a0${t('unit.days')}  `}</Text>
+      {(['hours', 'minutes', 'seconds'] as const).map((unit) => (
+        <Text key={unit} size="heading" bold>
+          {twoDigits(left[unit])}
+          <Caption>{`\u00a0${t(`unit.${unit}`)}  `}</Caption>
+        </Text>
+      ))}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingBottom: space.m } });

@@ -1,6 +1,7 @@
 import type { Language } from '@grade/domain/catalog/papers';
 import type { DateAxis, ValueRange } from '@grade/domain/progress/chart-axes';
-import { type ChartGeometry, chartGeometry, distinctDots, dotLabels } from '@grade/domain/progress/chart-geometry';
+import { type ChartGeometry, chartGeometry, distinctDots } from '@grade/domain/progress/chart-geometry';
+import { dotLabels } from '@grade/domain/progress/dot-labels';
 import type { Series } from '@grade/domain/progress/series';
 import { formatDayOfYear, formatMonth, formatPlain, formatPoints } from '../../i18n/format';
 import type { Colors } from '../tokens';
@@ -107,12 +108,10 @@ function lines(graph: Graph, geometry: ChartGeometry, colors: Colors): Shape[] {
   });
 }
 
-/** Only on a graph of one line: on several, nobody could tell whose number it is. */
-function valueLabels({ lines: [only, ...others], plot }: ChartGeometry, colors: Colors): Shape[] {
-  if (!only || others.length > 0) return [];
-  return dotLabels(only, plot.bottom).map(({ dot, y }, index) => ({
+function valueLabels(geometry: ChartGeometry, colors: Colors): Shape[] {
+  return dotLabels(geometry).map(({ dot, x, y }, index) => ({
     text: formatPoints(dot.value),
-    x: dot.x,
+    x,
     y,
     size: index === 0 ? TEXT : TEXT - 1,
     bold: index === 0,

@@ -90,7 +90,7 @@ function drawEntry(page: Page, { label, color, value, bar, detail = '', remark, 
   const remarkWidth = remark ? textWidth(remark.text, remarkFont) + 8 : 0;
   const labelWidth = RIGHT - x - textWidth(value, FIGURE) - 10;
   // A short name leaves room for the small print on its own line, which keeps ten subjects within one image.
-  const oneLine = color && textWidth(label, BODY) + textWidth(detail, SMALL) + remarkWidth + 24 <= labelWidth;
+  const oneLine = color && textWidth(label, BODY) + textWidth(detail, SMALL) + remarkWidth + 28 <= labelWidth;
   const smallPrint = (end: number): void => {
     if (remark) page.put(remark.text, remarkFont, colors[remark.tone ?? 'pencil'], end, 'end');
     if (oneLine) page.put(detail, SMALL, colors.pencil, end - remarkWidth, 'end');
@@ -102,7 +102,7 @@ function drawEntry(page: Page, { label, color, value, bar, detail = '', remark, 
   page.put(value, FIGURE, colors.ink, RIGHT, 'end');
   if (oneLine) {
     page.y += 3;
-    smallPrint(RIGHT - Math.max(68, textWidth(value, FIGURE) + 12));
+    smallPrint(RIGHT - Math.max(value.includes('/') ? 84 : 62, textWidth(value, FIGURE) + 10));
     page.y -= 3;
   }
   page.y += 1;
