@@ -1,0 +1,68 @@
+import { type Box, heightOf, type Mapping, widthOf } from '../geometry';
+
+export interface GrayImage {
+  readonly width: number;
+  readonly height: number;
+  /** Row by row, 0 black to 255 white. */
+  readonly pixels: Uint8Array;
+}
+
+function sample({ width, height, pixels }: GrayImage, atX: number, atY: number): number {
+  const x = Math.min(Math.max(atX - 0.5, 0), width - 1.001);
+  const y = Math.min(Math.max(atY - 0.5, 0), height - 1.001);
+  const at = (y | 0) * width + (x | 0);
+  const right = x - (x | 0);
+  const down = y - (y | 0);
+  const upper = (pixels[at] ?? 0) * (1 - right) + (pixels[at + 1] ?? 0) * right;
+  const lower = (pixels[at + width] ?? 0) * (1 - right) + (pixels[at + width + 1] ?? 0) * right;
+  return upper * (1 - down) + lower * down;
+}
+
+/** Draws `box` of a straightened view at the given size. Upright lines of the box are taken to stay straight. */
+export function cut(image: GrayImage, toImage: Mapping, box: Box, width: number, height: number): GrayImage {
+  const pixels = new Uint8Array(width * height);
+  // Shrinking from single samples would drop thin strokes, such as a decimal point.
+  const offsets = heightOf(box) / height > 1.3 ? [0.25, 0.75] : [0.5];
+  const column = new Float32Array(height);
+  for (let x = 0; x < width; x++) {
+    column.fill(0);
+    for (const offset of offsets) {
+      const across = box.left + ((x + offset) * widthOf(box)) / width;
+      const top = toImage({ x: across, y: box.top });
+      const bottom = toImage({ x: across, y: box.bottom });
+      for (let y = 0; y < height; y++) {
+        const share = (y + offset) / height;
+        column[y] =
+          (column[y] ?? 0) + sample(image, top.x + (bottom.x - top.x) * share, top.y + (bottom.y - top.y) * share);
+      }
+    }
+    for (let y = 0; y < height; y++) pixels[y * width + x] = (column[y] ?? 0) / offsets.length + 0.5;
+  }
+  return { width, height, pixels };
+}
+
+/** The shades below which the given shares of the pixels lie. */
+export function shadesAt({ pixels }: GrayImage, shares: readonly number[]): number[] {
+  const counts = new Uint32Array(256);
+  for (const shade of pixels) counts[shade] = (counts[shade] ?? 0) + 1;
+  return shares.map((share) => {
+    let seen = 0;
+    return counts.findIndex((count) => {
+      seen += count;
+      return seen >= share * pixels.length;
+    });
+  });
+}
+
+/** Below this spread of shades a crop is bare paper, and stretching it would turn noise into strokes. */
+const LEAST_CONTRAST = 40;
+
+/** Makes a crop black ink on white, whatever its light and colours. */
+export function inkOnWhite(crop: GrayImage): GrayImage {
+  const [dark = 0, ground = 0, light = 0] = shadesAt(crop, [0.02, 0.5, 0.98]);
+  const ink = light - ground > 1.3 * (ground - dark) ? light : dark;
+  const paper = ink === dark ? (ground + light) / 2 : (ground + dark) / 2;
+  const range = Math.max(Math.abs(paper - ink), LEAST_CONTRAST) * (ink === dark ? 1 : -1);
+  const pixels = crop.pixels.map((shade) => Math.min(255, Math.max(0, 245 - (235 * (paper - shade)) / range)));
+  return { ...crop, pixels };
+}

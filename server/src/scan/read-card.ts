@@ -1,0 +1,64 @@
+import type { ScanResponse } from '@grade/domain/protocol/scan';
+import { type Box, cornersOf, heightOf, widthOf } from './geometry';
+import { decodePhoto } from './image/decode-photo';
+import type { GrayImage } from './image/gray-image';
+import { levelLight } from './image/level-light';
+import { lookAgain } from './look-again';
+import type { JapaneseReader } from './ocr/japanese-reader';
+import type { PaddleModels } from './ocr/paddle-models';
+import { readText } from './ocr/read-text';
+import { ScanError } from './scan-recognizer';
+import { type Page, straighten } from './straighten';
+import { findEntries } from './tables/find-entries';
+import { findExam } from './text/find-exam';
+import { mergeReadings, needsSecondReader } from './text/merge-readings';
+import { subjectSpeller } from './text/subject-speller';
+import { tokenize } from './text/tokenize';
+import type { Word } from './text/word';
+import { crossCheck } from './values/cross-check';
+import { makeLines } from './values/make-lines';
+import { readValues } from './values/read-values';
+
+export interface Readers {
+  readonly paddle: PaddleModels;
+  readonly japanese: JapaneseReader;
+}
+
+const noLines = (): ScanError => new ScanError('no_lines', 'No scores were found in the photo.');
+
+/** The whole way from a photo to its lines. */
+export async function readCard(readers: Readers, file: Uint8Array, subjects: readonly string[]): Promise<ScanResponse> {
+  const photo = levelLight(await decodePhoto(file));
+  const page = await straighten(readers.paddle, photo);
+  if (!page) throw noLines();
+
+  const words = await readWords(readers, photo, page);
+  const entries = findEntries(tokenize(words, subjectSpeller(subjects)));
+  const readings = await lookAgain(entries, (box, options) =>
+    readText(readers.paddle, photo, page.toPhoto, box, options),
+  );
+  const lines = makeLines(crossCheck(readValues(entries, readings)), subjects);
+  if (lines.length === 0) throw noLines();
+
+  const share = (place: number, side: number): number => Math.round(1e4 * Math.min(1, Math.max(0, place / side))) / 1e4;
+  const outlineOf = (box: Box): { x: number; y: number }[] =>
+    cornersOf(box)
+      .map(page.toPhoto)
+      .map(({ x, y }) => ({ x: share(x, photo.width), y: share(y, photo.height) }));
+  return { lines: lines.map(({ box, ...line }) => ({ ...line, outline: outlineOf(box) })), ...findExam(words) };
+}
+
+export async function readWords(
+  { paddle, japanese }: Readers,
+  photo: GrayImage,
+  { boxes, toPhoto }: Page,
+): Promise<Word[]> {
+  const words: (Word | Promise<Word>)[] = [];
+  for (const box of boxes) {
+    const word = await readText(paddle, photo, toPhoto, box);
+    // Tesseract has a thread of its own, and works while the next boxes are read.
+    const again = needsSecondReader(word) && widthOf(box) > 1.2 * heightOf(box);
+    words.push(again ? japanese(photo, toPhoto, box).then((text) => mergeReadings(word, text)) : word);
+  }
+  return Promise.all(words);
+}

@@ -1,0 +1,30 @@
+import { constants, setPriority } from 'node:os';
+import { openJapaneseReader } from './ocr/japanese-reader';
+import { openPaddleModels } from './ocr/paddle-models';
+import type { ScanJob, ScanOutcome } from './process-messages';
+import { type Readers, readCard } from './read-card';
+import { ScanError } from './scan-recognizer';
+
+// Threads take their priority from the one that starts them, so this comes before the readers open.
+setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+
+const [modelsDir] = process.argv.slice(2);
+let readers: Promise<Readers> | undefined;
+
+async function openReaders(): Promise<Readers> {
+  const [paddle, japanese] = await Promise.all([openPaddleModels(modelsDir), openJapaneseReader()]);
+  return { paddle, japanese };
+}
+
+async function scan({ image, subjects }: ScanJob): Promise<ScanOutcome> {
+  try {
+    readers ??= openReaders();
+    return { response: await readCard(await readers, image, subjects) };
+  } catch (error) {
+    if (error instanceof ScanError) return { failure: error.failure, message: error.message };
+    return { failure: 'failed', message: `The recogniser failed: ${error instanceof Error ? error.message : error}` };
+  }
+}
+
+process.on('message', async (job: ScanJob) => process.send?.(await scan(job)));
+process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));

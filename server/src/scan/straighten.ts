@@ -1,0 +1,69 @@
+import { type Box, boxAt, grow, heightOf, type Mapping, rotate, union, widthOf } from './geometry';
+import type { GrayImage } from './image/gray-image';
+import { flattenPage } from './layout/flatten-page';
+import { findText, type Patch } from './ocr/find-text';
+import type { PaddleModels } from './ocr/paddle-models';
+import { readText } from './ocr/read-text';
+import { median, quantile, sum } from './statistics';
+
+export interface Page {
+  /** Where text stands on the flattened page. */
+  readonly boxes: readonly Box[];
+  readonly toPhoto: Mapping;
+}
+
+const GLANCE_PIXELS = 500_000;
+const LOOK_PIXELS = 1_300_000;
+/** The height of a line at which the detector finds lone digits and keeps cells apart. */
+const BEST_THICKNESS = 30;
+/** Far more than the densest card holds. */
+const MOST_PATCHES = 1200;
+
+/** Glances at the photo to learn where its text is and which way is up, then looks closely at that part. */
+export async function straighten(models: PaddleModels, photo: GrayImage): Promise<Page | undefined> {
+  const whole = { left: 0, top: 0, right: photo.width, bottom: photo.height };
+  const glance = await findText(models, photo, (point) => point, whole, Math.min(2, zoomToFill(whole, GLANCE_PIXELS)));
+  if (glance.length === 0) return undefined;
+
+  const angle = await uprightAngle(models, photo, glance);
+  const thickness = quantile(
+    glance.map((patch) => patch.thickness),
+    0.3,
+  );
+  const text = union(glance.map((patch) => boxOf(patch, angle)));
+  const area = grow(text, 3 * thickness, 2 * thickness);
+  const zoom = Math.min(BEST_THICKNESS / thickness, zoomToFill(area, LOOK_PIXELS));
+  const patches = await findText(models, photo, (point) => rotate(point, angle), area, zoom);
+  if (patches.length === 0 || patches.length > MOST_PATCHES) return undefined;
+
+  const { boxes, toView } = flattenPage(patches);
+  return { boxes, toPhoto: (point) => rotate(toView(point), angle) };
+}
+
+const zoomToFill = (area: Box, pixels: number): number => Math.sqrt(pixels / (widthOf(area) * heightOf(area)));
+
+const boxOf = (patch: Patch, angle: number): Box => boxAt(rotate(patch.centre, -angle), patch.length, patch.thickness);
+
+/** Reads a few lines each way round, since the lie of a line does not tell its start from its end. */
+async function uprightAngle(models: PaddleModels, photo: GrayImage, patches: readonly Patch[]): Promise<number> {
+  const lines = patches.filter((patch) => patch.length > 1.8 * patch.thickness);
+  // Doubling the angles makes a line and its reverse point the same way.
+  const pull = (of: (angle: number) => number): number => sum(lines.map((line) => line.length * of(2 * line.angle)));
+  const rough = Math.atan2(pull(Math.sin), pull(Math.cos)) / 2;
+  const offOf = (line: Patch): number => Math.atan(Math.tan(line.angle - rough));
+  const along = lines.filter((line) => Math.abs(offOf(line)) < 0.3);
+  const samples = along
+    .toSorted((a, b) => Math.abs(a.length / a.thickness - 4) - Math.abs(b.length / b.thickness - 4))
+    .slice(0, 10);
+
+  let lead = 0;
+  for (const line of samples) {
+    for (const turn of [0, Math.PI]) {
+      const angle = rough + offOf(line) + turn;
+      const { letters } = await readText(models, photo, (point) => rotate(point, angle), boxOf(line, angle));
+      lead += (turn === 0 ? 1 : -1) * sum(letters.map(({ chance }) => chance ** 4));
+    }
+    if (Math.abs(lead) > 10) break;
+  }
+  return rough + median(along.map(offOf)) + (lead < 0 ? Math.PI : 0);
+}

@@ -1,0 +1,81 @@
+import { groupBy } from '../statistics';
+import { FOREIGN, type Role } from '../text/header-words';
+import { describesFigures, isUnderstood } from '../text/token';
+import { isFullMarks } from '../values/parse-figure';
+import type { Cell } from './list-cells';
+
+/** A cell, and what it holds. */
+export interface Fact extends Cell {
+  /** Two for a pair such as 78/100. */
+  readonly roles: readonly Role[];
+  readonly distance: number;
+  readonly sitting?: number;
+  /** No header says so: the role comes from how the figures look. */
+  readonly guessed: boolean;
+}
+
+const PAIR = /^(\d+(?:\.\d)?|[-欠])点? ?\/ ?(\d+)$|中/;
+const LETTER_GRADE = /^[SA-Gsc]/;
+
+export function assignRoles(cells: readonly Cell[]): Fact[] {
+  const sittings = new Set(cells.flatMap(({ heads }) => heads.flatMap(({ header }) => header.sitting ?? [])));
+  const series = new Map(groupBy(cells, (cell) => cell.series).map((group) => [group[0]?.series, group]));
+  return cells.map((cell) => {
+    const alike = series.get(cell.series) ?? [];
+    const told = toldRoles(cell, alike);
+    const headers = cell.heads.map(({ header }) => header);
+    const orders = headers.flatMap(({ sitting }) => sitting ?? []);
+    const question = cell.heads.slice(0, 1).some((head) => head.header.aside && !describesFigures(head));
+    return {
+      ...cell,
+      ...(told ? { roles: told, guessed: false } : guessRoles(cell, alike)),
+      distance: headers.reduce((total, { distance }) => total + distance, question ? FOREIGN : 0),
+      sitting: sittings.size > 1 && orders.length > 0 ? orders.reduce((a, b) => a + b) : undefined,
+    };
+  });
+}
+
+function most(cells: readonly Cell[], test: (text: string) => boolean): boolean {
+  const texts = cells.flatMap(({ figure }) => (figure && /\w/.test(figure.text) ? [figure.text] : []));
+  return texts.filter(test).length > texts.length / 2;
+}
+
+function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefined {
+  const { figure, heads } = cell;
+  const [first, ...rest] = heads.flatMap(({ header }) => header.roles);
+  if (figure?.unit && figure.unit !== 'points' && !figure.text.includes('/') && first !== 'other') return [figure.unit];
+  if (figure?.text.startsWith('/')) return [first === 'other' ? 'other' : 'full'];
+  if (first === 'raw' || first === 'deviation') {
+    // A key also stands before the grade that trails its figure, and a row's head before all of its figures.
+    if (figure && LETTER_GRADE.test(figure.text) && most(alike, (text) => LETTER_GRADE.test(text))) return ['grade'];
+    if (figure?.bracketed) return rest.slice(0, 1).concat('other').slice(0, 1);
+  }
+  const paired = PAIR.test(figure?.text ?? '') || (!figure?.unit && most(alike, (text) => PAIR.test(text)));
+  if (first === 'raw' && (paired || (rest[0] === 'full' && most(alike, (text) => text.length > 3))))
+    return ['raw', rest[0] === 'other' && !most(alike, endsInFullMarks) ? 'other' : 'full'];
+  if (first === 'full' && rest[0] === 'raw' && paired) return ['full', 'raw'];
+  if (first === 'deviation' && paired) return ['deviation', 'other'];
+  return first && [first];
+}
+
+const endsInFullMarks = (text: string): boolean => isFullMarks(Number(PAIR.exec(text)?.[2]));
+
+function guessRoles({ figure, heads }: Cell, alike: readonly Cell[]): Pick<Fact, 'roles' | 'guessed'> {
+  const text = figure?.text ?? '';
+  // A header that was read well and is not known names something that is not wanted.
+  const named = heads.slice(0, 1).some((head) => !isUnderstood(head) && head.chance > 0.8);
+  if (text.includes('中') || endsInFullMarks(text) || (figure?.unit === undefined && most(alike, endsInFullMarks)))
+    return { roles: ['raw', 'full'], guessed: named };
+  if (figure?.bracketed && /^\d/.test(text))
+    return {
+      roles: [isFullMarks(Number(text)) && most(alike, (each) => isFullMarks(Number(each))) ? 'full' : 'other'],
+      guessed: false,
+    };
+  if (figure?.unit === 'points') return { roles: ['raw'], guessed: named };
+  if (LETTER_GRADE.test(text) || most(alike, (each) => LETTER_GRADE.test(each)))
+    return { roles: ['grade'], guessed: named };
+  if (named) return { roles: ['other'], guessed: true };
+  if (alike.length > 2 && most(alike, (each) => /^(50|[12]00)$/.test(each))) return { roles: ['full'], guessed: false };
+  if (most(alike, (each) => /^[2-8]\d\.\d$/.test(each))) return { roles: ['deviation'], guessed: true };
+  return { roles: [most(alike, (each) => /^1?\d\d$/.test(each)) ? 'raw' : 'other'], guessed: true };
+}

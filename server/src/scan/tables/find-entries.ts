@@ -1,0 +1,111 @@
+import { paperOfLabel } from '@grade/domain/catalog/match-label';
+import { labelKey } from '@grade/domain/catalog/match-label-key';
+import type { Token } from '../text/token';
+import { assignRoles } from './assign-roles';
+import { findTables } from './find-tables';
+import { type Entry, FIELDS, gatherEntries, nameOf } from './gather-entries';
+import { listCells } from './list-cells';
+
+interface Part {
+  readonly entries: readonly Entry[];
+  /** How many of its subjects have a score. */
+  readonly scored: number;
+  readonly aside: boolean;
+  /** The n of a caption 第n回. */
+  readonly round?: number;
+}
+
+const SCORE_WORDS = /点|成績|結果|模試|考査|テスト|偏差|score|result|report|exam/i;
+
+/** Finds this exam's subjects and totals among all the tables of a page. */
+export function findEntries(tokens: readonly Token[]): Entry[] {
+  const parts = findTables(tokens).flatMap((table): Part[] => {
+    const cells = listCells(table);
+    const entries = gatherEntries(assignRoles(cells));
+    const subjects = entries.filter(({ label }) => label.subject);
+    // A caption such as 前回 can also be one header of the main table, and then it is about its own columns only.
+    const captions = table.above.filter((text) => {
+      const headed = cells.filter(({ heads, figure }) => figure && heads.includes(text)).length;
+      return (
+        headed === 0 ||
+        text.header.distance === 0 ||
+        !cells.some(
+          ({ heads }) =>
+            !heads.includes(text) && heads.some(({ header }) => header.roles[0] === 'raw' || header.distance < 0),
+        )
+      );
+    });
+    const rounds = captions.flatMap(({ header, text }) => (text.includes('回') ? (header.sitting ?? []) : []));
+    return subjects.length === 0
+      ? []
+      : [
+          {
+            entries,
+            scored: subjects.filter(({ sources }) => sources.raw?.figure).length,
+            aside: captions.some(({ header }) => header.aside),
+            round: rounds.length > 0 ? Math.max(...rounds) : undefined,
+          },
+        ];
+  });
+  const entries = combine(parts.sort(mainFirst));
+  const sure = entries.some(({ sources }) =>
+    [sources.raw, sources.deviation].some((source) => source && !source.doubtful),
+  );
+  const onTopic =
+    tokens.some(({ text }) => SCORE_WORDS.test(text)) && entries.filter(({ label }) => label.subject).length > 2;
+  return sure || onTopic ? entries : [];
+}
+
+function mainFirst(a: Part, b: Part): number {
+  const later = a.round !== undefined && b.round !== undefined ? b.round - a.round : 0;
+  return (
+    Number(b.scored > 0) - Number(a.scored > 0) || Number(a.aside) - Number(b.aside) || later || b.scored - a.scored
+  );
+}
+
+const meaningOf = ({ label }: Entry): string => paperOfLabel(nameOf(label))?.id ?? labelKey(nameOf(label));
+
+/** Adds to the main table the tables that carry it on, with more subjects or with more values for the same ones. */
+function combine([main, ...others]: readonly Part[]): Entry[] {
+  if (!main) return [];
+  let entries = main.entries.map((entry) => (main.aside && others.length > 0 ? doubted(entry) : entry));
+  for (const part of others) {
+    if ((part.aside && !main.aside) || (part.round ?? main.round ?? 0) < (main.round ?? 0)) continue;
+    const twinOf = (entry: Entry): Entry | undefined =>
+      part.entries.find((other) => meaningOf(other) === meaningOf(entry));
+    const clashes = entries.filter((entry) => {
+      const [own, other] = [entry, twinOf(entry)].map((each) =>
+        each?.sources.raw?.doubtful ? undefined : /^\d+/.exec(each?.sources.raw?.figure?.text ?? '')?.[0],
+      );
+      return entry.label.subject && own !== undefined && other !== undefined && own !== other;
+    });
+    if (clashes.length > 0) {
+      const rival = part.round === main.round && part.scored >= main.scored;
+      if (rival) entries = entries.map((entry) => (clashes.includes(entry) ? doubted(entry) : entry));
+      continue;
+    }
+    const known = new Set(entries.map(meaningOf));
+    entries = [
+      ...entries.map((entry) => filledFrom(entry, twinOf(entry))),
+      ...part.entries.filter((entry) => !known.has(meaningOf(entry))),
+    ];
+  }
+  const order = (entry: Entry): number =>
+    [main, ...others].findIndex((part) => part.entries.some(({ label }) => label === entry.label));
+  const startOf = (entry: Entry): number => {
+    const box = [main, ...others][order(entry)]?.entries[0]?.box;
+    return box ? box.top + box.left / 10 : 0;
+  };
+  return entries.sort((a, b) => startOf(a) - startOf(b));
+}
+
+function doubted(entry: Entry): Entry {
+  const { raw } = entry.sources;
+  return { ...entry, sources: { ...entry.sources, raw: raw && { ...raw, doubtful: true } } };
+}
+
+function filledFrom(entry: Entry, twin: Entry | undefined): Entry {
+  const sources = { ...entry.sources };
+  for (const field of FIELDS) if (twin?.sources[field]?.doubtful === false) sources[field] ??= twin.sources[field];
+  return { ...entry, sources };
+}

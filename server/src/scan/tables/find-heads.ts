@@ -1,0 +1,104 @@
+import { type Box, centreX, centreY, overlapX, union } from '../geometry';
+import { cheapest } from '../statistics';
+import { align } from '../text/align';
+import { describesFigures, isUnderstood, namesLine, type Text } from '../text/token';
+import type { Table } from './find-tables';
+import { type Slot, spreadHeads } from './spread-heads';
+
+const MOST_LEVELS = 4;
+
+/** The headers of each column, nearest first. */
+export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
+  const stubEnd = Math.max(
+    ...beside.map(({ box }) => box.right).filter((right) => right < (columns[0]?.left ?? 0) + size),
+  );
+  const heads = above.filter((text) => centreX(text.box) > stubEnd && !(text.header.stub && !describesFigures(text)));
+  const slots = columns.map((box) => ({ box, heads: [] as Text[] }));
+
+  for (const level of levelsOf(heads, size).slice(0, MOST_LEVELS)) {
+    const open = slots.filter((slot) => slot.heads.length === 0);
+    const first = open.length === slots.length;
+    if (first && !level.some(isUnderstood) && heads.some(isUnderstood) && level.length < 2) continue;
+    const { steps } = align(level, open, {
+      pair: (text, slot) => costOfHeading(text.box, slot.box, columns) / size,
+      onlyFirst: (text) => (first ? (isUnderstood(text) ? 12 : 3) : 3),
+      onlySecond: () => 0,
+    });
+    const placed = steps.flatMap(([text, slot]) => (text && slot ? [{ text, slot }] : []));
+    for (const { text, slot } of placed) slot.heads.push(text);
+
+    const spanning: Text[] = [];
+    for (const text of level.filter((each) => !placed.some((pair) => pair.text === each))) {
+      // 得点 and /配点 over one column of pairs, or 全国 and 偏差値 with a space between them.
+      const mate = cheapest(placed, (pair) =>
+        overlapX(pair.text.box, text.box) > -size ? -overlapX(pair.text.box, text.box) : Number.POSITIVE_INFINITY,
+      );
+      if (mate && !namesLine(text))
+        mate.slot.heads.splice(centreX(text.box) < centreX(mate.text.box) ? 0 : mate.slot.heads.length, 0, text);
+      else if (!first) spanning.push(text);
+    }
+    spreadHeads(
+      spanning.map((text) => ({ text, from: text.box.left / size, to: text.box.right / size })),
+      slots.map((slot): Slot => {
+        const { left, right } = union([slot.box, ...slot.heads.slice(0, 1).map(({ box }) => box)]);
+        return {
+          from: left / size,
+          to: right / size,
+          heads: slot.heads,
+          closed: placed.some((pair) => pair.slot === slot),
+        };
+      }),
+    );
+  }
+  return slots.map((slot) => slot.heads);
+}
+
+/** A centred header can stand well clear of right-aligned figures, but never beyond the next column. */
+function costOfHeading(head: Box, column: Box, columns: readonly Box[]): number {
+  const at = columns.indexOf(column);
+  const [before, after] = [columns[at - 1], columns[at + 1]];
+  const beyond = (before && centreX(head) < centreX(before)) || (after && centreX(head) > centreX(after));
+  const gap = Math.max(0, -overlapX(head, column)) * (centreX(head) > centreX(column) ? 1.5 : 1);
+  return beyond ? Number.POSITIVE_INFINITY : gap + 0.1 * Math.abs(centreX(head) - centreX(column));
+}
+
+function levelsOf(lowestFirst: readonly Text[], size: number): Text[][] {
+  const levels: Text[][] = [];
+  for (const text of lowestFirst) {
+    const level = levels.at(-1);
+    if (level?.[0] && centreY(level[0].box) - centreY(text.box) < 0.42 * size) level.push(text);
+    else levels.push([text]);
+  }
+  return levels.map((level) => level.sort((a, b) => a.box.left - b.box.left));
+}
+
+/** The heads of each row, nearest first. */
+export function rowHeads({ rows, beside, size }: Table): Text[][] {
+  const slots = rows.map(({ box, head }) => ({
+    from: box.top / size,
+    to: box.bottom / size,
+    heads: head ? [head] : [],
+  }));
+  let outer = beside.filter((text) => !rows.some((row) => row.head === text));
+  const inner = rows.flatMap((row) => row.head ?? []);
+
+  // A name among the rows' own heads is a row without figures, or half of a name that wraps.
+  outer = outer.filter((text) => {
+    const own = rows.findIndex((row) => Math.abs(centreY(row.box) - centreY(text.box)) < 0.4 * size);
+    const among = inner.filter((head) => overlapX(head.box, text.box) > 0.5 * size).length > inner.length / 2;
+    if (among && own >= 0) slots[own]?.heads.push(text);
+    return !among;
+  });
+  for (let next = outer[0]; next; next = outer[0]) {
+    const { box } = cheapest(outer, (text) => -text.box.right) ?? next;
+    const level = outer.filter((text) => text.box === box || overlapX(text.box, box) > 0);
+    outer = outer.filter((text) => !level.includes(text));
+    spreadHeads(
+      level
+        .map((text) => ({ text, from: text.box.top / size, to: text.box.bottom / size }))
+        .sort((a, b) => a.from - b.from),
+      slots,
+    );
+  }
+  return slots.map((slot) => slot.heads);
+}

@@ -1,0 +1,118 @@
+import { type Box, centreX, centreY, heightOf, overlapX, union, widthOf } from '../geometry';
+import { cheapest, median } from '../statistics';
+import { describesFigures, isText, namesLine, type Text, type Token } from '../text/token';
+import { findRows, type Row } from './find-rows';
+
+export interface Table {
+  readonly rows: readonly Row[];
+  /** Where the figures stand, left to right. */
+  readonly columns: readonly Box[];
+  /** Headers and captions, from just over the first row upwards. */
+  readonly above: readonly Text[];
+  /** The texts at the left of the figures. */
+  readonly beside: readonly Text[];
+  /** The height of a line of its text, in which all distances are measured. */
+  readonly size: number;
+}
+
+const WIDEST_ROW_GAP = 7;
+const TALLEST_HEADER = 9;
+
+/** Stacks rows into tables. Ruled lines play no part, since many cards have none. */
+export function findTables(tokens: readonly Token[]): Table[] {
+  const rows = findRows(tokens).sort((a, b) => centreY(a.box) - centreY(b.box));
+  const used = new Set(rows.flatMap((row) => [row.head, ...row.figures.flatMap(({ keys }) => keys)]));
+  const loose = tokens.filter(isText).filter((text) => !used.has(text));
+
+  const stacks: Row[][] = [];
+  for (const row of rows) {
+    const stack = cheapest(stacks, (each) => costOfJoining(each, row, loose));
+    if (stack) stack.push(row);
+    else stacks.push([row]);
+  }
+  return stacks.map((stack) => {
+    const size = median(stack.map((row) => heightOf(row.box)));
+    const others = rows.filter((row) => !stack.includes(row));
+    const beside = textsBeside(stack, others, loose, size);
+    const area = union([...stack, ...beside].map(({ box }) => box));
+    const above = textsAbove({ ...area, top: stack[0]?.box.top ?? 0 }, others, loose, size).filter(
+      (text) => !beside.includes(text),
+    );
+    return { rows: stack, columns: findColumns(stack), above, beside, size };
+  });
+}
+
+const extentOf = (row: Row): Box => union(row.head ? [row.head.box, row.box] : [row.box]);
+
+function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]): number {
+  const figures = union(stack.map(({ box }) => box));
+  const whole = union(stack.map(extentOf));
+  const gap = row.box.top - figures.bottom;
+  const keyed = [row, ...stack.slice(-1)].some(({ head }) => head && describesFigures(head));
+  const shared = keyed ? overlapX(whole, extentOf(row)) : overlapX(figures, row.box);
+  const headsAligned = stack.slice(-1).some(({ head }) => head && row.head && overlapX(head.box, row.head.box) > 0);
+  const parted = loose.some(
+    (text) =>
+      centreY(text.box) > figures.bottom &&
+      centreY(text.box) < row.box.top &&
+      (text.header.aside ||
+      text.header.stub ||
+      (namesLine(text) && !(row.head && (namesLine(row.head) || stack.length > 1)))
+        ? overlapX(text.box, union([whole, extentOf(row)])) > 0 && (!namesLine(text) || isCaption(text, row, stack))
+        : (namesLine(text) || describesFigures(text)) && overlapX(text.box, union([figures, row.box])) > 0),
+  );
+  if (parted || gap > WIDEST_ROW_GAP * heightOf(row.box) || (shared <= 0 && !headsAligned))
+    return Number.POSITIVE_INFINITY;
+  return gap - shared / 10;
+}
+
+/** A subject between two rows heads what follows, unless it stands clear to their left and so spans them. */
+function isCaption(text: Text, row: Row, stack: readonly Row[]): boolean {
+  return text.box.right > Math.min(...[row, ...stack].map((each) => extentOf(each).left));
+}
+
+/** A column is a stretch that many rows fill, so one figure that bridges two columns does not join them. */
+function findColumns(rows: readonly Row[]): Box[] {
+  const boxes = rows.flatMap((row) =>
+    row.figures.map(({ figure, keys }) => union([figure, ...keys].map(({ box }) => box))),
+  );
+  const coreOf = (box: Box): Box => {
+    const margin = Math.min(0.2 * heightOf(box), 0.3 * widthOf(box));
+    return { ...box, left: box.left + margin, right: box.right - margin };
+  };
+  const cores = boxes.map(coreOf);
+  const bridges = (box: Box): boolean => {
+    const under = cores.filter((other) => overlapX(box, other) > 0);
+    const split = under.filter((a) =>
+      under.some((b) => b.left > a.right && Math.abs(centreY(a) - centreY(b)) < heightOf(a) / 2),
+    );
+    return split.length > Math.max(1, rows.length / 2);
+  };
+  const columns: Box[] = [];
+  for (const box of cores.filter((core) => !bridges(core)).sort((a, b) => a.left - b.left)) {
+    const last = columns.at(-1);
+    if (last && overlapX(last, box) > 0) columns[columns.length - 1] = union([last, box]);
+    else columns.push(box);
+  }
+  return columns;
+}
+
+function textsBeside(rows: readonly Row[], others: readonly Row[], loose: readonly Text[], size: number): Text[] {
+  const figures = union(rows.map(({ box }) => box));
+  const level = (box: Box): boolean => centreY(box) > figures.top - 0.1 * size && centreY(box) < figures.bottom;
+  const walls = others.filter(({ box }) => level(box) && box.right < figures.left).map(({ box }) => box.right);
+  const start = Math.max(...rows.map(({ box }) => box.left));
+  const spanning = loose.filter(
+    ({ box }) => level(box) && centreX(box) < start && box.left > Math.max(...walls) - size,
+  );
+  return [...rows.flatMap((row) => row.head ?? []), ...spanning];
+}
+
+function textsAbove(area: Box, others: readonly Row[], loose: readonly Text[], size: number): Text[] {
+  const over = (box: Box): boolean => centreY(box) < area.top && overlapX(box, area) > -3 * size;
+  const ceilings = others
+    .filter(({ box }) => over(box) && overlapX(box, area) > 0)
+    .map(({ box }) => centreY(box) + 0.4 * size);
+  const ceiling = Math.max(area.top - TALLEST_HEADER * size, ...ceilings);
+  return loose.filter(({ box }) => over(box) && centreY(box) > ceiling).sort((a, b) => centreY(b.box) - centreY(a.box));
+}

@@ -1,0 +1,61 @@
+import { type Box, union } from '../geometry';
+import { groupBy } from '../statistics';
+import { FOREIGN, type Role } from '../text/header-words';
+import type { Figure, Text } from '../text/token';
+import type { Fact } from './assign-roles';
+
+export type Field = Exclude<Role, 'other'>;
+export const FIELDS: readonly Field[] = ['raw', 'full', 'deviation', 'grade', 'percent'];
+
+/** Where one value is printed. The two values of a pair share one. */
+export interface Source {
+  readonly box: Box;
+  readonly figure?: Figure;
+  readonly roles: readonly Role[];
+  /** It is not clear that this is the right place. */
+  readonly doubtful: boolean;
+}
+
+/** One subject or total, and where its values are. */
+export interface Entry {
+  readonly label: Text;
+  readonly box: Box;
+  readonly sources: Readonly<Partial<Record<Field, Source>>>;
+}
+
+export const nameOf = ({ subject, text }: Text): string => subject?.name ?? text;
+
+/** Picks, for each subject of one table, the cell that holds each wanted value. */
+export function gatherEntries(all: readonly Fact[]): Entry[] {
+  const sat = all.filter(
+    ({ figure, roles }) => roles[0] !== 'other' && roles[0] !== 'full' && /\d/.test(figure?.text ?? ''),
+  );
+  const latest = Math.max(...sat.flatMap(({ sitting }) => sitting ?? []));
+  const facts = all.filter(({ sitting }) => sitting === undefined || sitting === latest);
+  const told = new Set(facts.flatMap(({ roles, guessed, figure }) => (guessed || !figure ? [] : roles)));
+  const usable = facts.filter(({ roles, guessed }) => !(guessed && roles.slice(0, 1).some((role) => told.has(role))));
+
+  return groupBy(usable, (fact) => fact.label).flatMap((group) => {
+    const label = group[0]?.label;
+    if (!label) return [];
+    const sources: Partial<Record<Field, Source>> = {};
+    for (const field of FIELDS) sources[field] = bestSource(group, field);
+    const printedFull =
+      label.full ?? group.find(({ roles }) => roles[0] === 'raw')?.heads.find((head) => head.full)?.full;
+    if (printedFull) sources.full ??= { box: printedFull.box, figure: printedFull, roles: ['full'], doubtful: false };
+    const boxes = FIELDS.flatMap((field) => (field === 'percent' ? [] : (sources[field]?.box ?? [])));
+    return boxes.length > 0 ? [{ label, sources, box: union([label.box, ...boxes]) }] : [];
+  });
+}
+
+function bestSource(facts: readonly Fact[], field: Field): Source | undefined {
+  // Full marks beside a converted score are still likely to be the paper's, but a pair beside the score is surer.
+  const costOf = (fact: Fact): number =>
+    fact.distance + (fact.sitting === undefined ? 0 : 0.1) - (fact.roles.length > 1 ? 0.2 : 0);
+  const [best, ...others] = facts.filter(({ roles }) => roles.includes(field)).sort((a, b) => costOf(a) - costOf(b));
+  if (!best || best.distance >= FOREIGN - 1) return undefined;
+  const contested = others.some(
+    (other) => costOf(other) === costOf(best) && other.figure && other.figure.text !== best.figure?.text,
+  );
+  return { box: best.box, figure: best.figure, roles: best.roles, doubtful: best.guessed || contested };
+}

@@ -1,0 +1,56 @@
+import { isTotalLabel } from '@grade/domain/catalog/match-label';
+import { LONE_SCORE_WORDS } from './header-words';
+import { findHeaderWords, type Header, readHeader } from './read-header';
+import type { SubjectSpeller } from './subject-speller';
+import type { Text } from './token';
+import { chanceOf, partOf, textOf, type Word } from './word';
+
+const NO_HEADER: Header = { roles: [], distance: 0, aside: false, stub: false };
+const SIGNIFICANT = /[\p{L}\p{N}]/u;
+/** What may stand before a paper's name: its subject area, and whether it was answered first. */
+const LEAD_IN =
+  /^\W*?(?:(?:理科[①②]?|地理?歴史?・?(?:公民)?|地公|公民|社会|外国語|国語|数学[①②]?|情報) ?(?=..))?(?:\(?第 ?[12](?:解答)?(?:科目)?\)? ?)?/u;
+const LEAD_OUT = / ?\(?第 ?[12](?:解答)?(?:科目)?\)?$/;
+const LONGEST_LABEL = 40;
+
+/** Says what a stretch of text is: a subject, a total, headers, or several of these in a row. */
+export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
+  const all = textOf(stretch.letters);
+  const from = all.search(SIGNIFICANT);
+  if (from < 0) return [];
+  const word = partOf(stretch, from, all.replace(/[^\p{L}\p{N})]+$/u, '').length);
+  const text = textOf(word.letters);
+  const token: Text = { kind: 'text', box: word.box, text, chance: chanceOf(word.letters), header: NO_HEADER };
+  const split = (at: number): Text[] => [
+    ...describeText(partOf(word, 0, at), spell),
+    ...describeText(partOf(word, at, text.length), spell),
+  ];
+  if (text.length > LONGEST_LABEL) return [token];
+
+  const headerWords = findHeaderWords(word.letters);
+  const subject = subjectOf(word, spell);
+  const total = isTotalLabel(text) && !(subject && /[歴地]/.test(text));
+  if (total && !headerWords.some(({ meaning }) => meaning.role && !/^総|^合計/.test(text)))
+    return [{ ...token, total }];
+  if (subject && (subject.sure || headerWords.length === 0)) return [{ ...token, subject }];
+
+  const [first] = headerWords;
+  if (first && first.from > 1 && subjectOf(partOf(word, 0, first.from), spell)) return split(first.from);
+  // Spaces in English part the words of one header; in Japanese they part two.
+  const gap = text.search(/(?<![A-Za-z.]) | (?![A-Za-z])|(?<=.)[/(]/);
+  if (gap > 0) {
+    const parts = split(gap);
+    if (parts.some((part) => part.subject || part.total) || headerWords.length > 0) return parts;
+  }
+  const header = readHeader(word.letters);
+  return [{ ...token, header: LONE_SCORE_WORDS.test(text) ? { ...header, roles: ['raw'] } : header }];
+}
+
+function subjectOf({ letters }: Word, spell: SubjectSpeller): Text['subject'] {
+  const text = textOf(letters);
+  const end = text.replace(LEAD_OUT, '').length;
+  const whole = spell(letters.slice(0, end));
+  const start = LEAD_IN.exec(text)?.[0].length ?? 0;
+  if (whole?.sure || start === 0) return whole;
+  return spell(letters.slice(start, end)) ?? whole;
+}

@@ -1,0 +1,38 @@
+import { RESULT_NAME_MAX } from '@grade/domain/records/result';
+import * as z from 'zod/mini';
+import { heightOf } from '../geometry';
+import { cheapest } from '../statistics';
+import { joinPhrases } from './join-phrases';
+import { textOf, type Word } from './word';
+
+export interface Exam {
+  readonly examName: string | null;
+  readonly examDate: string | null;
+}
+
+const EXAM_WORD = /模試|模擬|テスト|考査|試験|オープン|実戦|\b(?:mock|exam|examination|test)\b/i;
+const NOT_A_TITLE = /換算|判定|[。、]|前回|得点|受験番号/;
+const KIND_OF_SHEET = /\s*(?:個人|今回)?の?(?:成績|結果|自己採点).{0,5}$|\s*(?:score )?(?:report|results?)$/i;
+const DATE = /(?:(20\d\d)|(?:令和|R)(\d\d?))[年/.-](\d\d?)[月/.-](\d\d?)/g;
+const OTHER_DATE = /(?:生年月日|発行日?|返却日?|作成日?|印刷日?|born|birth|issued|printed)\W*$/i;
+const REIWA_ZERO = 2018;
+
+/** The exam's name is the largest line that speaks of one. Its date is the first that is not said to be another. */
+export function findExam(words: readonly Word[]): Exam {
+  const lines = joinPhrases(words)
+    .sort((a, b) => a.box.top - b.box.top)
+    .map(({ box, letters }) => ({ box, text: textOf(letters).replace(/ +/g, ' ').trim() }));
+  const titles = lines.filter(({ text }) => EXAM_WORD.test(text) && !NOT_A_TITLE.test(text));
+  const title = cheapest(titles, ({ box }) => -heightOf(box) + box.top / 100);
+  const name = title?.text.replace(KIND_OF_SHEET, '').slice(0, RESULT_NAME_MAX) ?? '';
+  return { examName: name.length > 2 ? name : null, examDate: lines.flatMap(({ text }) => datesIn(text))[0] ?? null };
+}
+
+function datesIn(line: string): string[] {
+  const text = line.replaceAll(' ', '');
+  return [...text.matchAll(DATE)].flatMap(({ 0: whole, 1: year, 2: reiwa, 3: month = '', 4: day = '', index }) => {
+    const date = `${year ?? REIWA_ZERO + Number(reiwa)}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+    const other = OTHER_DATE.test(text.slice(0, index)) || /^日?(?:生|発行)/.test(text.slice(index + whole.length));
+    return !other && z.iso.date().safeParse(date).success ? [date] : [];
+  });
+}

@@ -1,0 +1,57 @@
+/** What the figures under a header are. `other` is anything that merely looks like a score. */
+export type Role = 'raw' | 'full' | 'deviation' | 'grade' | 'percent' | 'other';
+
+export interface HeaderMeaning {
+  readonly role?: Role;
+  /** How far the figures are from the wanted ones, which are the student's own, national and current. */
+  readonly distance?: number;
+  /** Heads a table or row that is not this exam's scores: history, single questions, universities. */
+  readonly aside?: boolean;
+  /** Heads the subjects' names. */
+  readonly stub?: boolean;
+}
+
+/** Figures at this distance or more belong to someone else or to another exam. */
+export const FOREIGN = 10;
+
+const WORDS: readonly (readonly [HeaderMeaning, string])[] = [
+  [
+    { role: 'raw' },
+    '得点 素点 点数 自己採点 採点結果 スコア 評点 score scores rawscore raw mark marks points result obtained',
+  ],
+  [
+    { role: 'full' },
+    '満点 配点 fullmarks fullmark fullscore full max maximum maxscore maxmarks maxpoints outof possible pointspossible',
+  ],
+  [{ role: 'deviation' }, '偏差値 偏差 ss deviation deviationvalue deviationscore dev tscore standardscore hensachi'],
+  [
+    { role: 'grade' },
+    '評価 評定 判定 段階 レベル ランク ゾーン 到達度 等級 スタナイン gtz grade level band rating stanine',
+  ],
+  [{ role: 'percent' }, '得点率 正答率 正解率 得点割合 割合 達成率 percent percentage rate scorerate accuracy'],
+  [
+    { role: 'other' },
+    '順位 席次 人数 者数 標準偏差 単位 欠課 欠席 出席 時数 時間 時限 問題数 正答数 正解数 設問数 番号 コード 増減 前回比 前回差 得点差 点差 ' +
+      '差 観点 備考 教室 価格 金額 単価 数量 ページ rank ranking position percentile candidates students standarddeviation stddev sd ' +
+      'credits change diff difference time room price qty no',
+  ],
+  [
+    { role: 'other', distance: FOREIGN },
+    '平均 換算 目標 最高 最低 中央値 ボーダー 合格者 予想 傾斜 平常点 average avg mean median converted scaled weighted target goal highest lowest',
+  ],
+  [{ distance: FOREIGN, aside: true }, '前回 前々回 昨年 前年 過去の previous last prior'],
+  [{ distance: -1 }, '全国 今回 本人 あなた 全体 national current your this latest'],
+  [{ distance: 1 }, '学年 現役'],
+  [{ distance: 2 }, '校内 学内 県内 都道府県 地区 高卒 既卒 卒生 男女 コース 校舎 塾内 志望者 school local prefecture'],
+  [{ distance: 3 }, 'クラス 学級 組内 class'],
+  [{ aside: true }, '推移 履歴 設問 大問 分野 単元 志望校 志望大 学部 trend question questions'],
+  [{ stub: true }, '科目 教科 項目 subject subjects paper course'],
+];
+
+/** Longest first, so that 得点率 is not taken for 得点. */
+export const HEADER_WORDS: readonly (readonly [string, HeaderMeaning])[] = WORDS.flatMap(([meaning, words]) =>
+  words.split(' ').map((word) => [word, meaning] as const),
+).sort(([a], [b]) => b.length - a.length);
+
+/** Words that mean a score only when they stand alone: 成績 is also in every title. */
+export const LONE_SCORE_WORDS = /^(?:成績|結果|点|本人|あなた)$/;

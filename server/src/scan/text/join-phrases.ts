@@ -1,0 +1,41 @@
+import { centreY, heightOf, union } from '../geometry';
+import type { Letter, Word } from './word';
+
+const NARROW = /[!-~]/;
+
+/** Joins words that follow each other closely, and puts a space wherever two letters stand apart. */
+export function joinPhrases(words: readonly Word[]): Word[] {
+  const phrases: Word[][] = [];
+  for (const word of words.filter(({ letters }) => letters.length > 0).sort((a, b) => a.box.left - b.box.left)) {
+    const phrase = phrases.find((each) => each.slice(-1).some((last) => follows(last, word)));
+    if (phrase) phrase.push(word);
+    else phrases.push([word]);
+  }
+  return phrases.map((phrase) => {
+    const letters = phrase.flatMap((word, at) => {
+      // Boxes that overlap both read the letter between them.
+      const end = phrase[at - 1]?.letters.at(-1)?.x ?? Number.NEGATIVE_INFINITY;
+      const own = spaced(word).filter(({ x }) => x > end + 0.2 * heightOf(word.box));
+      return at > 0 ? [space(word.box.left), ...own] : own;
+    });
+    return { box: union(phrase.map((word) => word.box)), letters };
+  });
+}
+
+function follows({ box: a }: Word, { box: b }: Word): boolean {
+  const height = Math.min(heightOf(a), heightOf(b));
+  const gap = b.left - a.right;
+  return Math.abs(centreY(a) - centreY(b)) < 0.4 * height && gap < 0.5 * height && gap > -1.5 * height;
+}
+
+const space = (x: number): Letter => ({ text: ' ', x, chance: 1 });
+
+function spaced({ letters, box }: Word): Letter[] {
+  const halfWidth = (letter: Letter): number => (NARROW.test(letter.text) ? 0.24 : 0.42) * heightOf(box);
+  return letters.flatMap((letter, at) => {
+    const before = letters[at - 1];
+    if (!before || before.text === ' ' || letter.text === ' ') return [letter];
+    const gap = letter.x - before.x - halfWidth(letter) - halfWidth(before);
+    return gap > 0.42 * heightOf(box) ? [space((letter.x + before.x) / 2), letter] : [letter];
+  });
+}

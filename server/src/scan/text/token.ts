@@ -1,0 +1,42 @@
+import type { Box } from '../geometry';
+import type { Role } from './header-words';
+import type { Header } from './read-header';
+import type { Spelling } from './subject-speller';
+
+interface Printed {
+  readonly box: Box;
+  readonly text: string;
+  readonly chance: number;
+}
+
+/** A number, a pair such as 78/100, a grade, or the mark of a paper not sat. */
+export interface Figure extends Printed {
+  readonly kind: 'figure';
+  /** What its own unit says that it is, as in 58位 or B判定. */
+  readonly unit?: Role | 'points';
+  readonly bracketed?: boolean;
+}
+
+export interface Text extends Printed {
+  readonly kind: 'text';
+  readonly header: Header;
+  readonly subject?: Spelling;
+  readonly total?: boolean;
+  /** Full marks printed as part of it, as in 国語(200). */
+  readonly full?: Figure;
+}
+
+export type Token = Figure | Text;
+
+export const isFigure = (token: Token): token is Figure => token.kind === 'figure';
+export const isText = (token: Token): token is Text => token.kind === 'text';
+
+export const namesLine = (text: Text): boolean => text.subject !== undefined || text.total === true;
+
+/** Whether it says what figures are, or whose. */
+export function describesFigures({ header }: Text): boolean {
+  return header.roles.length > 0 || header.distance !== 0 || header.sitting !== undefined;
+}
+
+export const isUnderstood = (text: Text): boolean =>
+  namesLine(text) || describesFigures(text) || text.header.aside || text.header.stub;
