@@ -1,7 +1,7 @@
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 
 // Part of the stored format: another namespace would give every derived record a second id.
-const NAMESPACE = '6f1d3c0e-8a4b-4e57-9c21-5b7e0d9a3f64';
+const NAMESPACE = parse('6f1d3c0e-8a4b-4e57-9c21-5b7e0d9a3f64');
 
 /** The same parts give the same id on every device and account, so offline twins merge and never double. */
 export function derivedId(type: string, ...parts: readonly string[]): string {

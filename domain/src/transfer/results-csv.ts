@@ -81,7 +81,7 @@ export function resultsCsv(library: Library, language: Language): string {
       ];
     });
   });
-  // Quoted text cannot be split into a formula by a spreadsheet that also parts cells at ; or a tab.
-  const csv = Papa.unparse([headings.split(','), ...rows], { quotes: (value) => typeof value === 'string' });
+  // Some spreadsheets also part cells at ; or a tab, and what follows one could be a formula.
+  const csv = Papa.unparse([headings.split(','), ...rows], { quotes: (value) => /[;\t]/.test(value) });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }

@@ -46,6 +46,9 @@ const SHOWN_FIELDS = [
   'deviation',
   'grade',
   'comment',
+  'overallDeviation',
+  'overallGrade',
+  'provider',
   'targetScore',
   'note',
 ] as const;
@@ -119,7 +122,7 @@ export function RestorePreview({ opened, onChange, onRestore }: RestorePreviewPr
                   <Stack grow>
                     <Toggle
                       label={itemName(item, t)}
-                      hint={itemDifferences(item, library, t)}
+                      hint={item.head.type === 'preference' ? undefined : itemDifferences(item, library, t)}
                       value={replaced.has(item.key)}
                       onChange={(on) =>
                         replace(on ? [...replaced, item.key] : [...replaced].filter((key) => key !== item.key))

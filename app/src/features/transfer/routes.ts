@@ -11,8 +11,8 @@ declare global {
 }
 
 // The CSV and encoding libraries load with these screens, not with the app.
-const ImportScreen = lazy(async () => ({ default: (await import('./import-screen')).ImportScreen }));
-const ExportScreen = lazy(async () => ({ default: (await import('./export-screen')).ExportScreen }));
+const ImportScreen = lazy(async () => ({ default: (await import('./screens')).ImportScreen }));
+const ExportScreen = lazy(async () => ({ default: (await import('./screens')).ExportScreen }));
 
 export const transferRoutes: readonly Route[] = [
   { name: 'Import', path: 'import', screen: ImportScreen },

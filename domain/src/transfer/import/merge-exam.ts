@@ -37,6 +37,8 @@ export interface MergeRules {
   assumedFullMarks(examType: string, subject: Subject): number;
 }
 
+const OPTIONAL_FIELDS = ['deviation', 'grade', 'comment'] as const;
+
 /** As a cell would give it back: a spreadsheet keeps neither the kind of line break nor the spaces around a text. */
 const shown = (value: Shown | undefined): Shown =>
   typeof value === 'string' ? value.replace(/\r\n?/g, '\n').trim() || null : (value ?? null);
@@ -92,17 +94,16 @@ export function mergeExam(
       ? take('fullMarks', old?.fullMarks, full, subject)
       : (full ?? rules.assumedFullMarks(base.examType, subject));
 
-    const taken = {
-      ...(raw !== undefined &&
-        (raw === NOT_SAT ? { raw: null, notSat: true } : { raw, ...(old?.notSat && { notSat: false }) })),
-      ...(fullMarks !== undefined && { fullMarks }),
-    };
-    for (const field of ['deviation', 'grade', 'comment'] as const) {
+    const taken: Record<string, unknown> = {};
+    if (raw !== undefined) taken.raw = raw === NOT_SAT ? null : raw;
+    if (raw === NOT_SAT || (raw !== undefined && old?.notSat)) taken.notSat = raw === NOT_SAT;
+    if (fullMarks !== undefined) taken.fullMarks = fullMarks;
+    for (const field of OPTIONAL_FIELDS) {
       const value = take(field, old?.[field], values[field]?.value, subject);
-      if (value !== undefined) Object.assign(taken, { [field]: value });
+      if (value !== undefined) taken[field] = value;
     }
     if (Object.keys(taken).length === 0) return;
-    const score = { subjectId: subject.id, raw: null, ...old, ...taken } as ScoreFields;
+    const score = Object.assign({ subjectId: subject.id, raw: null }, old, taken) as ScoreFields;
     if (score.raw !== null && score.raw > score.fullMarks) {
       const { cell, text, label } = values.raw ?? values.full ?? stated;
       problems.push({

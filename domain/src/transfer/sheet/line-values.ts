@@ -2,7 +2,7 @@ import { nameKey } from '../../records/typed-text';
 import { UnreadableFile } from '../file-problem';
 import { type Cell, type CellProblem, unguardText } from './cell';
 import type { Vocabulary } from './heading';
-import { EXAM_FACTS, isBlank, readValue, type ValueKind } from './read-value';
+import { EXAM_FACTS, isBlank, type Reading, readValue, type ValueKind } from './read-value';
 import type { TableLine } from './table-lines';
 
 /** One thing that a cell says about an exam or, with a label, about one of its subjects. */
@@ -24,6 +24,8 @@ const OVERALL: Partial<Record<ValueKind, ValueKind>> = { deviation: 'overallDevi
 export function lineValues(words: Vocabulary, problems: CellProblem[]): (line: TableLine) => SheetValue[] {
   const spellings = new Map<string, string>();
   const labels = new Map<string, string>();
+  const readings = new Map<ValueKind, Map<string, Reading>>();
+  let above: TableLine | undefined;
   let totalLabel: string | undefined;
 
   /** Spellings that differ only in width, case or spaces become the first of them. */
@@ -40,6 +42,14 @@ export function lineValues(words: Vocabulary, problems: CellProblem[]): (line: T
     return label;
   }
 
+  /** A long sheet holds the same few hundred numbers over and over. */
+  function readOnce(kind: ValueKind, text: string): Reading {
+    const known = readings.get(kind) ?? new Map<string, Reading>();
+    if (known.size === 0) readings.set(kind, known);
+    if (!known.has(text)) known.set(text, readValue(kind, text));
+    return known.get(text) ?? null;
+  }
+
   return (line) => {
     const { fields, values: columns } = line.table;
     const examName = line.head.name.text;
@@ -47,7 +57,7 @@ export function lineValues(words: Vocabulary, problems: CellProblem[]): (line: T
 
     function read(kind: ValueKind, column: number, label?: string, headingFull?: number): void {
       const text = line.text(column);
-      const reading = readValue(kind, text);
+      const reading = text ? readOnce(kind, text) : null;
       if (!reading) return;
       const cell = line.cell(column);
       if ('code' in reading) problems.push({ ...reading, cell, text, examName, label });
@@ -59,7 +69,8 @@ export function lineValues(words: Vocabulary, problems: CellProblem[]): (line: T
 
     for (const fact of EXAM_FACTS) {
       const column = fields[fact];
-      if (column !== undefined) read(fact, column);
+      const repeated = above?.head === line.head && above.text(column) === line.text(column);
+      if (column !== undefined && !repeated) read(fact, column);
     }
     const subject = unguardText(line.text(fields.subject) || line.text(fields.area));
     for (const { index, label: heading, measure, full } of columns) {
@@ -77,6 +88,8 @@ export function lineValues(words: Vocabulary, problems: CellProblem[]): (line: T
       if (overall && fields[overall as 'overallGrade'] === undefined) read(overall, index);
       else read(kind, index, label, line.fullMarks.get(index) ?? full);
     }
+    // A line without scores may be dropped, so the next one reads the exam's facts again.
+    above = values.some(({ label }) => label) ? line : undefined;
     return values;
   };
 }

@@ -5,6 +5,7 @@ import { checkSize, SHEET_BYTES_MAX, UnreadableFile } from '../file-problem';
 import type { Grid } from './cell';
 
 const CELLS_MAX = 3_000_000;
+const DELIMITER_SAMPLE = 30_000;
 /** How .xlsx, .ods and .numbers files begin, and how .xls files do. */
 const WORKBOOK_STARTS = [
   [0x50, 0x4b, 0x03, 0x04],
@@ -17,7 +18,10 @@ export function gridOfText(text: string): Grid {
   if (text.includes('\0')) throw new UnreadableFile({ code: 'notText' });
   if (text.slice(0, 100).includes(BACKUP_FORMAT)) throw new UnreadableFile({ code: 'isBackup' });
 
-  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { newline: '\n' });
+  const lines = text.replace(/\r\n?/g, '\n');
+  // Given the whole text, Papa reads all of it for each wrong delimiter that meets a quote.
+  const { delimiter } = Papa.parse(lines.slice(0, DELIMITER_SAMPLE), { newline: '\n', preview: 1 }).meta;
+  const { data, errors } = Papa.parse<string[]>(lines, { newline: '\n', delimiter });
   // An unclosed quote swallows the rows after it.
   const broken = errors.find(({ type }) => type === 'Quotes');
   if (broken) throw new UnreadableFile({ code: 'brokenQuotes', row: (broken.row ?? 0) + 1 });

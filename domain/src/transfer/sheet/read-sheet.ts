@@ -6,7 +6,7 @@ import type { Layout } from './find-tables';
 import type { Vocabulary } from './heading';
 import { lineValues, type SheetValue } from './line-values';
 import { ASKED, type DateAnswers, type DateQuestion, type DateSettler, dateSettler } from './settle-dates';
-import { type CellText, type Corrections, type ExamHead, tableLines } from './table-lines';
+import { type CellText, type Corrections, type ExamHead, type SkippedLine, tableLines } from './table-lines';
 
 export interface SheetExam {
   readonly key: string;
@@ -25,8 +25,7 @@ export interface Sheet {
   readonly exams: readonly SheetExam[];
   readonly problems: readonly CellProblem[];
   readonly questions: readonly DateQuestion[];
-  /** Totals, averages and notes, by row or column number. */
-  readonly skippedLines: readonly number[];
+  readonly skippedLines: readonly SkippedLine[];
   readonly unusedHeadings: readonly string[];
 }
 

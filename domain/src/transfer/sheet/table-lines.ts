@@ -36,6 +36,12 @@ export interface TableLine {
   cell(column: number): Cell;
 }
 
+/** A total, an average or a note, or a line that the student has left out. */
+export interface SkippedLine {
+  readonly line: number;
+  readonly text: string;
+}
+
 const SUMMARY =
   /^(?:.{0,6}(?:平均点?|合計点?|最[高低大小][点値]?|目標点?)|[小総]?計|中央値|標準偏差|前回[比差]|差|伸び|[得正][点答]率|順位|備考|メモ|コメント|notes?|remarks?|(?:grand|sub)?totals?|sum|average|avg|mean|median|max|min|best|target)[:：]?$/;
 
@@ -57,13 +63,18 @@ function headOf(table: Table, line: Line, above: ExamHead | undefined): ExamHead
   const own = fields.name === undefined ? examType || date : unguardText(line.text(fields.name));
   const name = own && round ? `${own} ${round}` : own;
   const spansLines = fields.subject !== undefined || fields.measure !== undefined;
-  const continues = (!name || name === above?.name.text) && (!date || (!name && date === above?.date.text));
-  if (above && spansLines && continues) return above;
+  const repeat = line.text(fields.repeat);
+  if (above && spansLines) {
+    const same = (own: string, earlier: string): boolean => !own || own === earlier;
+    const describesItself = name && date;
+    const sameKind = !describesItself || (examType === above.examType && repeat === above.repeat);
+    if (same(name, above.name.text) && same(date, above.date.text) && sameKind) return above;
+  }
   return {
     name: { text: name, cell: line.cell(fields.name ?? fields.date ?? 0) },
     date: { text: date, cell: line.cell(fields.date ?? 0) },
     examType,
-    repeat: line.text(fields.repeat),
+    repeat,
   };
 }
 
@@ -74,16 +85,16 @@ function fullMarksOf(table: Table, line: Line): [number, number][] {
   });
 }
 
-/** Sorts a table's lines into exams, 満点 lines, and totals or notes, whose numbers are returned as `skipped`. */
+/** Sorts a table's lines into exams, 満点 lines, and totals or notes, which are skipped. */
 export function tableLines(
   layout: Layout,
   table: Table,
   corrections: Corrections,
-): { lines: TableLine[]; skipped: number[] } {
+): { lines: TableLine[]; skipped: SkippedLine[] } {
   const { fields } = table;
   const corrected = Object.keys(corrections.cells ?? {}).length > 0 ? corrections.cells : undefined;
   const lines: TableLine[] = [];
-  const skipped: number[] = [];
+  const skipped: SkippedLine[] = [];
   // The first 満点 line also covers the lines above it; a later one covers those below it.
   let fullMarks = new Map<number, number>();
 
@@ -103,15 +114,21 @@ export function tableLines(
     const caption = undated ? text(fields.name) || text(fields.date) || title || '' : '';
     const isNote = filled.length === 1 && undated && !/^[\d０-９.]+$/.test(filled[0] ?? '');
     const statesFullMarks =
-      measureOf(caption) === 'full' && (fields.measure === undefined || !lines.length || !!text(fields.name));
-    if (corrections.leftOut?.includes(index + 1) || isNote || (!statesFullMarks && SUMMARY.test(nameKey(caption)))) {
-      skipped.push(index + 1);
+      undated &&
+      measureOf(caption) === 'full' &&
+      (fields.measure === undefined || !lines.length || !!text(fields.name));
+    if (
+      corrections.leftOut?.includes(index + 1) ||
+      isNote ||
+      (undated && !statesFullMarks && SUMMARY.test(nameKey(caption)))
+    ) {
+      skipped.push({ line: index + 1, text: text(fields.name) || (filled[0] ?? '') });
     } else if (statesFullMarks) {
       if (fullMarks.size > 0) fullMarks = new Map();
       for (const [column, marks] of fullMarksOf(table, line)) fullMarks.set(column, marks);
     } else {
       const measure = text(fields.measure) ? (measureOf(text(fields.measure)) ?? 'other') : undefined;
-      lines.push({ ...line, table, measure, fullMarks, head: headOf(table, line, lines.at(-1)?.head) });
+      lines.push({ cell, text, table, measure, fullMarks, head: headOf(table, line, lines.at(-1)?.head) });
     }
   }
   return { lines, skipped };

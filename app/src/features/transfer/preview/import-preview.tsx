@@ -3,15 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
 import { Confirm } from '../../../ui/dialog';
-import { Disclosure } from '../../../ui/disclosure';
 import { Headline } from '../../../ui/headline';
 import { Columns } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
-import { Panel } from '../../../ui/section';
+import { Panel, Section } from '../../../ui/section';
 import { Caption, Text } from '../../../ui/text';
 import { CellProblems } from './cell-problems';
-import { lineName } from './cell-words';
+import { lineName, shortened } from './cell-words';
 import { DateQuestions } from './date-questions';
 import { AddedResults, DifferingResults } from './result-lists';
 import { AssumedFullMarks, SubjectMatches } from './subject-matches';
@@ -31,18 +30,25 @@ export function ImportPreview({ opened, onChange, onImport, onClose }: ImportPre
   const { plan, ready } = preview;
   const { sheet, context } = opened;
   const parts = { opened, plan, onChange };
+  // Until its date is settled, an exam cannot be told from one that is already recorded.
+  const count = (plan.ready ? plan.added : sheet.exams).length;
   const hasWork = plan.added.length > 0 || plan.differing.some(({ changes }) => changes);
   const list = (items: readonly string[]): string =>
     [...items.slice(0, LISTED_MAX), ...(items.length > LISTED_MAX ? ['…'] : [])].join(t('common:listSeparator'));
-  const skipped = [...sheet.skippedLines.map((line) => lineName(sheet.examsIn, line, t)), ...sheet.unusedHeadings];
+  const skipped = [
+    ...sheet.skippedLines.map(({ line, text }) => `${lineName(sheet.examsIn, line, t)} (${shortened(text)})`),
+    ...sheet.unusedHeadings,
+  ];
   const unusual = plan.unusualDeviations.map(({ cell, text }) => `${text} (${cellName(cell)})`);
 
   const first = (
     <>
       <Panel>
         <Caption>{opened.name}</Caption>
-        <Headline value={String(plan.added.length)} suffix={t('preview.added', { count: plan.added.length })} />
-        <Text>{t('preview.others', { differing: plan.differing.length, unchanged: plan.unchanged })}</Text>
+        <Headline value={String(count)} suffix={t(plan.ready ? 'preview.added' : 'preview.found', { count })} />
+        {plan.ready && (
+          <Text>{t('preview.others', { differing: plan.differing.length, unchanged: plan.unchanged })}</Text>
+        )}
       </Panel>
       {!ready && <Notice kind="warning" message={t('preview.notReady')} />}
       {ready && !hasWork && (
@@ -60,9 +66,9 @@ export function ImportPreview({ opened, onChange, onImport, onClose }: ImportPre
       <DifferingResults {...parts} />
       <AddedResults {...parts} />
       {skipped.length > 0 && (
-        <Disclosure label={t('preview.skipped')} startsOpen>
+        <Section title={t('preview.skipped')} padded>
           <Caption>{list(skipped)}</Caption>
-        </Disclosure>
+        </Section>
       )}
     </>
   );
