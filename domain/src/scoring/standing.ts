@@ -1,6 +1,6 @@
 import type { Library } from '../records/library';
 import { memoizeByObject, memoizeLast } from '../records/memoize';
-import { allResults, allUniversities, type Result, tableOf, type University } from '../records/select';
+import { allResults, allUniversities, liveRecord, type Result, tableOf, type University } from '../records/select';
 import type { Sheet } from './sheet';
 import { type Verdict, verdictOf } from './verdict';
 
@@ -51,4 +51,11 @@ export const converts = (examType: string): boolean =>
 export function defaultBaseResult(library: Library): Result | undefined {
   const latest = (examType: string) => allResults(library).find((result) => result.data.examType === examType);
   return latest('commonTest') ?? latest('choiceMock');
+}
+
+/** The result asked for if it converts, or else the default, or else any that converts. */
+export function baseResultOf(library: Library, resultId: string | undefined): Result | undefined {
+  const asked = liveRecord(library.result, resultId);
+  if (asked && converts(asked.data.examType)) return asked;
+  return defaultBaseResult(library) ?? allResults(library).find((result) => converts(result.data.examType));
 }

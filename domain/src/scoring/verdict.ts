@@ -27,6 +27,10 @@ export type Verdict = { readonly target: number | null } & (
 
 export type Status = Verdict['status'];
 
+/** Whether the total is missing or could still be far off, so that nothing should be worked out from it. */
+export const isUnsettled = ({ status }: Verdict): boolean =>
+  status === 'incomplete' || status === 'requirementNotMet' || status === 'needsUpdate' || status === 'tooComplex';
+
 export function verdictOf(table: TableRules | undefined, sheet: Sheet, target: number | null): Verdict {
   const score = table ? scoreTable(table, sheet) : 'noTable';
   if (typeof score === 'string') return { status: score, score: null, target, margin: null };

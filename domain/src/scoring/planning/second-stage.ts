@@ -1,11 +1,13 @@
 import type { Library } from '../../records/library';
-import { allSubjects, tableOf } from '../../records/select';
+import { allResults, allSubjects, type Result, scoresOf, tableOf } from '../../records/select';
 import { FULL_MARKS_MAX } from '../../records/subject';
 import type { UniversityData } from '../../records/university';
 import { exact, percentOf, tidy } from '../exact';
 import { buildSheet, type Sheet, type SheetScore } from '../sheet';
 import type { Standing } from '../standing';
-import { fullTotalOf, type TableRules, unknownRules } from '../table-rules';
+import { guideOf } from '../subject-name';
+import { fullTotalOf, subjectIdsOf, type TableRules, unknownRules } from '../table-rules';
+import { isUnsettled } from '../verdict';
 import type { Goal } from './simulation';
 
 /** The passing total in points, raised to the tenth that a total can show. Null if unset or in an unknown unit. */
@@ -39,8 +41,7 @@ export function secondStageNeed(library: Library, standing: Standing): SecondSta
   const fullTotal = table ? fullTotalOf(table) : 0;
   if (!passingTotal) return { status: fullTotal > 0 ? 'noPassingTotal' : 'none' };
   if (status === 'needsUpdate') return { status };
-  if (status === 'tooComplex' || status === 'incomplete' || status === 'requirementNotMet')
-    return { status: 'waiting' };
+  if (isUnsettled(standing)) return { status: 'waiting' };
 
   const combinedFull = tidy(fullTotal + (score?.fullTotal ?? 0));
   const passing = passingPoints(passingTotal, combinedFull);
@@ -60,9 +61,16 @@ export function secondStageNeed(library: Library, standing: Standing): SecondSta
   };
 }
 
-/** Whether results of this type can go through a second-stage table. */
-export const countsForSecondStage = (examType: string): boolean =>
-  examType === 'secondStage' || examType === 'writtenMock' || examType === 'pastPaper';
+const WRITTEN = ['secondStage', 'writtenMock', 'pastPaper'];
+
+/** The second-stage results, written mocks and past papers that hold a score for one of the table's papers. */
+export function secondStageResults(library: Library, { slots }: TableRules): readonly Result[] {
+  const ids = subjectIdsOf(slots).flatMap((id) => [id, guideOf(library).of(id).ownId]);
+  return allResults(library).filter(
+    ({ id, data }) =>
+      WRITTEN.includes(data.examType) && ids.some((each) => scoresOf(library, id).get(each)?.data.raw != null),
+  );
+}
 
 /** Every paper at 0 out of the points that the table gives it, so that a split of the need reads in those points. */
 export function startingSheet(library: Library, { slots }: TableRules): Sheet {

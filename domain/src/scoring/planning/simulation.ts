@@ -11,7 +11,7 @@ export interface Goal {
   readonly carried?: TableScore | null;
 }
 
-export const totalToward = ({ carried }: Goal, score: TableScore): number =>
+export const totalToward = ({ carried }: Pick<Goal, 'carried'>, score: TableScore): number =>
   carried ? score.plus(carried) : score.total;
 
 export interface PlannedTotal {

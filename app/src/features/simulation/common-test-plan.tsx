@@ -1,0 +1,80 @@
+import { type Result, tableOf } from '@grade/domain/records/select';
+import { tidy } from '@grade/domain/scoring/exact';
+import { secondStageNeed } from '@grade/domain/scoring/planning/second-stage';
+import { sheetOf } from '@grade/domain/scoring/sheet';
+import type { Standing } from '@grade/domain/scoring/standing';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLibrary } from '../../data/use-workspace';
+import { formatPlain, formatPoints, formatSigned } from '../../i18n/format';
+import { Headline } from '../../ui/headline';
+import { Screen } from '../../ui/screen';
+import { Panel } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { totalText, VerdictReason, VerdictText } from '../../ui/verdict';
+import { CutOffLine } from './cut-off-line';
+import { NextStep } from './next-step';
+import { OtherUniversities } from './other-universities';
+import { PlanPage } from './plan-page';
+
+interface CommonTestPlanProps {
+  readonly standing: Standing;
+  readonly result: Result;
+  readonly choices: ReactNode;
+}
+
+export function CommonTestPlan({ standing, result, choices }: CommonTestPlanProps): ReactElement {
+  const { t } = useTranslation('simulation');
+  const library = useLibrary();
+  const { university, score, status, target, margin } = standing;
+  const sheet = sheetOf(library, result);
+  const table = tableOf(library, university.id, 'commonTest')?.data;
+  const need = secondStageNeed(library, standing);
+  const toScore = status === 'incomplete' && target !== null ? tidy(target - standing.score.total) : 0;
+
+  const summary = (
+    <>
+      {choices}
+      <Panel>
+        {margin === null ? (
+          <>
+            <VerdictText bold verdict={standing} />
+            {score && <Headline value={formatPoints(score.total)} suffix={`/ ${formatPlain(score.fullTotal)}`} />}
+          </>
+        ) : (
+          <>
+            <Text bold tone={margin >= 0 ? 'over' : 'ink'}>
+              {t(margin >= 0 ? 'reached' : 'gap')}
+            </Text>
+            <Headline value={margin >= 0 ? formatSigned(margin) : formatPoints(-margin)} suffix={t('points')} />
+            <Text>{t('now', { total: totalText(standing), target: formatPlain(target ?? 0) })}</Text>
+          </>
+        )}
+        <VerdictReason verdict={standing} library={library} />
+        {score && toScore > 0 && toScore <= score.pointsOpen && (
+          <Text>{t('stillToScore', { points: formatPoints(toScore) })}</Text>
+        )}
+        {need.status === 'commonTestOnly' && (
+          <Text>{t('againstPassing', { passing: formatPlain(need.passing), margin: formatSigned(need.margin) })}</Text>
+        )}
+        <CutOffLine standing={standing} />
+        <NextStep status={status} universityId={university.id} resultId={result.id} />
+      </Panel>
+    </>
+  );
+
+  if (!table || !score) return <Screen title={t('title')}>{summary}</Screen>;
+  return (
+    <PlanPage
+      key={`${university.id} ${result.id}`}
+      universityId={university.id}
+      resultId={result.id}
+      stage="commonTest"
+      table={table}
+      sheet={sheet}
+      target={margin === null ? null : target}
+      summary={summary}
+      effects={(planned) => <OtherUniversities exceptId={university.id} before={sheet} after={planned} />}
+    />
+  );
+}

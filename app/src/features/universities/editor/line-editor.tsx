@@ -1,0 +1,86 @@
+import { subjectsById } from '@grade/domain/records/select';
+import type { Stage } from '@grade/domain/records/university';
+import { editLine, englishPairOf, type Line, subjectsOfLine } from '@grade/domain/scoring/form/line';
+import { lineProblems } from '@grade/domain/scoring/form/line-problems';
+import type { SubjectGuide } from '@grade/domain/scoring/subject-guide';
+import Sliders from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLibrary } from '../../../data/use-workspace';
+import { Button, IconButton } from '../../../ui/button';
+import { FieldError } from '../../../ui/field';
+import { Inline, Stack } from '../../../ui/layout';
+import { PointsInput, type useNextDown } from '../../../ui/points-input';
+import { Rule } from '../../../ui/row';
+import { SubjectTab } from '../../../ui/subject-tab';
+import { Caption, Text } from '../../../ui/text';
+import { space } from '../../../ui/tokens';
+import type { LineWords } from '../use-line-words';
+import { Adjustment, EnglishRatio, HowCounted, PaperPicks } from './line-rules';
+
+interface LineEditorProps {
+  readonly line: Line;
+  readonly stage: Stage;
+  readonly guide: SubjectGuide;
+  readonly words: LineWords;
+  readonly input: ReturnType<ReturnType<typeof useNextDown>>;
+  readonly onChange: (line: Line) => void;
+  readonly onRemove: () => void;
+}
+
+/** One line of a table: its points, the choices that most guides vary, and every other rule one tap away. */
+export function LineEditor({ line, stage, guide, words, input, onChange, onRemove }: LineEditorProps): ReactElement {
+  const { t } = useTranslation('universities');
+  const subjects = useLibrary(subjectsById);
+  const problems = lineProblems(line);
+  const [open, setOpen] = useState(line.options.length === 0);
+  if (!open && (problems.options || problems.base || problems.factor || problems.atLeast)) setOpen(true);
+
+  const name = words.title(line);
+  const summary = words.summary(line);
+  const lead = subjectsOfLine(line)
+    .map(guide.of)
+    .find((facts) => facts.taken);
+  const rules = { line, guide, words, problems, onChange };
+
+  return (
+    <View style={styles.line}>
+      <Inline>
+        <SubjectTab subject={lead && subjects.get(lead.ownId)} />
+        <Stack gap="none" grow>
+          <Text>{name}</Text>
+        </Stack>
+        <PointsInput
+          {...input}
+          label={t(`line.${stage}`, { name })}
+          invalid={Boolean(problems.points)}
+          value={line.points}
+          onChangeText={(points) => onChange(editLine(line, { points }))}
+        />
+        <IconButton label={t('line.rules', { name })} icon={Sliders} expanded={open} onPress={() => setOpen(!open)} />
+      </Inline>
+      <Stack gap="s" style={styles.under}>
+        <FieldError error={words.problem(problems.points)} />
+        {summary ? <Caption>{summary}</Caption> : null}
+        {(open || line.method !== 'together') && <HowCounted {...rules} every={open} />}
+        {englishPairOf(line.options) && <EnglishRatio {...rules} />}
+        {open && (
+          <>
+            <PaperPicks {...rules} secondStage={stage === 'secondStage'} />
+            <Adjustment {...rules} />
+            <Inline>
+              <Button kind="danger" label={t('line.remove')} onPress={onRemove} />
+            </Inline>
+          </>
+        )}
+      </Stack>
+      <Rule />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: space.s },
+  under: { paddingLeft: space.s + 6 },
+});

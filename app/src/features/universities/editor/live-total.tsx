@@ -1,0 +1,35 @@
+import { numberIn } from '@grade/domain/scoring/form/line';
+import { sheetOf } from '@grade/domain/scoring/sheet';
+import { defaultBaseResult } from '@grade/domain/scoring/standing';
+import { fullTotalOf, type TableRules } from '@grade/domain/scoring/table-rules';
+import { verdictOf } from '@grade/domain/scoring/verdict';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLibrary } from '../../../data/use-workspace';
+import { formatPlain, formatPoints } from '../../../i18n/format';
+import { PinnedLine } from '../../../ui/pinned-line';
+import { Text } from '../../../ui/text';
+import { VerdictText } from '../../../ui/verdict';
+
+interface LiveTotalProps {
+  readonly rules: TableRules;
+  /** As typed. */
+  readonly target: string;
+}
+
+/** The full total, and the student's latest result through the table as it stands. */
+export function LiveTotal({ rules, target }: LiveTotalProps): ReactElement {
+  const { t } = useTranslation('universities');
+  const library = useLibrary();
+  const base = defaultBaseResult(library);
+  const verdict = base && verdictOf(rules, sheetOf(library, base), numberIn(target) || null);
+  return (
+    <PinnedLine>
+      <Text bold>{t('editor.fullTotal', { full: formatPlain(fullTotalOf(rules)) })}</Text>
+      {verdict?.score && <Text bold>{t('editor.yourScore', { total: formatPoints(verdict.score.total) })}</Text>}
+      {verdict && verdict.status !== 'noTable' && verdict.status !== 'noTarget' && (
+        <VerdictText verdict={verdict} size="caption" />
+      )}
+    </PinnedLine>
+  );
+}

@@ -1,0 +1,50 @@
+import { PRESETS } from '@grade/domain/catalog/presets';
+import { TEMPLATE_IDS, TEMPLATES } from '@grade/domain/catalog/templates';
+import type { Library } from '@grade/domain/records/library';
+import { liveRecord } from '@grade/domain/records/select';
+import { openForm, type Start, startFrom } from '@grade/domain/scoring/form/university-form';
+import { matchSubjects, withMatches } from '@grade/domain/scoring/sharing/match-subjects';
+import { guideOf } from '@grade/domain/scoring/subject-name';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLibrary } from '../../../data/use-workspace';
+import { useLanguage } from '../../../i18n/language';
+import { NotFound } from '../../../ui/not-found';
+import type { RouteProps } from '../../../ui/route';
+import { UniversityEditor } from './university-editor';
+
+export function UniversityEditorScreen({ route }: RouteProps<'UniversityEditor'>): ReactElement {
+  const { t } = useTranslation('universities');
+  const language = useLanguage();
+  const { id, from } = route.params ?? {};
+  const live = useLibrary((library) => liveRecord(library.university, id ?? from));
+  // Kept once seen, so that a delete on another device does not take the form away in mid-edit.
+  const seen = useRef(live);
+  seen.current = live ?? seen.current;
+  const university = seen.current;
+  const preset = PRESETS.find((each) => each.id === from);
+  const template = TEMPLATE_IDS.find((each) => each === from);
+  if ((id || from) && !university && !preset && !template) return <NotFound title={t('editor.editTitle')} />;
+
+  const presetNote = preset && t('start.presetNote', { source: preset.source[language] });
+  const startIn = (library: Library): Start => {
+    if (university)
+      return id ? startFrom(library, university) : { ...startFrom(library, university), priority: undefined };
+    if (template) return { tables: { commonTest: { slots: TEMPLATES[template] } } };
+    if (!preset) return {};
+    const shared = { heading: preset.heading[language], tables: preset.tables, typedSubjects: [] };
+    const { tables } = withMatches(shared, matchSubjects(shared, guideOf(library)));
+    return { data: { ...shared.heading, note: presetNote }, tables };
+  };
+
+  const draftKey = id ? `university:${id}` : `university:new:${from ?? ''}`;
+  return (
+    <UniversityEditor
+      key={draftKey}
+      draftKey={draftKey}
+      university={id ? university : undefined}
+      open={(library) => openForm(library, startIn(library))}
+      notice={presetNote ?? (template && t('start.templateNote'))}
+    />
+  );
+}
