@@ -130,6 +130,16 @@ describe('leaving', () => {
     expect(phone.device.databases.names()).toEqual([]);
   });
 
+  it('can erase the records that a refused token left behind', async () => {
+    const phone = await connect(stage);
+    const tablet = await connect(stage, phone.credentials.email);
+    await (await tablet.session()).changePassword(PASSWORD, 'a newer password');
+    await phone.sync();
+    await signedOut(phone, 'refused');
+    await Object(phone.state()).erase();
+    expect(phone.device.databases.names()).toEqual([]);
+  });
+
   it('removes at the next start a database that could not be removed', async () => {
     const phone = await connect(stage);
     vi.spyOn(phone.device.databases, 'remove').mockRejectedValueOnce(new Error('locked'));

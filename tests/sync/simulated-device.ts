@@ -58,7 +58,12 @@ export class SimulatedDevice {
     // Small pages, so that a pull can break off half-way.
     const response = await world.fetch(url.replace(/limit=\d+/, `limit=${world.chance(30) ? 3 : 1000}`), init);
     if (path === '/sync/pull' && response.ok && (await response.clone().json()).reset) world.note('reset', this.name);
-    await mishap('lost reply');
+    await mishap('lost reply').catch(async (error) => {
+      if (path === '/sync/push' && response.ok) {
+        world.ledger.lostAnswer(JSON.parse(String(init.body)).records, (await response.json()).results);
+      }
+      throw error;
+    });
     return response;
   }
 
@@ -87,6 +92,7 @@ export class SimulatedDevice {
       await this.restart();
     }
     await this.reportReplaced();
+    return done;
   }
 
   /** The list goes with the database at a sign-out, so the oracle is shown it after each sync. */
@@ -101,8 +107,8 @@ export class SimulatedDevice {
     await this.sync();
     const before = this.world.stormy;
     this.world.stormy = false;
-    await this.sync();
-    const left = await this.session?.signOut();
+    // Offline, a device cannot learn that a restore has left it with the only copy.
+    const left = (await this.sync()) && (await this.session?.signOut());
     this.world.stormy = before;
     if (left) {
       this.knowsTime = this.skew === 0;

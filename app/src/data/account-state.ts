@@ -11,6 +11,8 @@ export interface SignedOut {
   readonly reason: SignedOutReason;
   /** The address of a refused sign-in. */
   readonly email?: string | null;
+  /** Removes a refused sign-in's records, for a student who is leaving a shared computer. */
+  readonly erase?: () => Promise<void>;
   /** Set when a sign-in found the records of an earlier account of its address, and waits to hear their fate. */
   readonly takeOver?: (take: boolean) => Promise<void>;
 }

@@ -49,6 +49,14 @@ export function createAccounts(device: Device): Accounts {
     await closing?.close().catch(() => undefined);
   }
 
+  const erase = (database: string): Promise<void> =>
+    inTurn(async () => {
+      if (current) return;
+      copies.abandon(database);
+      show({ phase: 'signedOut', reason: 'signedOut' });
+      await copies.sweep();
+    });
+
   async function open(signIn: Session): Promise<void> {
     show({ phase: 'opening' });
     try {
@@ -60,7 +68,11 @@ export function createAccounts(device: Device): Accounts {
           const keepsRecords = reason === 'refused';
           if (!keepsRecords) copies.abandon(database);
           await forgetSignIn(device);
-          show({ phase: 'signedOut', reason, ...(keepsRecords && { email: signIn.user.email }) });
+          show({
+            phase: 'signedOut',
+            reason,
+            ...(keepsRecords && { email: signIn.user.email, erase: () => erase(database) }),
+          });
           await closeCurrent();
           await copies.sweep();
         });

@@ -19,6 +19,8 @@ export const ja = {
   notAddress: 'grades.example.com のように入力してください',
   continueWith: '{{provider}}で続ける',
   refused: 'もう一度ログインしてください。この端末の記録と未送信の変更は残っています。',
+  erase: 'この端末から記録を消去',
+  eraseWarning: 'この端末にしかない記録と未送信の変更は失われます。元には戻せません。',
   accountDeleted: 'アカウントは削除されました。この端末の記録も消去しました。',
   forgot: {
     title: 'パスワードを忘れた場合',
@@ -37,7 +39,6 @@ export const ja = {
     explain: '同じメールアドレスの以前のアカウントの記録が、この端末に残っています。このアカウントに引き継ぎますか？',
     take: '記録を引き継ぐ',
     discard: '引き継がずに消去',
-    confirm: '以前の記録をこの端末から消去します。元には戻せません。',
   },
   error: {
     offline: 'インターネットに接続してから、もう一度お試しください。',
@@ -72,6 +73,8 @@ export const en: Translation<typeof ja> = {
   notAddress: 'Enter an address such as grades.example.com',
   continueWith: 'Continue with {{provider}}',
   refused: 'Please sign in again. Your records and unsent changes are still on this device.',
+  erase: 'Erase them from this device',
+  eraseWarning: "Records and changes that only this device holds will be lost. This can't be undone.",
   accountDeleted: 'The account was deleted, and its records are gone from this device.',
   forgot: {
     title: 'Forgot your password?',
@@ -90,7 +93,6 @@ export const en: Translation<typeof ja> = {
     explain: 'Records from an earlier account with this address are still on this device. Take them into this account?',
     take: 'Take my records',
     discard: 'Erase them and start empty',
-    confirm: "The earlier records will be erased from this device. This can't be undone.",
   },
   error: {
     offline: 'This needs a connection. Connect and try again.',

@@ -27,7 +27,9 @@ async function mergePage(transaction: Transaction, page: PullResponse, trip: Tri
   const { driver } = transaction;
   const serverTime = Date.parse(page.serverTime);
   const clockOffset = offsetAfter(transaction.progress.clockOffset, serverTime, trip);
-  await settleStamps(transaction, trip.answered + clockOffset);
+  // A clock that proved right may stamp an edit made while the answer travelled. One that did not gets no such credit.
+  const clockHeld = clockOffset === transaction.progress.clockOffset;
+  await settleStamps(transaction, clockHeld ? trip.answered + clockOffset : serverTime);
   if (page.reset) await queueEverything(transaction);
 
   const stored = await findRows(driver, page.records.map(keyOf));

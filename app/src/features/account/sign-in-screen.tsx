@@ -7,6 +7,7 @@ import { Panel } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { AccountPage } from './account-page';
 import { CredentialsForm } from './credentials-form';
+import { EraseButton } from './erase-button';
 import { PlatformButtons } from './platform-buttons';
 import { TakeOverQuestion } from './take-over-question';
 import { useAuthOptions } from './use-auth-options';
@@ -15,7 +16,7 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation('account');
   const accounts = useAccounts();
   const state = useAccountState();
-  const { reason, email, takeOver }: Partial<SignedOut> = state.phase === 'signedOut' ? state : {};
+  const { reason, email, erase, takeOver }: Partial<SignedOut> = state.phase === 'signedOut' ? state : {};
   const [serverUrl, setServerUrl] = useState(accounts.serverUrl);
   const options = useAuthOptions(serverUrl);
   const chooseServer = (address: string): void => {
@@ -28,7 +29,9 @@ export function SignInScreen(): ReactElement {
   return (
     <AccountPage>
       {reason === 'refused' || reason === 'accountDeleted' ? (
-        <Notice kind={reason === 'refused' ? 'warning' : 'info'} message={t(reason)} />
+        <Notice kind={reason === 'refused' ? 'warning' : 'info'} message={t(reason)}>
+          {erase && <EraseButton kind="plain" label={t('erase')} erase={erase} />}
+        </Notice>
       ) : (
         <Panel>
           <Text size="title" bold>
@@ -36,7 +39,13 @@ export function SignInScreen(): ReactElement {
           </Text>
         </Panel>
       )}
-      <CredentialsForm email={email ?? ''} serverUrl={serverUrl} onServer={chooseServer} canMail={options?.mail} />
+      <CredentialsForm
+        key={email}
+        email={email ?? ''}
+        serverUrl={serverUrl}
+        onServer={chooseServer}
+        canMail={options?.mail}
+      />
       <PlatformButtons providers={options?.providers ?? []} />
     </AccountPage>
   );
