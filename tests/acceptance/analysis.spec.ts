@@ -88,10 +88,10 @@ test.describe('with a few results', { tag: '@analysis' }, () => {
   });
 
   test('the total passes over a one-subject paper, and filters narrow the table and comments', async ({ page }) => {
-    await expect(text(page, '+7.5 on the one before')).toBeVisible();
+    await expect(text(page, '+7.5 from previous')).toBeVisible();
     await expect(examsInTable(page)).toHaveCount(4);
     await radio(page, 'Deviation').click();
-    await expect(text(page, '+3.0 on this provider’s last')).toBeVisible();
+    await expect(text(page, '+3.0 from this provider’s previous')).toBeVisible();
 
     await choose(page, 'Provider', '河合塾');
     await expect(examsInTable(page)).toHaveText([/京大入試オープン/, /春の模試/]);
@@ -114,8 +114,15 @@ test.describe('with a few results', { tag: '@analysis' }, () => {
     await expect(text(page, 'Target 120')).toBeVisible();
 
     await radio(page, 'Balance').click();
-    await expect(text(page, 'the one before: 夏の模試')).toBeVisible();
+    await expect(text(page, '(the upright mark): 26 Jul 2026, 夏の模試')).toBeVisible();
     await expect(text(page, /^\+20\.0$/)).toBeVisible();
+  });
+
+  test('a plan is shared as it was typed', async ({ page }) => {
+    await page.goto('/simulation');
+    await page.getByRole('textbox', { name: /京大数学/ }).fill('3');
+    await button(page, 'Save and share').click();
+    await expect(page.getByRole('img', { name: /^Preview: Choice \d.*201\.0, \/ 300, \+1\.0 reached/ })).toBeVisible();
   });
 
   test("a result's image is downloaded where the browser cannot share files", async ({ page }) => {

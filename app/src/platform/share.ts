@@ -8,7 +8,8 @@ export type ShareOutcome = 'handedOver' | 'downloaded';
 export async function shareDrawing(view: View, fileName: string): Promise<ShareOutcome> {
   // The file is not released afterwards: on Android the receiving app may still be reading it when the sheet closes.
   // view-shot clears its files when the app ends, and iOS clears its temporary folder.
-  const file = await captureRef(view, { format: 'png', result: 'tmpfile', fileName });
+  // Without `useRenderInContext`, iOS gives a blank image of a tall view and reports success.
+  const file = await captureRef(view, { format: 'png', result: 'tmpfile', fileName, useRenderInContext: true });
   await shareAsync(file, { mimeType: 'image/png', UTI: 'public.png' });
   return 'handedOver';
 }

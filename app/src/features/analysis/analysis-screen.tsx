@@ -5,11 +5,13 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLibrary } from '../../data/use-workspace';
 import { Button } from '../../ui/button';
-import { Columns, Stack } from '../../ui/layout';
+import { Stack, useIsWide } from '../../ui/layout';
 import { EmptyState, Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { space } from '../../ui/tokens';
 import { Comments } from './comments';
 import { Figure } from './figure';
 import { ResultsTable } from './results-table';
@@ -22,6 +24,7 @@ export function AnalysisScreen(): ReactElement {
   const { t } = useWording();
   const navigation = useNavigation();
   const library = useLibrary();
+  const wide = useIsWide();
   const [view, setView] = useState<AnalysisView>({ kind: 'total', measure: 'percent' });
   const analysis = useMemo(() => analyse(library, view), [library, view]);
   // The graph is drawn first. The table and comments, which start below a phone's screen, follow it.
@@ -57,8 +60,10 @@ export function AnalysisScreen(): ReactElement {
 
   const graph = (
     <Stack>
-      <ViewChoice {...controls} />
-      <Filters {...controls} />
+      <Stack style={wide && styles.oneLine}>
+        <ViewChoice {...controls} />
+        <Filters {...controls} />
+      </Stack>
       <Figure {...controls} />
       <SubjectChips {...controls} />
       {matching > RECENT_RESULTS && (
@@ -81,8 +86,13 @@ export function AnalysisScreen(): ReactElement {
 
   return (
     <Screen wide title={t('title')} actions={share}>
-      <Columns first={graph} second={table} />
+      {graph}
+      {table}
       {listed && <Comments results={listed.results} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.xxl },
+});

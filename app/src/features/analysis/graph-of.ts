@@ -77,7 +77,7 @@ function subjectsGraph(subjectLines: readonly SubjectLine[], measure: Measure, w
   const lines = subjectLines.map(({ subject, series }, index) => {
     const pen = { color: subjectColor(subject, scheme), marker: cohorts ? undefined : index };
     const latest = latestOf(series);
-    const label = `${names.subject(subject)} ${latest ? valueText(latest.value, measure) : ''}`;
+    const label = names.subject(subject) + (latest ? ` · ${valueText(latest.value, measure)}` : '');
     return { series, penOf: (strand: string) => cohorts?.penOf(strand, pen.color) ?? pen, entry: { label, pen } };
   });
   const legend = [...lines.map(({ entry }) => entry), ...(cohorts?.legend(COLORS[scheme].pencil) ?? [])];

@@ -22,7 +22,8 @@ import { valueText } from './wording';
 
 const FIRST_ROWS = 8;
 const MORE_ROWS = 20;
-const CELL_WIDTH = 70;
+/** Room for 政治・経済, or for Mathematics, unbroken. */
+const CELL_WIDTH = { ja: 70, en: 86 } as const;
 
 /** The subjects on the graph come first, beside the exam's name. */
 function columnsOf({ figure, subjects }: Analysis): readonly Subject[] {
@@ -31,11 +32,11 @@ function columnsOf({ figure, subjects }: Analysis): readonly Subject[] {
 }
 
 export const ResultsTable = memo(function ResultsTable({ analysis }: { readonly analysis: Analysis }) {
-  const { t, scheme } = useWording();
+  const { t, scheme, language } = useWording();
   const styles = useStyles();
   const sticky = useStickyColumn();
   const [shown, setShown] = useState(FIRST_ROWS);
-  const cell = [styles.cell, { width: scaled(CELL_WIDTH * useWindowDimensions().fontScale) }];
+  const cell = [styles.cell, { width: scaled(CELL_WIDTH[language] * useWindowDimensions().fontScale) }];
   const library = useLibrary();
   const { measure } = analysis;
   const subjects = columnsOf(analysis);

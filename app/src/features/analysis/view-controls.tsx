@@ -4,7 +4,7 @@ import type { Library } from '@grade/domain/records/library';
 import { allResults, allUniversities } from '@grade/domain/records/select';
 import type { ReactElement } from 'react';
 import { Chip, Choice } from '../../ui/chips';
-import { Inline } from '../../ui/layout';
+import { Inline, useIsWide } from '../../ui/layout';
 import { Select } from '../../ui/select';
 import { universityTitle } from '../../ui/standing';
 import { SubjectTab } from '../../ui/subject-tab';
@@ -33,9 +33,10 @@ export function ViewChoice({ analysis, onChange }: ControlProps): ReactElement {
 export function Filters({ library, analysis: { filter }, onChange }: ControlProps): ReactElement {
   const { t } = useWording();
   const { examTypes, providers } = filterChoices(allResults(library));
+  const wide = useIsWide();
   const all = { value: '', label: t('common:all') } as const;
   return (
-    <Inline align="top">
+    <Inline align="top" style={wide && { flexGrow: 1, flexBasis: 320 }}>
       <Select
         grow
         label={t('examType')}

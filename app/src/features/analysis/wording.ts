@@ -27,7 +27,7 @@ export const valueText = (value: number, measure: Measure): string =>
   formatPoints(value) + (measure === 'percent' ? '%' : '');
 
 export const figureTitle = ({ figure, measure }: Analysis, { t }: Wording): string =>
-  t(`figure.${figure.kind}`, { measure: t(`measure.${measure}`) });
+  t(`figure.${figure.kind}`, { measure: t(`measure.${measure}`).toLowerCase() });
 
 export const nameAndDate = (result: Result, { names, language }: Wording): { name: string; date: string } => ({
   name: names.result(result),

@@ -4,6 +4,8 @@ import { suggestSplit } from '@grade/domain/scoring/planning/suggest-split';
 import type { TableScore } from '@grade/domain/scoring/score-table';
 import type { Sheet } from '@grade/domain/scoring/sheet';
 import type { TableRules } from '@grade/domain/scoring/table-rules';
+import { useNavigation } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,6 +30,8 @@ interface PlanPageProps extends PlanKey {
   readonly carried?: TableScore | null;
   /** Every paper starts at 0, so a gain is the mark to aim for. */
   readonly fromZero?: boolean;
+  /** In the second stage, the common-test result that `carried` comes from. */
+  readonly commonId?: string;
   readonly summary: ReactNode;
   readonly effects?: (planned: Sheet) => ReactNode;
 }
@@ -39,6 +43,7 @@ export function PlanPage({
   target,
   carried,
   fromZero = false,
+  commonId,
   summary,
   effects,
   ...key
@@ -50,6 +55,11 @@ export function PlanPage({
     return { goal, rows: planRows(table, sheet), now: simulate(goal, sheet), split: suggestSplit(goal, sheet) };
   }, [table, sheet, target, carried]);
   const plan = usePlan(key, rows);
+  const navigation = useNavigation();
+  const saveAndShare = async (): Promise<void> => {
+    const params = { of: 'plan', universityId: key.universityId, resultId: key.resultId } as const;
+    if (await plan.save()) navigation.navigate('Share', { ...params, ...(commonId && { commonId }) });
+  };
 
   const plannedSheet = withGains(sheet, plan.gains);
   const planned = simulate(goal, plannedSheet);
@@ -114,6 +124,7 @@ export function PlanPage({
       wide
       title={t('title')}
       pinned={(target !== null || hasGains) && pinned}
+      actions={<Button kind="plain" icon={Share} label={t('saveAndShare')} onPress={() => void saveAndShare()} />}
       footer={<Button grow kind="primary" label={t('save')} onPress={() => void plan.save()} />}
     >
       <Columns first={summary} second={gains} />

@@ -114,6 +114,7 @@ export function SecondStagePlan({ standing, result, table, choices }: SecondStag
       sheet={sheet}
       target={passing}
       carried={carried}
+      commonId={result.id}
       fromZero={!second}
       summary={summary}
     />

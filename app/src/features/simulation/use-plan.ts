@@ -26,7 +26,8 @@ export interface Plan {
   type(subjectId: string, text: string): void;
   replace(gains: Gains): void;
   discard(): void;
-  save(): Promise<void>;
+  /** Answers whether the plan was stored. */
+  save(): Promise<boolean>;
 }
 
 const asTyped = (gains: Gains): Typed =>
@@ -64,11 +65,15 @@ export function usePlan({ universityId, resultId, stage }: PlanKey, rows: readon
     type: (subjectId, text) => form.setValue('typed', { ...form.getValues('typed'), [subjectId]: text }),
     replace: (next) => form.setValue('typed', asTyped(next)),
     async save() {
-      if (rows.some(errorOf)) return showToast({ message: t('common:fixFields'), error: true });
+      if (rows.some(errorOf)) {
+        showToast({ message: t('common:fixFields'), error: true });
+        return false;
+      }
       const changes = savePlan(workspace.library.getState(), universityId, resultId, gains);
-      if (!(await save(() => workspace.write(changes, { discardDraft: draftKey })))) return;
+      if (!(await save(() => workspace.write(changes, { discardDraft: draftKey })))) return false;
       discard();
       showToast({ message: t('saved') });
+      return true;
     },
   };
 }

@@ -1,6 +1,7 @@
 import { hiddenNames, TYPED_NAMES } from '@grade/domain/progress/share-names';
 import { exam, libraryOf, record, subject, university } from '@grade/domain/progress/testing/library-of';
-import { planId } from '@grade/domain/records/ids';
+import { planId, weightTableId } from '@grade/domain/records/ids';
+import { withRecords } from '@grade/domain/records/library';
 import { createInstance } from 'i18next';
 import { describe, expect, test } from 'vitest';
 import { NAMESPACES as TEXTS } from '../../../i18n/namespaces';
@@ -30,13 +31,13 @@ const gains = { [subject('京大数学').id]: 3 };
 const plan = record('plan', planId(universityId, resultId), { universityId, baseResultId: resultId, gains });
 const library = libraryOf(kyoto, mock('2026-05-01', 70), latest, [plan]);
 
-function wordsOn(params: ShareParams, hide: boolean, language: 'ja' | 'en' = 'en') {
+function wordsOn(params: ShareParams, hide: boolean, language: 'ja' | 'en' = 'en', from = library) {
   const i18n = createInstance();
   const resources = { [language]: Object.fromEntries(NAMESPACES.map((name) => [name, TEXTS[name][language]])) };
   void i18n.init({ lng: language, resources, initAsync: false, interpolation: { escapeValue: false } });
   const t = i18n.getFixedT(language, NAMESPACES);
-  const names = hide ? hiddenNames(library, standIns(t)) : TYPED_NAMES;
-  const card = cardFor(library, params, { t, names, language, scheme: 'light' });
+  const names = hide ? hiddenNames(from, standIns(t)) : TYPED_NAMES;
+  const card = cardFor(from, params, { t, names, language, scheme: 'light' });
   return card && textsOf(drawCard(card, '', { colors: COLORS.light, language }).shapes).join('|');
 }
 
@@ -83,6 +84,29 @@ test('a plan is re-scored through the table', () => {
   for (const kept of ['京都大学 工学部 特色入試', '201.0|/ 300|+1.0 reached', '195.0 / 300|Now', '63 / 100|+3']) {
     expect(words).toContain(kept);
   }
+});
+
+test('a plan for the second stage is added to the common test, from a written result or from zero', () => {
+  const written = exam('2026-08-01', { 阪大数学: 40 }, { examType: 'writtenMock' });
+  const [writtenId, paperId] = [written[0]!.id, subject('阪大数学').id];
+  const slots = [{ points: 500, options: [{ [paperId]: 1 }] }];
+  const planOn = (baseResultId: string, gain: number) =>
+    record('plan', planId(universityId, baseResultId), { universityId, baseResultId, gains: { [paperId]: gain } });
+  const both = withRecords(library, [
+    ...written,
+    record('university', universityId, {
+      name: '京都大学',
+      targetScore: 200,
+      passingTotal: { value: 450, unit: 'points' },
+    }),
+    record('weightTable', weightTableId(universityId, 'secondStage'), { universityId, stage: 'secondStage', slots }),
+    planOn(writtenId, 12),
+    planOn(resultId, 250),
+  ]);
+  const from = (baseId: string) =>
+    wordsOn({ of: 'plan', universityId, resultId: baseId, commonId: resultId }, true, 'en', both);
+  expect(from(writtenId)).toMatch(/455\.0\|\/ 800\|\+5\.0 reached.*395\.0 \/ 800\|Now.*52 \/ 100/);
+  expect(from(resultId)).toMatch(/445\.0\|\/ 800\|−5\.0 short.*250 \/ 500/);
 });
 
 test('an address that names nothing gives no image', () => {

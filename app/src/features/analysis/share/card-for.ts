@@ -12,7 +12,8 @@ export interface ShareParams extends ViewParams {
   of: 'analysis' | 'result' | 'plan';
   /** For a plan, which is drawn as it was last saved, its base result. */
   resultId?: string;
-  stage?: string;
+  /** Only for a plan of the second stage: the common-test result that it is added to. */
+  commonId?: string;
 }
 
 /** Null when what the address names is gone, or has no figures. */
@@ -23,7 +24,7 @@ export function cardFor(library: Library, params: ShareParams, wording: Wording)
     case 'result':
       return result ? resultCard(library, result, wording) : null;
     case 'plan':
-      return result && university ? planCard(library, university, result, params.stage, wording) : null;
+      return result && university ? planCard(library, university, result, params.commonId, wording) : null;
     default:
       return analysisCard(library, analyse(library, viewOfParams(library, params)), wording);
   }

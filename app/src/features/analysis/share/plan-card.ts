@@ -1,92 +1,123 @@
 import type { Library } from '@grade/domain/records/library';
-import { type Result, subjectsById, tableOf, type University } from '@grade/domain/records/select';
+import { liveRecord, type Result, subjectsById, tableOf, type University } from '@grade/domain/records/select';
 import { tidy } from '@grade/domain/scoring/exact';
-import { capOf, papersInPlay, savedGains } from '@grade/domain/scoring/planning/gains';
-import { secondStageNeed } from '@grade/domain/scoring/planning/second-stage';
-import { type Goal, simulate } from '@grade/domain/scoring/planning/simulation';
-import { sheetOf } from '@grade/domain/scoring/sheet';
-import { defaultBaseResult, standingOf } from '@grade/domain/scoring/standing';
+import { capOf, type Gains, papersInPlay, savedGains, withGains } from '@grade/domain/scoring/planning/gains';
+import { secondStageNeed, startingSheet } from '@grade/domain/scoring/planning/second-stage';
+import { totalToward } from '@grade/domain/scoring/planning/simulation';
+import type { TableScore } from '@grade/domain/scoring/score-table';
+import { type Sheet, sheetOf } from '@grade/domain/scoring/sheet';
+import { standingOf } from '@grade/domain/scoring/standing';
+import type { TableRules } from '@grade/domain/scoring/table-rules';
+import { isUnsettled, verdictOf } from '@grade/domain/scoring/verdict';
 import { formatPlain, formatPoints } from '../../../i18n/format';
 import { subjectColor } from '../../../ui/subject-color';
 import type { Entry } from '../summary-of';
 import { nameAndDate, type Remark, universityText, verdictRemark, type Wording } from '../wording';
 import type { Card } from './card';
 
-function goalOf(library: Library, university: University, stage: string | undefined): Goal | null {
-  if (stage === 'secondStage') {
-    const commonTest = defaultBaseResult(library);
-    const need = commonTest && secondStageNeed(library, standingOf(library, university, sheetOf(library, commonTest)));
-    return need && 'goal' in need ? need.goal : null;
-  }
-  const table = tableOf(library, university.id, 'commonTest')?.data;
-  const target = university.data.targetScore;
-  return table && target !== null ? { table, target } : null;
+interface Setting {
+  readonly table: TableRules;
+  readonly sheet: Sheet;
+  readonly target: number | null;
+  /** The common test's total, in a plan for the second stage. */
+  readonly carried?: TableScore | null;
+  /** Every paper starts at 0, so there is no score of today to show. */
+  readonly fromZero?: boolean;
 }
 
-export function planCard(
-  library: Library,
-  university: University,
-  base: Result,
-  stage: string | undefined,
-  wording: Wording,
-): Card | null {
+function commonTestSetting(library: Library, university: University, base: Result): Setting | null {
+  const table = tableOf(library, university.id, 'commonTest')?.data;
+  return table ? { table, sheet: sheetOf(library, base), target: university.data.targetScore } : null;
+}
+
+function secondStageSetting(library: Library, university: University, base: Result, common: Result): Setting | null {
+  const table = tableOf(library, university.id, 'secondStage')?.data;
+  const standing = standingOf(library, university, sheetOf(library, common));
+  if (!table || isUnsettled(standing)) return null;
+  const need = secondStageNeed(library, standing);
+  const fromZero = base === common;
+  const sheet = fromZero ? startingSheet(library, table) : sheetOf(library, base);
+  return { table, sheet, target: 'goal' in need ? need.goal.target : null, carried: standing.score, fromZero };
+}
+
+interface Outcome {
+  readonly total: number;
+  readonly fullTotal: number;
+  readonly remark: Remark;
+}
+
+function outcomeOf({ table, target, carried }: Setting, sheet: Sheet, wording: Wording): Outcome | null {
+  const verdict = verdictOf(table, sheet, null);
+  if (!verdict.score) return null;
+  const total = totalToward({ carried }, verdict.score);
+  const margin = target === null || verdict.status !== 'noTarget' ? null : tidy(total - target);
+  const status = margin === null ? verdict.status : margin >= 0 ? 'reached' : 'short';
+  const fullTotal = tidy(verdict.score.fullTotal + (carried?.fullTotal ?? 0));
+  return { total, fullTotal, remark: verdictRemark({ status, margin }, wording) };
+}
+
+function paperEntries(library: Library, { table, sheet, fromZero }: Setting, gains: Gains, wording: Wording): Entry[] {
   const { t, names, scheme } = wording;
-  const goal = goalOf(library, university, stage);
-  const sheet = sheetOf(library, base);
-  const gains = savedGains(library, university.id, base.id);
-  const now = goal && simulate(goal, sheet);
-  const planned = goal && simulate(goal, sheet, gains);
-  if (!goal || !now || !planned) return null;
-
-  const fullTotal = tidy(now.score.fullTotal + (goal.carried?.fullTotal ?? 0));
-  const remarkOn = ({ score, margin }: typeof now): Remark => {
-    const settled = margin >= 0 ? 'reached' : 'short';
-    const status = !score.requirementMet ? 'requirementNotMet' : score.complete ? settled : 'incomplete';
-    return verdictRemark({ status, margin }, wording);
-  };
-  const totalEntry = (key: 'now' | 'planned', outcome: typeof now): Entry => ({
-    key,
-    label: t(`share.${key}`),
-    value: `${formatPoints(outcome.total)} / ${formatPlain(fullTotal)}`,
-    bar: { share: outcome.total / fullTotal, mark: goal.target / fullTotal },
-    detail: t('standing:target', { target: formatPlain(goal.target) }),
-    remark: remarkOn(outcome),
-  });
-
-  const papers = papersInPlay(goal.table, sheet).flatMap((mark): Entry[] => {
+  return papersInPlay(table, sheet).flatMap((mark): Entry[] => {
     const subject = subjectsById(library).get(mark.subjectId);
     if (!subject) return [];
     const { raw, fullMarks } = mark;
     const paper = { key: subject.id, label: names.subject(subject), color: subjectColor(subject, scheme) };
     if (raw === null) return [{ ...paper, value: t('standing:blank') }];
     const gain = Math.min(gains[subject.id] ?? 0, capOf(mark));
-    return [
-      {
-        ...paper,
-        value: `${formatPlain(raw + gain)} / ${fullMarks}`,
-        bar: { share: (raw + gain) / fullMarks, mark: gain ? raw / fullMarks : null },
-        detail: gain ? `${t('share.now')} ${formatPlain(raw)}` : undefined,
-        remark: gain ? { text: `+${formatPlain(gain)}`, tone: 'over' } : undefined,
-      },
-    ];
+    const planned = { ...paper, value: `${formatPlain(raw + gain)} / ${fullMarks}` };
+    const share = (raw + gain) / fullMarks;
+    if (fromZero || gain === 0) return [{ ...planned, bar: { share } }];
+    const remark = { text: `+${formatPlain(gain)}`, tone: 'over' } as const;
+    const detail = `${t('share.now')} ${formatPlain(raw)}`;
+    return [{ ...planned, bar: { share, mark: raw / fullMarks }, detail, remark }];
   });
+}
 
-  const hasPlan = papers.some(({ remark }) => remark);
+/** The plan as it was last saved. `commonId` makes it one for the second stage, added to that common-test result. */
+export function planCard(
+  library: Library,
+  university: University,
+  base: Result,
+  commonId: string | undefined,
+  wording: Wording,
+): Card | null {
+  const { t } = wording;
+  const common = liveRecord(library.result, commonId);
+  const setting = commonId
+    ? common && secondStageSetting(library, university, base, common)
+    : commonTestSetting(library, university, base);
+  if (!setting) return null;
+  const { table, sheet, target, fromZero } = setting;
+  const gains = savedGains(library, university.id, base.id);
+  const [now, planned] = [sheet, withGains(sheet, gains)].map((each) => outcomeOf(setting, each, wording));
+  if (!now || !planned) return null;
+
+  const totalEntry = (key: 'now' | 'planned', { total, fullTotal, remark }: Outcome): Entry => ({
+    key,
+    label: t(`share.${key}`),
+    value: `${formatPoints(total)} / ${formatPlain(fullTotal)}`,
+    bar: { share: total / fullTotal, mark: target === null ? null : target / fullTotal },
+    detail: target === null ? undefined : t('standing:target', { target: formatPlain(target) }),
+    remark,
+  });
+  const hasPlan = fromZero || papersInPlay(table, sheet).some(({ subjectId }) => gains[subjectId]);
+  const bases = [...new Set([common ?? base, base])].map((result) => t('share.base', nameAndDate(result, wording)));
+
   return {
     title: universityText(university, wording),
-    captions: [
-      t(goal.carried === undefined ? 'share.plan' : 'share.bothStages'),
-      t('share.base', nameAndDate(base, wording)),
-    ],
+    captions: [t(common ? 'share.bothStages' : 'share.plan'), ...bases],
     summary: {
       value: formatPoints(planned.total),
-      suffix: `/ ${formatPlain(fullTotal)}`,
-      remark: remarkOn(planned),
+      suffix: `/ ${formatPlain(planned.fullTotal)}`,
+      remark: planned.remark,
       caption: t(hasPlan ? 'share.planned' : 'share.now'),
     },
     sections: [
-      { entries: [totalEntry('now', now), ...(hasPlan ? [totalEntry('planned', planned)] : [])] },
-      { title: t(hasPlan ? 'share.gains' : 'share.scores'), entries: papers },
+      {
+        entries: [...(fromZero ? [] : [totalEntry('now', now)]), ...(hasPlan ? [totalEntry('planned', planned)] : [])],
+      },
+      { title: t(hasPlan ? 'share.gains' : 'share.scores'), entries: paperEntries(library, setting, gains, wording) },
     ],
   };
 }
