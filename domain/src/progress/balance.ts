@@ -17,8 +17,8 @@ export interface Balance {
 }
 
 /**
- * The latest result against the one before, subject by subject. One-subject results are passed over while there are
- * others, and deviations are set only against the same provider's.
+ * The latest result against the last one before it that shares a subject. One-subject results are passed over while
+ * there are others, and deviations are set only against the same provider's.
  */
 export function subjectBalance(library: Library, newestFirst: readonly Result[], measure: Measure): Balance | null {
   const subjects = allSubjects(library);
@@ -29,9 +29,11 @@ export function subjectBalance(library: Library, newestFirst: readonly Result[],
 
   const latest = newestFirst.find(counts);
   if (!latest) return null;
-  const previous = newestFirst.find(
-    (result) => result !== latest && counts(result) && (measure === 'percent' || cohortOf(result) === cohortOf(latest)),
-  );
+  const inLatest = subjects.filter((subject) => subjectValue(library, latest, subject, measure) !== null);
+  const compares = (result: Result): boolean =>
+    (measure === 'percent' || cohortOf(result) === cohortOf(latest)) &&
+    inLatest.some((subject) => subjectValue(library, result, subject, measure) !== null);
+  const previous = newestFirst.find((result) => result !== latest && counts(result) && compares(result));
 
   const rows = subjects.flatMap((subject): BalanceRow[] => {
     const value = subjectValue(library, latest, subject, measure);

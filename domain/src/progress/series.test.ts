@@ -110,12 +110,13 @@ describe('subject balance', () => {
       { physics: { raw: 55, deviation: 54 }, reading: { raw: 70, comment: ' 時間 ' } },
       { provider: 'A' },
     ),
+    exam('2026-05-20', { 二次数学: 40, 二次英語: 50 }, { examType: 'writtenMock' }),
     exam('2026-06-05', { physics: 10 }, pastPaper),
   );
   const rows = (measure: Measure) =>
     subjectBalance(library, allResults(library), measure)?.rows.map((row) => [row.subject.data.paper, row.change]);
 
-  test('sets the latest full result against the one before', () => {
+  test('sets the latest full result against the one before that shares a subject', () => {
     expect(rows('percent')).toEqual([
       ['physics', -5],
       ['reading', null],

@@ -23,7 +23,7 @@ import { valueText } from './wording';
 const FIRST_ROWS = 8;
 const MORE_ROWS = 20;
 /** Room for 政治・経済, or for Mathematics, unbroken. */
-const CELL_WIDTH = { ja: 70, en: 86 } as const;
+const CELL_WIDTH = { ja: 78, en: 86 } as const;
 
 /** The subjects on the graph come first, beside the exam's name. */
 function columnsOf({ figure, subjects }: Analysis): readonly Subject[] {
@@ -112,7 +112,7 @@ function ResultRow({ result, subjects, measure, sticky, cell }: ResultRowProps):
     <View role="row" style={styles.row}>
       <Animated.View role="rowheader" style={[styles.exam, sticky.style]}>
         <Touchable onPress={() => navigation.navigate('ResultDetail', { id: result.id })}>
-          <Text size="caption" tone="accent" bold numberOfLines={2}>
+          <Text size="caption" tone="accent" bold numberOfLines={3}>
             {result.data.name}
           </Text>
           <Caption>{formatDate(result.data.date, language)}</Caption>
