@@ -121,7 +121,7 @@ function valueLabels(geometry: ChartGeometry, colors: Colors): Shape[] {
   }));
 }
 
-export interface DrawnGraph extends Picture {
+interface DrawnGraph extends Picture {
   readonly geometry: ChartGeometry;
 }
 
