@@ -73,7 +73,7 @@ export const en: Translation<typeof ja> = {
   notAddress: 'Enter an address such as grades.example.com',
   continueWith: 'Continue with {{provider}}',
   refused: 'Please sign in again. Your records and unsent changes are still on this device.',
-  erase: 'Erase them from this device',
+  erase: 'Erase my records from this device',
   eraseWarning: "Records and changes that only this device holds will be lost. This can't be undone.",
   accountDeleted: 'The account was deleted, and its records are gone from this device.',
   forgot: {

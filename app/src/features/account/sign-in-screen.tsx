@@ -29,9 +29,7 @@ export function SignInScreen(): ReactElement {
   return (
     <AccountPage>
       {reason === 'refused' || reason === 'accountDeleted' ? (
-        <Notice kind={reason === 'refused' ? 'warning' : 'info'} message={t(reason)}>
-          {erase && <EraseButton kind="plain" label={t('erase')} erase={erase} />}
-        </Notice>
+        <Notice kind={reason === 'refused' ? 'warning' : 'info'} message={t(reason)} />
       ) : (
         <Panel>
           <Text size="title" bold>
@@ -47,6 +45,7 @@ export function SignInScreen(): ReactElement {
         canMail={options?.mail}
       />
       <PlatformButtons providers={options?.providers ?? []} />
+      {erase && <EraseButton kind="plain" label={t('erase')} erase={erase} />}
     </AccountPage>
   );
 }
