@@ -12,7 +12,7 @@ export function buildServer(): Promise<void> {
       const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
       await build({
         absWorkingDir: ROOT,
-        entryPoints: ['server/src/main.ts', 'server/src/scan/recognizer-proces*.ts'],
+        entryPoints: ['server/src/main.ts', 'server/src/scan/recognizer-process.ts'],
         entryNames: '[name]',
         outdir: SERVER_DIST,
         bundle: true,

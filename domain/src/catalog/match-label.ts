@@ -43,6 +43,9 @@ export function isTotalLabel(label: string): boolean {
 
 const meaningOf = (key: string): string => paperByKey.get(key)?.id ?? key;
 
+/** Equal for all names of one subject. */
+export const meaningOfLabel = (label: string): string => meaningOf(labelKey(label));
+
 /** The trailing letters and numerals that tell 数学Ⅱ from 数学Ⅲ. */
 const levelOf = (key: string): string => /[iabc\d]*$/.exec(key)?.[0] ?? '';
 

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { createServer } from '../create-server';
 import { openDatabase } from '../db/open-database';
 import { createLogger } from '../logger';
-import { ScanError } from '../scan/scan-recognizer';
+import { createRecognizer } from '../scan/create-recognizer';
 import { localAddress, type Settings } from '../settings';
 
 /** Long enough for a scan to finish, and inside the 30 s that most supervisors allow. */
@@ -11,10 +11,7 @@ const SHUTDOWN_MS = 25_000;
 export async function serve(settings: Settings): Promise<void> {
   const log = createLogger(settings.LOG_LEVEL);
   const database = await openDatabase(settings);
-  const recognizer = {
-    recognize: () => Promise.reject(new ScanError('failed', 'No recogniser.')),
-    close: async () => {},
-  };
+  const recognizer = createRecognizer({ modelsDir: settings.OCR_MODELS_DIR });
   const app = await createServer({ settings, database, recognizer, log });
 
   const { HOST: host, PORT: port } = settings;

@@ -57,12 +57,11 @@ export function shadesAt({ pixels }: GrayImage, shares: readonly number[]): numb
 /** Below this spread of shades a crop is bare paper, and stretching it would turn noise into strokes. */
 const LEAST_CONTRAST = 40;
 
-/** Makes a crop black ink on white, whatever its light and colours. */
+/** Makes a crop dark ink on light paper. Clipping the shades to black and white would cost the faint strokes. */
 export function inkOnWhite(crop: GrayImage): GrayImage {
-  const [dark = 0, ground = 0, light = 0] = shadesAt(crop, [0.02, 0.5, 0.98]);
-  const ink = light - ground > 1.3 * (ground - dark) ? light : dark;
-  const paper = ink === dark ? (ground + light) / 2 : (ground + dark) / 2;
-  const range = Math.max(Math.abs(paper - ink), LEAST_CONTRAST) * (ink === dark ? 1 : -1);
-  const pixels = crop.pixels.map((shade) => Math.min(255, Math.max(0, 245 - (235 * (paper - shade)) / range)));
+  const [dark = 0, ground = 0, light = 0] = shadesAt(crop, [0.005, 0.5, 0.995]);
+  const [paper, sign] = light - ground > 1.3 * (ground - dark) ? [dark, -1] : [light, 1];
+  const range = sign * Math.max(light - dark, LEAST_CONTRAST);
+  const pixels = crop.pixels.map((shade) => Math.min(255, Math.max(0, 235 - (170 * (paper - shade)) / range)));
   return { ...crop, pixels };
 }

@@ -13,7 +13,7 @@ const BORDER = 10;
 export async function openJapaneseReader(): Promise<JapaneseReader> {
   // Without these two settings it would download the language and keep a copy in the working folder.
   const worker = await createWorker('jpn', OEM.LSTM_ONLY, { langPath: japaneseDataFolder(), cacheMethod: 'none' });
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.RAW_LINE, user_defined_dpi: '300' });
+  await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_LINE, user_defined_dpi: '300' });
   return async (image, toImage, box) => {
     const width = Math.min(WIDEST, Math.ceil((LINE_HEIGHT * widthOf(box)) / heightOf(box)));
     const { data } = await worker.recognize(framedPgm(inkOnWhite(cut(image, toImage, box, width, LINE_HEIGHT))));
@@ -23,7 +23,7 @@ export async function openJapaneseReader(): Promise<JapaneseReader> {
 
 function framedPgm({ width, height, pixels }: GrayImage): Buffer {
   const framedWidth = width + 2 * BORDER;
-  const framed = Buffer.alloc(framedWidth * (height + 2 * BORDER), 245);
+  const framed = Buffer.alloc(framedWidth * (height + 2 * BORDER), 220);
   for (let y = 0; y < height; y++)
     framed.set(pixels.subarray(y * width, (y + 1) * width), (y + BORDER) * framedWidth + BORDER);
   return Buffer.concat([Buffer.from(`P5\n${framedWidth} ${height + 2 * BORDER}\n255\n`), framed]);

@@ -1,7 +1,7 @@
 import { type Box, heightOf, type Mapping, widthOf } from '../geometry';
 import { cut, type GrayImage, inkOnWhite } from '../image/gray-image';
 import { foldLetter } from '../text/fold-letter';
-import type { Word } from '../text/word';
+import type { Letter, Word } from '../text/word';
 import type { PaddleModels } from './paddle-models';
 
 const LINE_HEIGHT = 48;
@@ -30,16 +30,18 @@ export async function readText(
   const allowed = only && letters.flatMap((letter, index) => (index === 0 || only.test(letter) ? [index] : []));
   const steps = chances.length / letters.length;
 
-  const read: { text: string; x: number; chance: number }[] = [];
+  const read: Letter[] = [];
   let previous = 0;
   for (let step = 0; step < steps; step++) {
     const row = chances.subarray(step * letters.length, (step + 1) * letters.length);
     const best = likeliest(row, allowed);
     const chance = row[best] ?? 0;
-    const last = read.at(-1);
-    if (best !== 0 && best === previous && last) last.chance = Math.max(last.chance, chance);
-    else if (best !== 0)
-      read.push({ text: foldLetter(letters[best] ?? ''), x: box.left + ((step + 0.5) * widthOf(box)) / steps, chance });
+    const repeated = best === previous ? read.at(-1) : undefined;
+    if (best !== 0 && chance > (repeated?.chance ?? 0)) {
+      if (repeated) read.pop();
+      const x = box.left + ((step + 0.5) * widthOf(box)) / steps;
+      read.push({ text: foldLetter(letters[best] ?? ''), x, chance, others: runnersUp(row, best, letters) });
+    }
     previous = best;
   }
   return { box, letters: read };
@@ -51,4 +53,19 @@ function likeliest(row: Float32Array, allowed: readonly number[] | undefined): n
   else if ((row[0] ?? 0) < 0.5)
     for (let index = 1; index < row.length; index++) if ((row[index] ?? 0) > (row[best] ?? 0)) best = index;
   return best;
+}
+
+const LEAST_ODDS = 0.005;
+
+function runnersUp(row: Float32Array, best: number, letters: readonly string[]): Letter['others'] {
+  const top = row[best] ?? 1;
+  if (top > 1 - LEAST_ODDS) return undefined;
+  const others: Record<string, number> = {};
+  for (let index = 1; index < row.length; index++) {
+    const odds = (row[index] ?? 0) / top;
+    if (odds < LEAST_ODDS || index === best) continue;
+    const letter = foldLetter(letters[index] ?? '');
+    others[letter] = Math.min(1, odds + (others[letter] ?? 0));
+  }
+  return others;
 }

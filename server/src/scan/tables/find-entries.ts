@@ -1,5 +1,5 @@
-import { paperOfLabel } from '@grade/domain/catalog/match-label';
-import { labelKey } from '@grade/domain/catalog/match-label-key';
+import { meaningOfLabel } from '@grade/domain/catalog/match-label';
+
 import type { Token } from '../text/token';
 import { assignRoles } from './assign-roles';
 import { findTables } from './find-tables';
@@ -24,7 +24,9 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
     const entries = gatherEntries(assignRoles(cells));
     const subjects = entries.filter(({ label }) => label.subject);
     // A caption such as 前回 can also be one header of the main table, and then it is about its own columns only.
+    const end = Math.max(...entries.map(({ box }) => box.right));
     const captions = table.above.filter((text) => {
+      if (text.box.left > end) return false;
       const headed = cells.filter(({ heads, figure }) => figure && heads.includes(text)).length;
       return (
         headed === 0 ||
@@ -48,12 +50,20 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
         ];
   });
   const entries = combine(parts.sort(mainFirst));
-  const sure = entries.some(({ sources }) =>
-    [sources.raw, sources.deviation].some((source) => source && !source.doubtful),
+  return isReportCard(entries, tokens) ? entries : [];
+}
+
+/** Subjects with figures beside them also make a timetable, or a bookshop's receipt, where 2点 means two items. */
+function isReportCard(entries: readonly Entry[], tokens: readonly Token[]): boolean {
+  const subjects = entries.filter(({ label }) => label.subject);
+  const raws = subjects.flatMap(({ sources }) => sources.raw?.figure?.text ?? []);
+  if (raws.length > 0 && raws.every((text) => /^\d$/.test(text))) return false;
+  const told = subjects.some(
+    ({ sources: { raw, deviation, grade } }) =>
+      [raw, deviation].some((source) => source?.figure && !source.doubtful) ||
+      (grade?.figure && !grade.doubtful && subjects.length > 2),
   );
-  const onTopic =
-    tokens.some(({ text }) => SCORE_WORDS.test(text)) && entries.filter(({ label }) => label.subject).length > 2;
-  return sure || onTopic ? entries : [];
+  return told || (raws.length > 2 && tokens.some(({ text }) => SCORE_WORDS.test(text)));
 }
 
 function mainFirst(a: Part, b: Part): number {
@@ -63,7 +73,7 @@ function mainFirst(a: Part, b: Part): number {
   );
 }
 
-const meaningOf = ({ label }: Entry): string => paperOfLabel(nameOf(label))?.id ?? labelKey(nameOf(label));
+const meaningOf = ({ label }: Entry): string => meaningOfLabel(nameOf(label));
 
 /** Adds to the main table the tables that carry it on, with more subjects or with more values for the same ones. */
 function combine([main, ...others]: readonly Part[]): Entry[] {

@@ -15,14 +15,16 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
   const heads = above.filter((text) => centreX(text.box) > stubEnd && !(text.header.stub && !describesFigures(text)));
   const slots = columns.map((box) => ({ box, heads: [] as Text[] }));
 
+  const touches = (a: Text, b: Text): boolean => a !== b && !namesLine(a) && overlapX(a.box, b.box) > -0.7 * size;
+
   for (const level of levelsOf(heads, size).slice(0, MOST_LEVELS)) {
     const open = slots.filter((slot) => slot.heads.length === 0);
     const first = open.length === slots.length;
     if (first && !level.some(isUnderstood) && heads.some(isUnderstood) && level.length < 2) continue;
     const { steps } = align(level, open, {
       pair: (text, slot) => costOfHeading(text.box, slot.box, columns) / size,
-      onlyFirst: (text) => (first ? (isUnderstood(text) ? 12 : 3) : 3),
-      onlySecond: () => 0,
+      onlyFirst: (text) => (level.some((other) => touches(text, other)) ? 0.2 : first && isUnderstood(text) ? 5 : 2.5),
+      onlySecond: () => 0.8,
     });
     const placed = steps.flatMap(([text, slot]) => (text && slot ? [{ text, slot }] : []));
     for (const { text, slot } of placed) slot.heads.push(text);
@@ -30,10 +32,8 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
     const spanning: Text[] = [];
     for (const text of level.filter((each) => !placed.some((pair) => pair.text === each))) {
       // 得点 and /配点 over one column of pairs, or 全国 and 偏差値 with a space between them.
-      const mate = cheapest(placed, (pair) =>
-        overlapX(pair.text.box, text.box) > -size ? -overlapX(pair.text.box, text.box) : Number.POSITIVE_INFINITY,
-      );
-      if (mate && !namesLine(text))
+      const mate = placed.find((pair) => touches(text, pair.text));
+      if (mate)
         mate.slot.heads.splice(centreX(text.box) < centreX(mate.text.box) ? 0 : mate.slot.heads.length, 0, text);
       else if (!first) spanning.push(text);
     }

@@ -57,11 +57,9 @@ function chain(tokens: readonly Token[]): Token[][] {
 /** A header misread as a figure must not turn its whole line into a row. */
 function isHeaderLine(line: readonly Token[]): boolean {
   const figures = line.filter(isFigure);
-  return (
-    figures.length === 1 &&
-    figures.every(({ chance }) => chance < 0.9) &&
-    line.filter(isText).filter(describesFigures).length > 2
-  );
+  const texts = line.filter(isText);
+  const slight = figures.every(({ text, chance }) => chance < 0.9 && text.length < 3);
+  return slight && texts.length > 2 * figures.length && texts.some(isUnderstood) && !texts.slice(0, 2).some(namesLine);
 }
 
 function cutIntoRows(line: readonly Token[]): Row[] {

@@ -45,8 +45,9 @@ export function findTables(tokens: readonly Token[]): Table[] {
 const extentOf = (row: Row): Box => union(row.head ? [row.head.box, row.box] : [row.box]);
 
 function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]): number {
-  const figures = union(stack.map(({ box }) => box));
-  const whole = union(stack.map(extentOf));
+  // A few rows may have run on into the table beside them.
+  const figures = { ...union(stack.map(({ box }) => box)), right: median(stack.map(({ box }) => box.right)) };
+  const whole = { ...union(stack.map(extentOf)), right: figures.right };
   const gap = row.box.top - figures.bottom;
   const keyed = [row, ...stack.slice(-1)].some(({ head }) => head && describesFigures(head));
   const shared = keyed ? overlapX(whole, extentOf(row)) : overlapX(figures, row.box);
@@ -58,8 +59,8 @@ function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]):
       (text.header.aside ||
       text.header.stub ||
       (namesLine(text) && !(row.head && (namesLine(row.head) || stack.length > 1)))
-        ? overlapX(text.box, union([whole, extentOf(row)])) > 0 && (!namesLine(text) || isCaption(text, row, stack))
-        : (namesLine(text) || describesFigures(text)) && overlapX(text.box, union([figures, row.box])) > 0),
+        ? overlapX(text.box, whole) > 0 && (!namesLine(text) || isCaption(text, row, stack))
+        : (namesLine(text) || describesFigures(text)) && overlapX(text.box, figures) > 0),
   );
   if (parted || gap > WIDEST_ROW_GAP * heightOf(row.box) || (shared <= 0 && !headsAligned))
     return Number.POSITIVE_INFINITY;
@@ -94,7 +95,8 @@ function findColumns(rows: readonly Row[]): Box[] {
     if (last && overlapX(last, box) > 0) columns[columns.length - 1] = union([last, box]);
     else columns.push(box);
   }
-  return columns;
+  // Among many rows, a figure alone in its column is a speck or a piece of a name.
+  return columns.filter((column) => rows.length < 6 || cores.filter((core) => overlapX(core, column) > 0).length > 1);
 }
 
 function textsBeside(rows: readonly Row[], others: readonly Row[], loose: readonly Text[], size: number): Text[] {

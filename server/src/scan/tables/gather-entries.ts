@@ -51,7 +51,10 @@ export function gatherEntries(all: readonly Fact[]): Entry[] {
 function bestSource(facts: readonly Fact[], field: Field): Source | undefined {
   // Full marks beside a converted score are still likely to be the paper's, but a pair beside the score is surer.
   const costOf = (fact: Fact): number =>
-    fact.distance + (fact.sitting === undefined ? 0 : 0.1) - (fact.roles.length > 1 ? 0.2 : 0);
+    fact.distance +
+    (fact.sitting === undefined ? 0 : 0.1) -
+    (fact.roles.length > 1 ? 0.2 : 0) +
+    (fact.figure ? 0 : 0.05);
   const [best, ...others] = facts.filter(({ roles }) => roles.includes(field)).sort((a, b) => costOf(a) - costOf(b));
   if (!best || best.distance >= FOREIGN - 1) return undefined;
   const contested = others.some(

@@ -67,7 +67,8 @@ function placesIn(row: Row, { columns, size }: Table): Place[] {
       columns,
       (box) => Math.abs(centreX(box) - centreX(figure.box)) / 100 - overlapX(box, figure.box),
     );
-    const column = nearest ? columns.indexOf(nearest) : 0;
+    const column = nearest && overlapX(nearest, figure.box) > 0 ? columns.indexOf(nearest) : -1;
+    if (column < 0 && keys.length === 0 && !figure.unit) continue;
     const last = places.at(-1);
     const before = last?.column === column && keys.length === 0 ? last.figure : undefined;
     if (last && before && isHalfOf(before, figure)) {

@@ -1,6 +1,6 @@
 import { isTotalLabel } from '@grade/domain/catalog/match-label';
 import { LONE_SCORE_WORDS } from './header-words';
-import { findHeaderWords, type Header, readHeader } from './read-header';
+import { findHeaderWords, type Header, readHeader, respellHeader } from './read-header';
 import type { SubjectSpeller } from './subject-speller';
 import type { Text } from './token';
 import { chanceOf, partOf, textOf, type Word } from './word';
@@ -29,9 +29,12 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
 
   const headerWords = findHeaderWords(word.letters);
   const subject = subjectOf(word, spell);
-  const total = isTotalLabel(text) && !(subject && /[歴地]/.test(text));
-  if (total && !headerWords.some(({ meaning }) => meaning.role && !/^総|^合計/.test(text)))
-    return [{ ...token, total }];
+  const respelt = headerWords.length === 0 ? respellHeader(word.letters) : undefined;
+  if (respelt && respelt.cost < (subject?.cost ?? Number.POSITIVE_INFINITY))
+    return [{ ...token, header: readHeader(respelt.letters) }];
+  const headsFigures = headerWords.some(({ meaning }) => meaning.role) && !/^総|^合計/.test(text);
+  const total = isTotalLabel(subject?.name ?? text) || (isTotalLabel(text) && !/[歴地国]/.test(subject?.name ?? ''));
+  if (total && !headsFigures) return [{ ...token, total }];
   if (subject && (subject.sure || headerWords.length === 0)) return [{ ...token, subject }];
 
   const [first] = headerWords;
@@ -51,6 +54,6 @@ function subjectOf({ letters }: Word, spell: SubjectSpeller): Text['subject'] {
   const end = text.replace(LEAD_OUT, '').length;
   const whole = spell(letters.slice(0, end));
   const start = LEAD_IN.exec(text)?.[0].length ?? 0;
-  if (whole?.sure || start === 0) return whole;
-  return spell(letters.slice(start, end)) ?? whole;
+  const rest = start > 0 ? spell(letters.slice(start, end)) : undefined;
+  return rest && (!whole || rest.cost < whole.cost) ? rest : whole;
 }

@@ -35,6 +35,8 @@ function spaced({ letters, box }: Word): Letter[] {
   return letters.flatMap((letter, at) => {
     const before = letters[at - 1];
     if (!before || before.text === ' ' || letter.text === ' ') return [letter];
+    // The place of a doubtful letter is doubtful too.
+    if (Math.min(before.chance, letter.chance) <= 0.5) return [letter];
     const gap = letter.x - before.x - halfWidth(letter) - halfWidth(before);
     return gap > 0.42 * heightOf(box) ? [space((letter.x + before.x) / 2), letter] : [letter];
   });

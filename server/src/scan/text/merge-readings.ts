@@ -1,7 +1,7 @@
-import { centreX } from '../geometry';
+import { centreX, heightOf } from '../geometry';
 import { align } from './align';
 import { foldLetter } from './fold-letter';
-import { chanceOf, type Letter, textOf, type Word } from './word';
+import { chanceOf, type Letter, textOf, UNREAD, type Word } from './word';
 
 const JAPANESE = /[\u3041-\u30ff\u4e00-\u9fff]/;
 const KANA = /[\u3041-\u30fa\u30fc]/;
@@ -27,18 +27,31 @@ export function mergeReadings(word: Word, secondText: string): Word {
   if (FIGURES.test(textOf(first)) && second.filter((letter) => /[ァ-ヺ]/.test(letter)).length < 3) return word;
 
   const letters = steps.flatMap(([letter, other]): Letter[] => {
-    if (!letter)
-      return other && (JAPANESE.test(other) || other === '+') ? [{ text: other, x: Number.NaN, chance: 0.5 }] : [];
+    if (!letter) {
+      const wanted = other && (JAPANESE.test(other) || other === '+');
+      return wanted ? [{ text: other, x: Number.NaN, chance: KANA.test(other) ? 0.5 : 0.3 }] : [];
+    }
     if (!other) return [letter];
     if (letter.text === other) return [{ ...letter, chance: 1 - (1 - letter.chance) / 5 }];
-    const trusted = letter.chance > (KANA.test(other) ? 0.98 : /[!-~Ⅰ-Ⅲ]/.test(letter.text) ? 0.3 : 0.9);
+    const trusted = letter.chance > (KANA.test(other) ? 0.98 : /[!-~Ⅰ-Ⅲ]/.test(letter.text) ? 0.3 : 0.7);
     return [
       trusted || !JAPANESE.test(other)
-        ? { ...letter, other }
-        : { text: other, other: letter.text, x: letter.x, chance: 0.5 },
+        ? { ...letter, others: { ...letter.others, [other]: 1 - 0.9 * letter.chance } }
+        : { text: other, others: { ...letter.others, [letter.text]: 1 }, x: letter.x, chance: 0.5 },
     ];
   });
-  return { box: word.box, letters: placeAdded(letters, word) };
+  return { box: word.box, letters: placeAdded([...letters, ...unread(letters, word)], word) };
+}
+
+/** Stands in for the end of a word that neither reader made out, so that 英語リスニング is not taken for 英語. */
+function unread(letters: readonly Letter[], { box }: Word): Letter[] {
+  const pitch = 0.8 * heightOf(box);
+  const room = Math.floor((box.right - (letters.at(-1)?.x ?? box.left - pitch / 2)) / pitch - 0.8);
+  return Array.from({ length: Number.isNaN(room) ? 0 : Math.min(8, room) }, () => ({
+    text: UNREAD,
+    x: Number.NaN,
+    chance: 0,
+  }));
 }
 
 function mismatch(letter: Letter, other: string): number {

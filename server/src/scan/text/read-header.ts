@@ -1,4 +1,6 @@
+import { cheapest, sum } from '../statistics';
 import { FOREIGN, HEADER_WORDS, type HeaderMeaning, type Role } from './header-words';
+import { costOfMisreading, shapeOf, shapeOfName, toleranceFor } from './misreading';
 import { type Letter, textOf } from './word';
 
 /** All that some header text says about the figures that it heads. */
@@ -47,7 +49,7 @@ function endOfMatch(letters: readonly Letter[], from: number, word: string): num
     while (latin && at > from && /[ .-]/.test(letters[at]?.text ?? '')) at++;
     const letter = letters[at++];
     if (!letter) return undefined;
-    if (letter.text.toLowerCase() === wanted || letter.other === wanted) continue;
+    if (letter.text.toLowerCase() === wanted || (letter.others?.[wanted] ?? 0) > 0.05) continue;
     // The last letter of 得点率 and 前回比 is all that tells them from 得点 and 前回.
     const telling = !latin && at - from === word.length && !/[値ルク]$/.test(word);
     if (slips-- === 0 || telling || letter.chance > 0.9 || /[\s/()]/.test(letter.text)) return undefined;
@@ -55,9 +57,30 @@ function endOfMatch(letters: readonly Letter[], from: number, word: string): num
   return latin && /[a-z]/.test(letters[at]?.text ?? '') ? undefined : at;
 }
 
+/** Headers that nearly every card has, and that are worth knowing even when badly read. */
+const USUAL =
+  '得点 配点 満点 偏差値 平均点 順位 レベル ランク 評価 段階 科目 全国 校内 前回 今回 得点率 換算得点 得点配点 学年平均 学年順位 全国偏差値 校内偏差値'
+    .split(' ')
+    .map((name) => ({ name, shape: shapeOfName(name) }));
+
+export function respellHeader(letters: readonly Letter[]): { letters: Letter[]; cost: number } | undefined {
+  const seen = shapeOf(letters);
+  const fits = USUAL.map(({ name, shape }) => ({ name, shape, cost: costOfMisreading(seen, shape) }));
+  const best = cheapest(
+    fits.filter(({ shape, cost }) => cost <= toleranceFor(shape) + 0.1),
+    ({ cost }) => cost,
+  );
+  return best && { letters: [...best.name].map((text) => ({ text, x: 0, chance: 1 })), cost: best.cost };
+}
+
+/** In a title or a sentence, a word such as レベル or 時間 heads nothing. */
+const LEAST_COVER = 0.35;
+
 export function readHeader(letters: readonly Letter[]): Header {
   const text = textOf(letters);
-  const meanings = findHeaderWords(letters).map((word) => word.meaning);
+  const words = findHeaderWords(letters);
+  const covered = sum(words.map(({ from, to }) => to - from)) >= LEAST_COVER * text.length;
+  const meanings = words.map((word) => word.meaning).filter((meaning) => covered || meaning.aside);
   const roles = [...new Set(meanings.flatMap((meaning) => meaning.role ?? []))];
   // In 平均得点 and Max Score the word for a score only carries the other word.
   const carried = roles.includes('other')

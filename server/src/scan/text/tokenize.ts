@@ -34,6 +34,7 @@ const PIECE = new RegExp(`${NAME}|(\\( ?)?(${FIGURE})(?:${UNIT})?(\\))?`, 'gd');
 /** Cuts the words of a page into figures and the texts between them. */
 export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[] {
   return joinPhrases(words).flatMap((phrase) => {
+    if (isOneLabel(phrase, spell)) return describeText(phrase, spell);
     const tokens: Token[] = [];
     let done = 0;
     const addText = (to: number): void => {
@@ -65,3 +66,12 @@ export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[]
 
 const takesFullMarks = (text: string, figure: Figure): boolean =>
   figure.unit !== 'percent' && !/偏差|平均|順位/.test(text);
+
+/** A misread name can hold what looks like a figure, as 数学和・B・C does. */
+function isOneLabel({ letters }: Word, spell: SubjectSpeller): boolean {
+  const text = textOf(letters);
+  const figureAt = [...text.matchAll(PIECE)].find((match) => match[2])?.index;
+  if (figureAt === undefined || /\d\d|\d点/.test(text)) return false;
+  const whole = spell(letters);
+  return whole !== undefined && whole.cost <= (spell(letters.slice(0, figureAt))?.cost ?? whole.cost) + 0.3;
+}

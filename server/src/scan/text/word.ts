@@ -2,8 +2,8 @@ import { type Box, heightOf } from '../geometry';
 
 export interface Letter {
   readonly text: string;
-  /** What the other reader saw here, where the two differ. */
-  readonly other?: string;
+  /** What else it may be, each with its odds against `text`, from 0 to 1. */
+  readonly others?: Readonly<Record<string, number>>;
   /** Where its middle is. */
   readonly x: number;
   /** How likely it is to be right. */
@@ -15,6 +15,9 @@ export interface Word {
   readonly box: Box;
   readonly letters: readonly Letter[];
 }
+
+/** A letter that is there but could not be read. */
+export const UNREAD = 'ヾ';
 
 export const textOf = (letters: readonly Letter[]): string => letters.map((letter) => letter.text).join('');
 

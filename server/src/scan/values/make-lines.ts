@@ -1,4 +1,4 @@
-import { matchLabels } from '@grade/domain/catalog/match-label';
+import { matchLabels, meaningOfLabel } from '@grade/domain/catalog/match-label';
 import type { ScanLine } from '@grade/domain/protocol/scan';
 import type { Box } from '../geometry';
 import { nameOf } from '../tables/gather-entries';
@@ -14,16 +14,19 @@ export interface PlacedLine extends ScanLine {
 export function makeLines(all: readonly Values[], subjects: readonly string[]): PlacedLine[] {
   const sat = ({ entry, raw, deviation, grade }: Values): boolean =>
     !isNotSat(entry.sources.raw) && Boolean(raw ?? deviation ?? grade ?? entry.sources.raw?.figure);
-  // Papers not sat come last: they still say what 英語 means, but take no subject from a line with a score.
-  const lines = [...all.filter(sat), ...all.filter((line) => !sat(line))];
+  // The best claims to a subject come first. A paper not sat still says what 英語 means beside it.
+  const claim = (line: Values): number => (!sat(line) ? 2 : line.entry.label.subject?.sure ? 0 : 1);
+  const ranked = all.toSorted((a, b) => claim(a) - claim(b));
   const matches = matchLabels(
-    lines.map(({ entry }) => nameOf(entry.label)),
+    ranked.map(({ entry }) => nameOf(entry.label)),
     subjects,
   );
+  const meaningOf = ({ entry }: Values): string =>
+    nameOf(entry.label) === '英語' ? '英語' : meaningOfLabel(nameOf(entry.label));
 
-  return lines.flatMap((line, at) => {
+  return all.flatMap((line) => {
     const { label, sources, box } = line.entry;
-    const { subject = null, sure = false } = matches[at] ?? {};
+    const { subject = null, sure = false } = matches[ranked.indexOf(line)] ?? {};
     if (!sat(line) || (label.total && subject === null)) return [];
     const shaky = REPORTED.some((field) => {
       const source = sources[field];
@@ -32,7 +35,7 @@ export function makeLines(all: readonly Values[], subjects: readonly string[]): 
         ? source.doubtful || !line[field].sure
         : !isNotSat(source) && (field === 'raw' || source.figure !== undefined || isFilledElsewhere(field, all));
     });
-    const twice = lines.some((other) => other !== line && sat(other) && nameOf(other.entry.label) === nameOf(label));
+    const twice = all.some((other) => other !== line && sat(other) && meaningOf(other) === meaningOf(line));
     return [
       {
         label: nameOf(label),
