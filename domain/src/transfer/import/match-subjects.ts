@@ -35,7 +35,7 @@ interface Usage {
 }
 
 const NOT_A_SUBJECT =
-  /^(?:no|id|番号|通し番号|学年|年度|学期|組|クラス|氏名|名前|)$|人数|者数|時間|番号|^年齢|hours|minutes/;
+  /^(?:no|id|番号|通し番号|学年|学期|組|クラス|氏名|名前|)$|人数|者数|時間|番号|^年齢|hours|minutes/;
 const CATEGORY_HINTS: readonly (readonly [RegExp, Category])[] = [
   [/数|math/, 'math'],
   [/英|外国語|論理表現|english/, 'foreign'],
@@ -127,7 +127,10 @@ export function matchSubjects(sheet: Sheet, library: Library, chosen: Readonly<R
       named(label) ??
       withId(aliases.get(nameKey(label))) ??
       (paper && subjects.find(({ data }) => data.paper === paper.id));
-    const match = certain ?? named(matches[index]?.subject);
+    const similar = named(matches[index]?.subject);
+    // 英語 with a 150 in it is not the reading paper.
+    const fits = matches[index]?.sure || usage.highest <= (similar?.data.fullMarks ?? 0);
+    const match = certain ?? (fits ? similar : undefined);
     const isKnown = words.isSubject(label);
     const unwanted = isTotalLabel(label) || NOT_A_SUBJECT.test(wordKey(label)) || usage.good <= usage.bad;
     const fallback = isKnown || sheet.isExport || !unwanted ? NEW_SUBJECT : IGNORE;

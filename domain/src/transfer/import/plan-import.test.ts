@@ -71,6 +71,11 @@ test('英語 alone is not taken for the reading paper', () => {
   const paperOfEnglish = (csv: string) => allSubjects(importText(csv).library)[0]?.data.paper;
   expect(paperOfEnglish('試験名,日付,英語\n模試1,2026/5/3,170')).toBeUndefined();
   expect(paperOfEnglish('試験名,日付,英語,リスニング\n模試1,2026/5/3,70,60')).toBe('reading');
+  const withReading = importText('試験名,日付,英語R\n模試1,2026/5/3,70').library;
+  const labelOf = (raw: number) =>
+    importText(`試験名,日付,英語\n模試2,2026/6/3,${raw}`, { library: withReading }).plan.labels[0];
+  expect(labelOf(70)).toMatchObject({ target: paperSubjectId('reading'), sure: false });
+  expect(labelOf(170)).toMatchObject({ target: 'new' });
 });
 
 test('bad cells are named by row and column, and stop the whole import', () => {

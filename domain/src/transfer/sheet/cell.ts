@@ -6,6 +6,11 @@ export interface Cell {
   readonly column: number;
 }
 
+export interface CellText {
+  readonly cell: Cell;
+  readonly text: string;
+}
+
 export function columnName(column: number): string {
   const letter = String.fromCharCode(65 + ((column - 1) % 26));
   return column > 26 ? columnName(Math.floor((column - 1) / 26)) + letter : letter;

@@ -22,6 +22,7 @@ export interface ColumnRoles {
 }
 
 const SAMPLE_LINES = 200;
+const QUANTITY = /^[\d０-９.]+\s*(?:分|時間|位|人|[%％]|min)$/;
 
 /** Joins a column's heading cells. A merged cell is stored in its first column only, so it carries to the right. */
 function stackedHeadings(rows: Grid, width: number, words: Vocabulary): Heading[] {
@@ -76,9 +77,10 @@ function findFields(
     const most = counts.reduce((a, b) => Math.max(a, b), 0);
     return most > 0 ? counts.indexOf(most) : undefined;
   };
-  if (!bySubject) fields.measure = holding((text) => (measureOf(text) ?? 'other') !== 'other');
+  const measures = bySubject ? undefined : holding(measureOf);
+  if (measures !== undefined && filled[measures]?.some((text) => measureOf(text) === 'raw')) fields.measure = measures;
   fields.date ??= fields.month ?? holding((text) => !/^\d+\.\d+$/.test(text) && readDate(text));
-  fields.name ??= holding(isText);
+  fields.name ??= holding((text) => isText(text) && !QUANTITY.test(text));
   return fields;
 }
 

@@ -13,7 +13,7 @@ export const statedExamType = wordFinder<ExamType>({
 
 /** In order: 共通テスト過去問 is a past paper, and 共通テスト模試 is not the common test. */
 const HINTS: readonly (readonly [RegExp, ExamType])[] = [
-  [/過去問|赤本|年度.*[本追]試|pastpaper/, 'pastPaper'],
+  [/過去問|赤本|\d(年度?)?[本追]試|年度.*[本追]試|^\d{4}年度$|pastpaper/, 'pastPaper'],
   [/記述|オープン|実戦|written/, 'writtenMock'],
   [/マーク|(共通テスト|共テ).*(模試|プレ|同日)|プレ(共通テスト|共テ)|choice/, 'choiceMock'],
   [/中間|期末|学年末|定期|考査|実力テスト|midterm|endofterm/, 'schoolTest'],

@@ -1,13 +1,16 @@
 import { nameKey } from '../../records/typed-text';
 import { UnreadableFile } from '../file-problem';
-import type { Grid } from './cell';
+import type { CellText, Grid } from './cell';
 import { type ColumnRoles, columnRoles } from './column-roles';
 import type { Heading, Vocabulary } from './heading';
+import { readDate } from './sheet-date';
 
 export interface Table extends ColumnRoles {
   /** The lines under the headings: from `first` up to, but not including, `end`. */
   readonly first: number;
   readonly end: number;
+  /** The exam that a line above the headings names, for a table that holds one exam's subjects. */
+  readonly caption?: { readonly name: CellText; readonly date: CellText };
 }
 
 /** A sheet turned so that exams run down it, whichever way it was written. */
@@ -20,6 +23,7 @@ export interface Layout {
 const SEARCH_LINES = 50;
 const SEARCH_CELLS = 400;
 const HEADING_ROWS_MAX = 3;
+const CAPTION_WORDS_MAX = 6;
 const HEADINGS_MAX = 2000;
 const FIGURE = /^[\d０-９][\d０-９\s/／.．:年月日-]*点?$/;
 
@@ -69,11 +73,11 @@ function strongestLine(lines: Grid, words: Vocabulary): { index: number; strengt
 
 /** The rows of one heading block around the line at `at`, as [first, end). */
 function headingBlock(lines: Grid, at: number, floor: number, words: Vocabulary): [number, number] {
+  const isKnown = ({ field, measure, full, label }: Heading): unknown =>
+    label ? words.isSubject(label) : (field ?? measure ?? full);
+  // Where exams are in columns, a title's stray figure can end up among the headings.
   const belongs = (line: readonly string[] = []): boolean =>
-    !hasFigures(line) &&
-    headingsOf(line, words).some(
-      ({ field, measure, full, label }) => words.isSubject(label) || (!label && (field || measure || full)),
-    );
+    headingsOf(line, words).filter(isKnown).length > 2 * line.filter((text) => FIGURE.test(text)).length;
   // A second row such as R, L holds no known word, but leaves the exam's own columns blank.
   const corner = Math.max(0, lines[at]?.findIndex(Boolean) ?? 0);
   const continues = (line: readonly string[] = []): boolean =>
@@ -82,6 +86,20 @@ function headingBlock(lines: Grid, at: number, floor: number, words: Vocabulary)
   while (end - first < HEADING_ROWS_MAX && continues(lines[end])) end += 1;
   while (end - first < HEADING_ROWS_MAX && first > floor && belongs(lines[first - 1])) first -= 1;
   return [first, end];
+}
+
+/** Reads 第1回 全統模試 (2026/5/3) from the row above a table's headings, in one cell or several. */
+function captionAt(lines: Grid, index: number): Table['caption'] {
+  const line = lines[index] ?? [];
+  const words = line
+    .join(' ')
+    .split(/[\s()（）]+/)
+    .filter(Boolean);
+  const date =
+    words.length <= CAPTION_WORDS_MAX ? words.find((word) => /[/／年月-]/.test(word) && readDate(word)) : undefined;
+  const name = words.filter((word) => word !== date).join(' ');
+  const cell = { row: index + 1, column: line.findIndex(Boolean) + 1 };
+  return date && name ? { name: { text: name, cell }, date: { text: date, cell } } : undefined;
 }
 
 /** Finds which way a sheet runs and its headings. A sheet may hold several tables, one under another. */
@@ -96,19 +114,23 @@ export function findTables(grid: Grid, words: Vocabulary): Layout {
     throw new UnreadableFile({ code: 'tooManySubjects', max: HEADINGS_MAX });
   }
 
-  const blocks: { top: number; first: number; bySubject: boolean }[] = [];
+  const blocks: { top: number; first: number; bySubject: boolean; caption: Table['caption'] }[] = [];
   for (let at = start.index; at < lines.length; at += 1) {
     const line = lines[at] ?? [];
     if (at > start.index && (hasFigures(line) || strength(line, words) < 2)) continue;
-    const bySubject = isBySubject(headingsOf(line, words), words);
+    const headings = headingsOf(line, words);
+    const bySubject = isBySubject(headings, words);
+    const oneExam =
+      bySubject && examsIn === 'rows' && !headings.some(({ field }) => field === 'name' || field === 'date');
     const [top, first] = bySubject ? [at, at + 1] : headingBlock(lines, at, blocks.at(-1)?.first ?? 0, words);
-    blocks.push({ top, first, bySubject });
+    blocks.push({ top, first, bySubject, caption: oneExam ? captionAt(lines, at - 1) : undefined });
     at = first - 1;
   }
 
-  const tables = blocks.map(({ top, first, bySubject }, index) => {
-    const end = blocks[index + 1]?.top ?? lines.length;
-    return { first, end, ...columnRoles(lines.slice(top, first), lines.slice(first, end), bySubject, words) };
+  const tables = blocks.map(({ top, first, bySubject, caption }, index) => {
+    const next = blocks[index + 1];
+    const end = next ? next.top - (next.caption ? 1 : 0) : lines.length;
+    return { first, end, caption, ...columnRoles(lines.slice(top, first), lines.slice(first, end), bySubject, words) };
   });
   return { examsIn, lines, tables };
 }

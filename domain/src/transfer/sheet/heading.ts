@@ -8,6 +8,7 @@ const FIELD_WORDS = {
   name: '(試験|テスト|模試|考査|模擬試験|定期テスト)(名|名称|の名前)?|名称|(exam|test|mock)s?(name|title)?',
   round: '回|回数|round',
   date: '日付け?|日にち|日程|日時|年?月日|年月|時期|(実施|受験|試験|テスト|受けた)(年?月)?(日|月)|(exam|test)?date(taken)?',
+  paperYear: '年度',
   year: '年|year',
   month: '月|month',
   day: '日|day',

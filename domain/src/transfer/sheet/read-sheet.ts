@@ -1,12 +1,13 @@
 import { type ExamType, RESULT_NAME_MAX } from '../../records/result';
 import { nameKey } from '../../records/typed-text';
-import type { CellFault, CellProblem } from './cell';
+import type { CellFault, CellProblem, CellText } from './cell';
+import type { ExamHead } from './exam-head';
 import { statedExamType } from './exam-type';
 import type { Layout } from './find-tables';
 import type { Vocabulary } from './heading';
 import { lineValues, type SheetValue } from './line-values';
 import { ASKED, type DateAnswers, type DateQuestion, type DateSettler, dateSettler } from './settle-dates';
-import { type CellText, type Corrections, type ExamHead, type SkippedLine, tableLines } from './table-lines';
+import { type Corrections, type SkippedLine, tableLines } from './table-lines';
 
 export interface SheetExam {
   readonly key: string;

@@ -70,6 +70,10 @@ describe.each([
       'a line for each subject',
       '試験名,日付,教科,科目,得点,偏差値,順位\n第1回マーク,2026/5/3,国語,,150,61.2,9\n,,数学,数学ⅠA,80,58,20\n,,合計,,230\n第2回マーク,2026/7/26,国語,国語,162,64\n第2回マーク,2026/7/26,数学,数学IA,0,25.5',
     ],
+    [
+      'a 偏差値 line under each exam',
+      '試験名,日付,国語,数学ⅠA\n第1回マーク,2026/5/3,150,80\n偏差値,,61.2,58\n全国平均,2026/5/3,110,52\n第2回マーク,2026/7/26,162,0\n偏差値,,64,25.5',
+    ],
   ])('deviations with %s', (_, csv) => expect(read(lay(csv))).toEqual(DEVIATIONS));
 
   test('full marks come from the cell, a 満点 line or the heading', () => {
@@ -95,6 +99,28 @@ describe.each([
       '2026-05-03 マーク [choiceMock] 英語 R 81/100, 英語 L 72/100, 物理 63/100, 化学 54/100',
     ]);
   });
+});
+
+test('subjects under their areas, with full marks beside them and the student above', () => {
+  const csv =
+    '学年,3\n\n教科,科目,満点,中間\n,日付,,2026/5/20\n国語,国語,100,70\n数学,ⅠA,120,71\n,ⅡBC,80,60\n合計,,300,201';
+  expect(read(csv)).toEqual(['2026-05-20 中間 [schoolTest] 国語 70/100, 数学 ⅠA 71/120, 数学 ⅡBC 60/80']);
+});
+
+test('a small table for each exam, named in the row above it', () => {
+  const table = '科目,得点\n国語,150\n数学ⅠA,80';
+  expect(read(`第1回マーク,2026/5/3\n${table}\n\n第2回マーク（2026年7月26日）\n科目,得点\n国語,162\n数学ⅠA,0`)).toEqual(
+    SCORES,
+  );
+});
+
+test('exams are named by their round or by the year of the past paper', () => {
+  expect(read('模試,回,日付,国語\nマーク,1,2026/5/3,150\n,2,2026/7/26,162')[1]).toBe(
+    '2026-07-26 マーク 第2回 [choiceMock] 国語 162/200',
+  );
+  expect(read('実施日,年度,国語,時間\n2026/11/3,2023,150,90分\n2026/11/3,2022,140,85分')[0]).toBe(
+    '2026-11-03 2022年度 [pastPaper] 国語 140/200',
+  );
 });
 
 test.each([
