@@ -12,7 +12,7 @@
     <style>
       :root { color-scheme: light dark; }
       html, body, #root { height: 100%; }
-      body { margin: 0; overflow: hidden; }
+      body { margin: 0; overflow: hidden; word-break: auto-phrase; }
       #root { display: flex; }
       [role="button"], [role="tab"], [role="radio"], [role="checkbox"], [role="switch"] { user-select: none; }
       :focus-visible { outline: 2px solid light-dark(#1656b8, #8ab8ff); outline-offset: -1px; }

@@ -3,7 +3,7 @@ import type { Translation } from './translation';
 export const ja = {
   title: 'ホーム',
   empty: '科目を設定して、最初の成績を追加しましょう。',
-  emptyWithSubjects: '最初の成績を追加しましょう。模試でも定期テストでも記録できます。',
+  emptyWithSubjects: '模試や定期テストの成績を追加しましょう。',
   fetching: '成績を取得しています…',
   fetchingOffline: 'まだ成績を取得できていません。接続できると自動で取得します。',
   setUpSubjects: '科目を設定する',
@@ -27,7 +27,7 @@ export const ja = {
 export const en: Translation<typeof ja> = {
   title: 'Home',
   empty: 'Set up subjects and add your first result.',
-  emptyWithSubjects: 'Add your first result. Mocks and school tests all count.',
+  emptyWithSubjects: 'Add your first result, from a mock or a school test.',
   fetching: 'Fetching your records…',
   fetchingOffline: 'Your records have not arrived yet. They will come as soon as there is a connection.',
   setUpSubjects: 'Set up subjects',

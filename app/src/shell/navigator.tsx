@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useSession } from '../data/use-accounts';
 import { AnalysisScreen } from '../features/analysis/analysis-screen';
@@ -19,8 +20,8 @@ import { LINKING, ROUTES } from './routes';
 import { ScreenFrame } from './screen-frame';
 import { TabBar } from './tab-bar';
 
-// On the web this takes the tabs behind out of the page, and so out of the keyboard's way.
-enableScreens();
+// On by default on phones. It takes the tabs behind out of the page, and so out of the keyboard's way.
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();

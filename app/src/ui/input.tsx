@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps, type TextStyle, type ViewStyle } from 'react-native';
+import { SELECT_ON_FOCUS } from '../platform/select-on-focus';
 import { Field, type FieldProps } from './field';
 import { typeStyle } from './text';
 import { themedStyles, useColors } from './theme';
@@ -15,7 +16,7 @@ export interface InputProps extends TextInputProps {
   readonly ref?: Ref<TextInput>;
 }
 
-const NUMERIC: TextInputProps = { inputMode: 'decimal', selectTextOnFocus: true, autoComplete: 'off' };
+const NUMERIC: TextInputProps = { ...SELECT_ON_FOCUS, inputMode: 'decimal', autoComplete: 'off' };
 
 /** A bare box, for a row that shows the label itself. Otherwise use TextField. */
 export function Input({ label, invalid, numeric, onNext, style, ...rest }: InputProps): ReactElement {

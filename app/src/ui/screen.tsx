@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announcePage } from '../platform/page';
+import { scaled } from '../platform/typeface';
 import { IconButton } from './button';
 import { useIsWide } from './layout';
 import { Text } from './text';
@@ -121,9 +122,9 @@ const useStyles = themedStyles((colors) => ({
   column: { ...COLUMN, maxWidth: 720 },
   wideColumn: { ...COLUMN, maxWidth: 1120 },
   titleBar: { borderBottomWidth: 1, borderColor: colors.rule },
-  titleLine: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingRight: space.s },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: 52, paddingRight: space.s },
   afterBack: { paddingLeft: space.xs },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(72), minWidth: 0 },
   pinned: { backgroundColor: colors.tint, borderBottomWidth: 1, borderColor: colors.rule },
   content: { paddingTop: space.l, paddingBottom: space.xxl },
   sections: { gap: space.xl },

@@ -19,9 +19,12 @@ const HUES: Record<Category, readonly number[]> = {
 export function subjectColor({ id, data }: Subject, scheme: Scheme): string {
   const category = known(CATEGORIES, data.category);
   const place = PAPERS.filter((paper) => paper.category === category).findIndex((paper) => paper.id === data.paper);
-  const shade = (place >= 0 ? place : Number.parseInt(id.slice(0, 2), 16)) % 4;
+  const shade = (place >= 0 ? place : Number.parseInt(id.slice(0, 2), 16)) % 8;
   const saturation = category === 'other' ? 18 : 66;
   const warmOrGreen = category === 'social' || category === 'science' || category === 'information';
-  const lightness = scheme === 'dark' ? (warmOrGreen ? 56 : 70) : warmOrGreen ? 35 : 47;
-  return `hsl(${HUES[category][shade]}, ${saturation}%, ${lightness}%)`;
+  const [light, dark] = warmOrGreen ? [36, 50] : [47, 66];
+  // The second four of a family take the same hues, further from the page's own lightness.
+  const further = shade >= 4 ? 11 : 0;
+  const lightness = scheme === 'dark' ? dark + 2 * further : light - further;
+  return `hsl(${HUES[category][shade % 4]}, ${saturation}%, ${lightness}%)`;
 }

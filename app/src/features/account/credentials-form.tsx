@@ -9,6 +9,7 @@ import { parseServerAddress } from '../../data/auth/server-address';
 import { useAccounts } from '../../data/use-accounts';
 import { Button } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
+import { focusField } from '../../ui/focus-field';
 import { FormText } from '../../ui/form';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -68,7 +69,7 @@ export function CredentialsForm({ email, serverUrl, onServer, canMail }: Credent
       autoCapitalize="none"
       autoCorrect={false}
       onEndEditing={applyServer}
-      onNext={() => form.setFocus('email')}
+      onNext={() => focusField(form.control, 'email')}
     />
   );
   const action = t(isNew ? 'register' : 'signIn');
@@ -81,7 +82,7 @@ export function CredentialsForm({ email, serverUrl, onServer, canMail }: Credent
         control={control}
         name="email"
         label={t('email')}
-        onNext={() => form.setFocus('password')}
+        onNext={() => focusField(form.control, 'password')}
       />
       <FormPassword control={control} name="password" label={t('password')} isNew={isNew} onSubmit={submit} />
       {call.error && <Notice kind="error" message={call.error} />}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useLibrary } from '../../data/use-workspace';
 import { Button } from '../../ui/button';
 import { Choice } from '../../ui/chips';
+import { focusField } from '../../ui/focus-field';
 import { DraftNotice, FormDate, FormText } from '../../ui/form';
 import { Columns, Stack } from '../../ui/layout';
 import { NotFound } from '../../ui/not-found';
@@ -54,7 +55,7 @@ function ResultEditor({ result }: { readonly result: Result | undefined }): Reac
           label={t('editor.name')}
           placeholder={defaultName}
           autoFocus={!result && !restored}
-          onNext={() => form.setFocus(`scores.${subjectIds[0]}.raw`)}
+          onNext={() => focusField(control, `scores.${subjectIds[0]}.raw`)}
         />
         <FormDate control={control} name="date" label={t('editor.date')} />
       </Stack>

@@ -10,6 +10,7 @@ import { useLibrary } from '../../data/use-workspace';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
+import { focusField } from '../../ui/focus-field';
 import { Inline } from '../../ui/layout';
 import { EmptyState } from '../../ui/notice';
 import { Section } from '../../ui/section';
@@ -25,12 +26,12 @@ export function ScoreRows({ subjectIds, onAdd }: ScoreRowsProps): ReactElement {
   const navigation = useNavigation();
   const language = useLanguage();
   const library = useLibrary();
-  const { setFocus, getValues } = useFormContext<ResultForm>();
+  const { control, getValues } = useFormContext<ResultForm>();
   const others = activeSubjects(library).filter(({ id }) => !subjectIds.includes(id));
 
   const focusAfter = (index: number): void => {
     const next = subjectIds.slice(index + 1).find((id) => !getValues(`scores.${id}.notSat`));
-    if (next) setFocus(`scores.${next}.raw`);
+    if (next) focusField(control, `scores.${next}.raw`);
   };
 
   return (

@@ -9,6 +9,7 @@ import { typedNewPassword, typedPassword } from '../../data/auth/form-fields';
 import { useSession } from '../../data/use-accounts';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
+import { focusField } from '../../ui/focus-field';
 import { FormText } from '../../ui/form';
 import { Notice } from '../../ui/notice';
 import { FormPassword } from '../../ui/password-field';
@@ -91,7 +92,7 @@ export function ChangePasswordDialog({ onClose }: Closable): ReactElement {
         name="current"
         label={t('account:currentPassword')}
         error={wrongPassword(call)}
-        onNext={() => form.setFocus('next')}
+        onNext={() => focusField(form.control, 'next')}
       />
       <FormPassword isNew control={form.control} name="next" label={t('account:newPassword')} onSubmit={submit} />
     </ServerDialog>

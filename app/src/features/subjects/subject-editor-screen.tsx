@@ -13,6 +13,7 @@ import { useLibrary, useWorkspace } from '../../data/use-workspace';
 import { useLanguage } from '../../i18n/language';
 import { newId } from '../../platform/new-id';
 import { Button } from '../../ui/button';
+import { focusField } from '../../ui/focus-field';
 import { DraftNotice, FormChoice, FormText, FormToggle } from '../../ui/form';
 import { Stack } from '../../ui/layout';
 import { NotFound } from '../../ui/not-found';
@@ -77,7 +78,7 @@ function SubjectEditor({ subject }: { readonly subject: Subject | undefined }): 
         name="name"
         label={t('editor.name')}
         autoFocus={!subject}
-        onNext={() => form.setFocus('fullMarks')}
+        onNext={() => focusField(control, 'fullMarks')}
       />
       {paper && !fromCatalog && (
         <Toggle

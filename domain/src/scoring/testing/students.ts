@@ -48,7 +48,8 @@ export function universityWith(data: Partial<UniversityData>, tables: Tables) {
 /** Applies a write as the store would: through JSON, and refusing data that breaks its schema. */
 export function written(library: Library, changes: readonly Change[]): Library {
   const records = changes.map((change) => {
-    const stored = (library[change.type] as Library['subject']).get(change.id);
+    const shelves = change.type === 'score' ? [...library.scoresByResult.values()] : [library[change.type]];
+    const stored = shelves.map((shelf) => shelf.get(change.id)).find(Boolean);
     const data = change.kind === 'put' ? JSON.parse(JSON.stringify(change.data)) : stored?.data;
     const problem = dataProblem(change.type, data);
     if (problem) throw new Error(problem);

@@ -15,6 +15,7 @@ import { useLibrary } from '../../../data/use-workspace';
 import { formatPlain } from '../../../i18n/format';
 import { Button } from '../../../ui/button';
 import { Disclosure } from '../../../ui/disclosure';
+import { focusField } from '../../../ui/focus-field';
 import { DraftNotice, FormChoice, FormText } from '../../../ui/form';
 import { Columns, Inline, Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
@@ -80,7 +81,7 @@ export function UniversityEditor({ draftKey, university, open, notice, onBack }:
           name="name"
           label={t('editor.name')}
           autoFocus={!opened.name && !restored}
-          onNext={() => form.setFocus('faculty')}
+          onNext={() => focusField(form.control, 'faculty')}
         />
         <FormText control={control} name="faculty" label={t('editor.faculty')} />
         <Disclosure
