@@ -82,6 +82,7 @@ test("One student's January, from day 1 to the second stage", planning, async ({
     await field(page, name).fill(String(raw));
   }
   await button(page, 'Save').click();
+  await expect(title(page, 'The real one')).toBeVisible();
   await expect(text(page, '180.5 / 225').first()).toBeVisible();
 
   await page.goto('/universities/compare');

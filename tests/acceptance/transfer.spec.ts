@@ -110,7 +110,7 @@ test.describe('import and export', { tag: '@analysis' }, () => {
     await signInWith(page, server.url, YEAR);
     await open(page, 'Export and restore');
     const csv = await savedFile(page, 'Save as CSV');
-    expect(String(csv)).toContain('第1回 京大入試オープン,記述模試');
+    expect(String(csv)).toContain('第1回 京大入試オープン,Written mock');
 
     const other = await newDevice();
     await signInWith(other, server.url, SUBJECTS);

@@ -165,6 +165,7 @@ test('Universities are duplicated, reordered, deleted and brought back', core, a
   await expect(universityRow(page, 'North Late')).toContainText(/^1/);
 
   await chooseAction(page, 'North Late', 'Delete');
+  await expect(universityRow(page, 'North Late')).toHaveCount(0);
   await expect(universityRow(page, 'North')).toContainText(/^1North88/);
   await button(page, 'Undo').click();
   await expect(universityRow(page, 'North Late')).toContainText(/^1.*88\.0 \/ 100/);

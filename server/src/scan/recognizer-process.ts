@@ -1,4 +1,4 @@
-import { constants, setPriority } from 'node:os';
+import { setPriority } from 'node:os';
 import { openJapaneseReader } from './ocr/japanese-reader';
 import { openPaddleModels } from './ocr/paddle-models';
 import type { ScanJob, ScanOutcome } from './process-messages';
@@ -6,7 +6,8 @@ import { type Readers, readCard } from './read-card';
 import { ScanError } from './scan-recognizer';
 
 // Threads take their priority from the one that starts them, so this comes before the readers open.
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+// Only a little lower than the server's: at 10, other work on the machine starves a scan past its time limit.
+setPriority(3);
 
 const [modelsDir] = process.argv.slice(2);
 let readers: Promise<Readers> | undefined;

@@ -15,8 +15,8 @@ const NAME = [
   String.raw`(?:Test|Mock|Exam|Term|Round|Q|問) ?\d\b`,
 ].join('|');
 const FIGURE = [
-  String.raw`${NUMBER}点?(?:満点)?中 ?${NUMBER}`,
-  String.raw`(?:${NUMBER}|[-欠])点? ?/ ?${NUMBER}`,
+  `${NUMBER}点?(?:満点)?中 ?${NUMBER}`,
+  `(?:${NUMBER}|[-欠])点? ?/ ?${NUMBER}`,
   String.raw`(?:/ ?|[+▲▼△¥$]|-(?=\d))?${NUMBER}`,
   String.raw`(?<![A-Za-z・,+-])[SA-Gsc](?:[1-3Il+-])?(?![A-Za-z\d-]|ス|コ)`,
   String.raw`(?<!\S)(?:[-ー一*]+|欠席?(?! ?[課時日])|未受験?|absent|Absent)(?!\S)`,
