@@ -52,6 +52,8 @@ function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]):
   const keyed = [row, ...stack.slice(-1)].some(({ head }) => head && describesFigures(head));
   const shared = keyed ? overlapX(whole, extentOf(row)) : overlapX(figures, row.box);
   const headsAligned = stack.slice(-1).some(({ head }) => head && row.head && overlapX(head.box, row.head.box) > 0);
+  // A lone figure, such as a candidate number, is also parted by headers that stand only over the row.
+  const partable = stack.length === 1 ? union([figures, row.box]) : figures;
   const parted = loose.some(
     (text) =>
       centreY(text.box) > figures.bottom &&
@@ -60,7 +62,7 @@ function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]):
       text.header.stub ||
       (namesLine(text) && !(row.head && (namesLine(row.head) || stack.length > 1)))
         ? overlapX(text.box, whole) > 0 && (!namesLine(text) || isCaption(text, row, stack))
-        : (namesLine(text) || describesFigures(text)) && overlapX(text.box, figures) > 0),
+        : (namesLine(text) || describesFigures(text)) && overlapX(text.box, partable) > 0),
   );
   if (parted || gap > WIDEST_ROW_GAP * heightOf(row.box) || (shared <= 0 && !headsAligned))
     return Number.POSITIVE_INFINITY;

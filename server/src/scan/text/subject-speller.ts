@@ -32,13 +32,15 @@ export function subjectSpeller(subjects: readonly string[]): SubjectSpeller {
   const meanings = new Set(entries.map(({ meaning }) => meaning));
 
   return (letters) => {
+    const asRead = textOf(letters).trim();
+    // A lone letter is a grade, however near A comes to ⅠA.
+    if (/^[A-Za-z]$/.test(asRead)) return undefined;
     const seen = shapeOf(letters);
     const fits = entries
       .map((entry) => ({ ...entry, cost: costOfMisreading(seen, entry.shape) }))
       .filter(({ shape, cost }) => cost <= toleranceFor(shape));
     const best = cheapest(fits, ({ cost, meaning }) => cost - (own.has(meaning) ? OWN_SUBJECT_LEAD : 0));
 
-    const asRead = textOf(letters).trim();
     const meant = meaningOfLabel(asRead);
     if (asRead.length > 2 && meanings.has(meant) && (!best || best.cost > (best.meaning === meant ? 0 : 0.6)))
       return { name: asRead, sure: true, cost: 0 };
