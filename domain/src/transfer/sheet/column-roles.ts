@@ -110,7 +110,9 @@ export function columnRoles(headingRows: Grid, lines: Grid, bySubject: boolean, 
       .map((row) => row[index] ?? '')
       .join(' ')
       .trim();
-    if (!field && measure !== 'other' && (bySubject ? measure && !label : label || !heading)) {
+    // A score has one comment, so a 備考 beside a コメント is left out.
+    const spare = measure === 'comment' && values.some((each) => each.measure === measure && each.label === label);
+    if (!field && !spare && measure !== 'other' && (bySubject ? measure && !label : label || !heading)) {
       values.push({ index, label, measure, full });
     } else if (!label && measure === 'deviation') fields.overallDeviation ??= index;
     else if (!label && measure === 'grade') fields.overallGrade ??= index;

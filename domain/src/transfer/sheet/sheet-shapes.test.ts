@@ -107,6 +107,12 @@ test('subjects under their areas, with full marks beside them and the student ab
   expect(read(csv)).toEqual(['2026-05-20 中間 [schoolTest] 国語 70/100, 数学 ⅠA 71/120, 数学 ⅡBC 60/80']);
 });
 
+test('a second column of comments is left out and named', () => {
+  const { sheet, library } = importText('試験名,日付,科目,得点,コメント,備考\nマーク,2026/5/3,国語,150,よい,確認済み');
+  expect(summary(library)).toEqual(['2026-05-03 マーク [choiceMock] 国語 150/200 よい']);
+  expect(sheet.unusedHeadings).toEqual(['備考']);
+});
+
 test('a small table for each exam, named in the row above it', () => {
   const table = '科目,得点\n国語,150\n数学ⅠA,80';
   expect(read(`第1回マーク,2026/5/3\n${table}\n\n第2回マーク（2026年7月26日）\n科目,得点\n国語,162\n数学ⅠA,0`)).toEqual(
