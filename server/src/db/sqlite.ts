@@ -8,12 +8,11 @@ import {
   type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
-  type SqliteStatement,
   sql,
   type TransactionSettings,
 } from 'kysely';
 import Libsql from 'libsql';
-import { LRUCache } from 'lru-cache';
+import { adaptLibsql } from './adapt-libsql';
 import type { Database } from './database';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'grades.sqlite');
@@ -45,20 +44,7 @@ function connect(file: string): SqliteDatabase {
     pragma wal_autocheckpoint = 10000;
     pragma journal_size_limit = 67108864;
   `);
-  // Kysely prepares every query afresh, and libsql frees a statement only when it is garbage-collected.
-  const statements = new LRUCache<string, SqliteStatement>({
-    max: 200,
-    memoMethod: (text) => connection.prepare(text) as SqliteStatement,
-  });
-  return {
-    prepare: (text) => statements.memo(text),
-    close() {
-      // Live statements keep the file open, so closing alone would leave the last commits in the log file.
-      connection.exec('pragma busy_timeout = 0; pragma wal_checkpoint(truncate)');
-      statements.clear();
-      connection.close();
-    },
-  };
+  return adaptLibsql(connection);
 }
 
 export function connectSqlite(dataDir: string): Database {
