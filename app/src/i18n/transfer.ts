@@ -25,6 +25,7 @@ export const ja = {
     nothingNew: '変更はありません。この表の成績はすでに記録されています。',
     noScores: '得点が見つかりません。科目名の見出しがあるか、科目が「取り込まない」になっていないか確認してください。',
     unusual: '20〜90 の範囲外の偏差値があります：{{cells}}。成績表のとおりなら、そのまま取り込めます。',
+    failedFormulas: '数式のエラーのセルは空欄として扱います：{{cells}}。点数があるはずなら、元の表を直してください。',
     skipped: '取り込まない行・列',
     import: '取り込む',
     leaveTitle: '取り込みをやめますか？',
@@ -182,6 +183,8 @@ export const en: Translation<typeof ja> = {
     nothingNew: 'Nothing to change. These results are already recorded.',
     noScores: 'No scores found. Check that subjects have headings and are not set to Ignore.',
     unusual: 'Deviations outside 20 to 90: {{cells}}. Import them if your card says so.',
+    failedFormulas:
+      'Cells with a formula error count as blank: {{cells}}. If they should hold a score, mend the sheet.',
     skipped: 'Rows and columns left out',
     import: 'Import',
     leaveTitle: 'Leave this import?',

@@ -38,10 +38,13 @@ export type CellProblem = CellFault & {
 /** How a blank is often written. */
 export const DASHES = /^[-‐-―−ー－ｰ─━]*$/;
 
+/** What a formula leaves when it fails, in Excel, Google Sheets, LibreOffice or a script. */
+export const FORMULA_ERROR = /^(?:#(?:n\/a|name\?|(?:div\/0|value|ref|num|null|spill|calc|error)!)|err:5\d\d|nan)$/i;
+
 // What a spreadsheet would run as a formula or turn into a number or date, and the apostrophe that guards them.
 const NEEDS_GUARD = /^\s*[=+\-@＝＋－＠']|^[\t\r\n]|^[\d/:.-]+$/;
 
-const needsGuard = (text: string): boolean => NEEDS_GUARD.test(text) || DASHES.test(text);
+const needsGuard = (text: string): boolean => NEEDS_GUARD.test(text) || DASHES.test(text) || FORMULA_ERROR.test(text);
 
 export const guardText = (text: string): string => (needsGuard(text) ? `'${text}` : text);
 

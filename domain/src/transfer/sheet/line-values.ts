@@ -1,6 +1,6 @@
 import { nameKey } from '../../records/typed-text';
 import { UnreadableFile } from '../file-problem';
-import { type Cell, type CellProblem, unguardText } from './cell';
+import { type Cell, type CellProblem, type CellText, FORMULA_ERROR, unguardText } from './cell';
 import type { Vocabulary } from './heading';
 import { EXAM_FACTS, isBlank, type Reading, readValue, type ValueKind } from './read-value';
 import type { TableLine } from './table-lines';
@@ -20,8 +20,12 @@ const LABELS_MAX = 500;
 const WHOLE_EXAM = /^(?:合計|総合計?|全体|総合成績|total|overall|\d+(?:教科|科目)(?:合計|総合|計)?)$/;
 const OVERALL: Partial<Record<ValueKind, ValueKind>> = { deviation: 'overallDeviation', grade: 'overallGrade' };
 
-/** Returns a reader for the lines of one sheet, which adds their bad cells to `problems`. */
-export function lineValues(words: Vocabulary, problems: CellProblem[]): (line: TableLine) => SheetValue[] {
+/** Returns a reader for the lines of one sheet, which adds their bad cells to `problems` and `failedFormulas`. */
+export function lineValues(
+  words: Vocabulary,
+  problems: CellProblem[],
+  failedFormulas: CellText[],
+): (line: TableLine) => SheetValue[] {
   const spellings = new Map<string, string>();
   const labels = new Map<string, string>();
   const readings = new Map<ValueKind, Map<string, Reading>>();
@@ -58,7 +62,10 @@ export function lineValues(words: Vocabulary, problems: CellProblem[]): (line: T
     function read(kind: ValueKind, column: number, label?: string, headingFull?: number): void {
       const text = line.text(column);
       const reading = text ? readOnce(kind, text) : null;
-      if (!reading) return;
+      if (!reading) {
+        if (FORMULA_ERROR.test(text)) failedFormulas.push({ cell: line.cell(column), text });
+        return;
+      }
       const cell = line.cell(column);
       if ('code' in reading) problems.push({ ...reading, cell, text, examName, label });
       else {

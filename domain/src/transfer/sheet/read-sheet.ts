@@ -25,6 +25,8 @@ export interface Sheet {
   readonly isExport: boolean;
   readonly exams: readonly SheetExam[];
   readonly problems: readonly CellProblem[];
+  /** Taken as blank. They do not stop the import, since a lookup fails for every exam still to come. */
+  readonly failedFormulas: readonly CellText[];
   readonly questions: readonly DateQuestion[];
   readonly skippedLines: readonly SkippedLine[];
   readonly unusedHeadings: readonly string[];
@@ -65,7 +67,8 @@ export function readSheet(layout: Layout, { words, today, answers = {}, correcti
   const heads = new Map<ExamHead, Omit<SheetExam, 'values'>>();
   const problems: CellProblem[] = [];
   const isExport = layout.tables.every(({ fields }) => fields.repeat !== undefined);
-  const valuesOf = lineValues(words, problems);
+  const failedFormulas: CellText[] = [];
+  const valuesOf = lineValues(words, problems, failedFormulas);
 
   for (const line of lines) {
     const problemsBefore = problems.length;
@@ -86,6 +89,7 @@ export function readSheet(layout: Layout, { words, today, answers = {}, correcti
     isExport,
     exams: [...exams.values()],
     problems,
+    failedFormulas,
     questions: [...dates.questions.values()],
     skippedLines: tables.flatMap(({ skipped }) => skipped),
     unusedHeadings: [...new Set(layout.tables.flatMap(({ unused }) => unused))],

@@ -1,7 +1,7 @@
 import { COMMENT_MAX, DEVIATION_POSSIBLE, GRADE_MAX, OVERALL_GRADES, PROVIDER_MAX } from '../../records/result';
 import { FULL_MARKS_MAX } from '../../records/subject';
 import { parseTypedNumber } from '../../records/typed-text';
-import { type CellFault, DASHES, unguardText } from './cell';
+import { type CellFault, DASHES, FORMULA_ERROR, unguardText } from './cell';
 import { type Measure, wordFinder } from './heading';
 
 export const NOT_SAT = 'notSat';
@@ -14,7 +14,8 @@ export type ValueKind = Exclude<Measure, 'other'> | ExamFact;
 export type Reading = { readonly value: number | string; readonly outOf?: number } | CellFault | null;
 
 const FIGURE_MAX = 100;
-const BLANK = /^(?:[/／*＊・.?？]+|n\/?a|#n\/a|#div\/0!|null|none|nan|なし|未|未定|未返却)$/i;
+const BLANK = /^(?:[/／*＊・.?？]+|n\/?a|null|none|なし|未|未定|未返却)$/i;
+const EXPONENT_FORM = /^[+-]?\d+(?:\.\d+)?e[+-]?\d{1,3}$/i;
 const ABSENT = /^(?:[欠休]席?|未受験?|不受験|受験せず|受けていない|[×✕]|absent|abs|not ?sat)$/i;
 const NOT_FIRST = /^(?:[02×✕]|no|false|いいえ|第2.*)$/i;
 
@@ -23,10 +24,11 @@ const progressOf = wordFinder({
   official: '確定|正式(な成績)?|公式|返却済み?|official',
 });
 
-export const isBlank = (text: string): boolean => DASHES.test(text) || BLANK.test(text);
+export const isBlank = (text: string): boolean => DASHES.test(text) || BLANK.test(text) || FORMULA_ERROR.test(text);
 
 /** A cell worked out by a formula can carry fifteen places; the app keeps four. */
 function numberOf(text: string): number {
+  if (EXPONENT_FORM.test(text)) return Number(Number(text).toFixed(4)) + 0;
   const value = parseTypedNumber(text.replace(/^'/, '').replace(/^(\d+),(\d{1,2})$/, '$1.$2')) ?? Number.NaN;
   return Number.isInteger(value) ? value : Number(value.toFixed(4));
 }
@@ -50,7 +52,7 @@ function readScore(text: string): Reading {
 const readText = (value: string, max: number): Reading => (value.length > max ? { code: 'tooLong', max } : { value });
 
 export function readValue(kind: ValueKind, text: string): Reading {
-  if (DASHES.test(text)) return null;
+  if (DASHES.test(text) || FORMULA_ERROR.test(text)) return null;
   if (kind === 'comment') return readText(unguardText(text), COMMENT_MAX);
   if (kind === 'provider') return readText(unguardText(text), PROVIDER_MAX);
   if (kind === 'grade') return readText(unguardText(text).replace(/^(.+)判定$/, '$1'), GRADE_MAX);

@@ -150,3 +150,15 @@ test.each([
   ['brokenQuotes', `${PLAIN}\n"第3回,2026/9/1,1,2\n第4回,2026/10/1,3,4`],
   ['tooManyCells', `${'a,'.repeat(2000)}${'\nb,c'.repeat(2000)}`],
 ])('refuses a file as %s', (code, source) => expect(() => importText(source)).toThrow(code));
+
+test('a failed formula is a blank that the student is told of, and a number may be in exponent form', () => {
+  const { sheet, library } = importText(
+    '試験名,日付,国語,物理,化学\nA模試,2026/5/3,1.52E+02,#N/A,NaN\nB模試,2026/6/3,#VALUE!,71,60',
+  );
+  expect(summary(library).map((line) => line.split('] ')[1])).toEqual(['国語 152/200', '物理 71/100, 化学 60/100']);
+  expect(sheet.failedFormulas).toEqual([
+    { cell: { row: 2, column: 4 }, text: '#N/A' },
+    { cell: { row: 2, column: 5 }, text: 'NaN' },
+    { cell: { row: 3, column: 3 }, text: '#VALUE!' },
+  ]);
+});

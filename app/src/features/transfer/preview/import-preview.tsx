@@ -1,4 +1,4 @@
-import { cellName } from '@grade/domain/transfer/sheet/cell';
+import { type CellText, cellName } from '@grade/domain/transfer/sheet/cell';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
@@ -39,7 +39,13 @@ export function ImportPreview({ opened, onChange, onImport, onClose }: ImportPre
     ...sheet.skippedLines.map(({ line, text }) => `${lineName(sheet.examsIn, line, t)} (${shortened(text)})`),
     ...sheet.unusedHeadings,
   ];
-  const unusual = plan.unusualDeviations.map(({ cell, text }) => `${text} (${cellName(cell)})`);
+  const warning = (about: 'unusual' | 'failedFormulas', cells: readonly CellText[]): ReactElement | false =>
+    cells.length > 0 && (
+      <Notice
+        kind="warning"
+        message={t(`preview.${about}`, { cells: list(cells.map(({ cell, text }) => `${text} (${cellName(cell)})`)) })}
+      />
+    );
 
   const first = (
     <>
@@ -54,7 +60,8 @@ export function ImportPreview({ opened, onChange, onImport, onClose }: ImportPre
       {ready && !hasWork && (
         <Notice message={t(plan.unchanged + plan.differing.length > 0 ? 'preview.nothingNew' : 'preview.noScores')} />
       )}
-      {unusual.length > 0 && <Notice kind="warning" message={t('preview.unusual', { cells: list(unusual) })} />}
+      {warning('unusual', plan.unusualDeviations)}
+      {warning('failedFormulas', sheet.failedFormulas)}
       <DateQuestions {...parts} />
       <CellProblems {...parts} />
       <SubjectMatches {...parts} />
