@@ -10,6 +10,7 @@ export const ja = {
   upcoming: 'これから',
   past: '終わった予定',
   finished: '終了',
+  today: '今日',
   next: '次の予定：{{title}}',
   unit: { days: '日', hours: '時間', minutes: '分', seconds: '秒' },
   left: 'あと{{days}}日 {{clock}}',
@@ -32,7 +33,7 @@ export const ja = {
     add: '入試日程をまとめて追加',
     addOne: '{{title}}を追加',
     added: '入試日程を追加しました',
-    hint: '0:00の予定は、その日の始まり（日本時間）まで数えます。時刻は受験票や募集要項に合わせて直してください。',
+    hint: '00:00の予定は、その日の始まり（日本時間）まで数えます。時刻は受験票や募集要項に合わせて直してください。',
   },
 } as const;
 
@@ -46,6 +47,7 @@ export const en: Translation<typeof ja> = {
   upcoming: 'Coming up',
   past: 'Past events',
   finished: 'Finished',
+  today: 'Today',
   next: 'Next: {{title}}',
   unit: { days: 'd', hours: 'h', minutes: 'min', seconds: 's' },
   left: '{{days}} d {{clock}}',

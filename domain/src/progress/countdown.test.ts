@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { NATIONAL_DATES } from '../catalog/dates';
 import { dataProblem } from '../records/record';
-import { allEvents, homeCountdown, nationalDatesToOffer, secondsUntil, timeLeft } from './countdown';
+import { allEvents, homeCountdown, isOver, nationalDatesToOffer, secondsUntil, timeLeft } from './countdown';
 import { libraryOf, record } from './testing/library-of';
 
 const event = (title: string, at: string, kind = 'other') => record('countdownEvent', title, { title, at, kind });
@@ -51,4 +51,15 @@ test('every national date is a valid event with its own id', () => {
     expect(dataProblem('countdownEvent', { title: title.en, at, kind })).toBeNull();
   }
   expect(new Set(NATIONAL_DATES.map(({ id }) => id)).size).toBe(NATIONAL_DATES.length);
+});
+
+test('a national date with no hour lasts its whole day, until the student gives it a time', () => {
+  const { id, at: midnight } = NATIONAL_DATES.find(({ kind }) => kind === 'applicationDeadline')!;
+  const lastDay = { ...event('last day', midnight), id };
+  const firstRound = event('first round', '2027-02-25T09:00:00+09:00');
+  const evening = at('2027-02-03T23:59:59+09:00');
+  expect(homeCountdown([lastDay, firstRound], undefined, evening)).toEqual({ event: lastDay });
+  expect(isOver(lastDay, evening + 1000)).toBe(true);
+  expect(isOver({ ...event('timed', '2027-02-03T17:00:00+09:00'), id }, evening)).toBe(true);
+  expect(isOver(event('typed', midnight), evening)).toBe(true);
 });

@@ -18,10 +18,22 @@ export interface HomeCountdown {
 
 const instantOf = memoizeByObject((event: CountdownEvent) => Date.parse(event.data.at));
 
-/** Rounded up, so that 0 means finished and is never shown early. */
+/** Rounded up, so that 0 is never shown early. */
 export function secondsUntil(event: CountdownEvent, nowMs: number): number {
   return Math.max(0, Math.ceil((instantOf(event) - nowMs) / 1000));
 }
+
+const DAY_MS = 86_400_000;
+const DAY_STARTS = new Map(
+  NATIONAL_DATES.filter(({ at }) => at.includes('T00:00')).map(({ id, at }) => [id, Date.parse(at)]),
+);
+
+/** A national date that still has no hour of its own, and so lasts its whole day. */
+const isWholeDay = (event: CountdownEvent): boolean => DAY_STARTS.get(event.id) === instantOf(event);
+
+/** The last day to apply must not read as finished on its own morning. */
+export const isOver = (event: CountdownEvent, nowMs: number): boolean =>
+  nowMs >= instantOf(event) + (isWholeDay(event) ? DAY_MS : 0);
 
 export function timeLeft(seconds: number): TimeLeft {
   return {
@@ -48,8 +60,8 @@ export function homeCountdown(
   pinned: CountdownEvent | undefined,
   nowMs: number,
 ): HomeCountdown | null {
-  const nearest = events.find((event) => secondsUntil(event, nowMs) > 0);
-  if (pinned) return secondsUntil(pinned, nowMs) > 0 ? { event: pinned } : { event: pinned, next: nearest };
+  const nearest = events.find((event) => !isOver(event, nowMs));
+  if (pinned) return isOver(pinned, nowMs) ? { event: pinned, next: nearest } : { event: pinned };
   const event = nearest ?? events.at(-1);
   return event ? { event } : null;
 }

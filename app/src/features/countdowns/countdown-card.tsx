@@ -1,4 +1,11 @@
-import { allEvents, homeCountdown, pinnedEvent, secondsUntil, timeLeft } from '@grade/domain/progress/countdown';
+import {
+  allEvents,
+  homeCountdown,
+  isOver,
+  pinnedEvent,
+  secondsUntil,
+  timeLeft,
+} from '@grade/domain/progress/countdown';
 import type { CountdownEvent } from '@grade/domain/records/select';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -40,7 +47,7 @@ function TickingCard({ events, onPress }: TickingCardProps): ReactElement | null
   const { event, next } = shown;
   const seconds = secondsUntil(event, now);
   const spoken = [event, next].flatMap((each) =>
-    each ? [each.data.title, words.spoken(secondsUntil(each, now))] : [],
+    each ? [each.data.title, words.spoken(secondsUntil(each, now), isOver(each, now))] : [],
   );
   return (
     <Touchable aria-label={`${t('title')}: ${spoken.join(', ')}`} onPress={onPress}>
@@ -58,13 +65,13 @@ function TickingCard({ events, onPress }: TickingCardProps): ReactElement | null
           <Clock seconds={seconds} />
         ) : (
           <Text size="heading" bold>
-            {t('finished')}
+            {words.left(seconds, isOver(event, now))}
           </Text>
         )}
         {next && (
           <Inline wrap spread>
             <Text numberOfLines={2}>{t('next', { title: next.data.title })}</Text>
-            <Text bold>{words.left(secondsUntil(next, now))}</Text>
+            <Text bold>{words.left(secondsUntil(next, now), false)}</Text>
           </Inline>
         )}
       </Stack>

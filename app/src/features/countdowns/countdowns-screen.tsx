@@ -1,4 +1,4 @@
-import { allEvents, pinnedEvent, secondsUntil } from '@grade/domain/progress/countdown';
+import { allEvents, isOver, pinnedEvent, secondsUntil } from '@grade/domain/progress/countdown';
 import type { CountdownEvent } from '@grade/domain/records/select';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
@@ -38,16 +38,22 @@ function TickingLists({ events }: { readonly events: readonly CountdownEvent[] }
       <Section title={title}>
         <ShowMore items={items} first={first}>
           {(event) => (
-            <EventRow key={event.id} event={event} seconds={secondsUntil(event, now)} pinned={event === pinned} />
+            <EventRow
+              key={event.id}
+              event={event}
+              seconds={secondsUntil(event, now)}
+              over={isOver(event, now)}
+              pinned={event === pinned}
+            />
           )}
         </ShowMore>
       </Section>
     );
-  const upcoming = events.filter((event) => secondsUntil(event, now) > 0);
+  const upcoming = events.filter((event) => !isOver(event, now));
   return (
     <>
       {list(t('upcoming'), upcoming, 20)}
-      {list(t('past'), events.slice(0, events.length - upcoming.length).reverse(), 5)}
+      {list(t('past'), events.filter((event) => isOver(event, now)).reverse(), 5)}
     </>
   );
 }

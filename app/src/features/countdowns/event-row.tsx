@@ -21,10 +21,11 @@ import { useEventWords } from './event-words';
 interface EventRowProps {
   readonly event: CountdownEvent;
   readonly seconds: number;
+  readonly over: boolean;
   readonly pinned: boolean;
 }
 
-export const EventRow = memo(function EventRow({ event, seconds, pinned }: EventRowProps): ReactElement {
+export const EventRow = memo(function EventRow({ event, seconds, over, pinned }: EventRowProps): ReactElement {
   const { t } = useTranslation('countdowns');
   const styles = useStyles();
   const words = useEventWords();
@@ -39,15 +40,15 @@ export const EventRow = memo(function EventRow({ event, seconds, pinned }: Event
   return (
     <Inline>
       <Touchable
-        aria-label={`${title}, ${about}, ${words.spoken(seconds)}`}
+        aria-label={`${title}, ${about}, ${words.spoken(seconds, over)}`}
         onPress={() => navigation.navigate('EventEditor', { eventId: event.id })}
         style={styles.event}
       >
         <Text bold>{title}</Text>
         <Caption>{about}</Caption>
         <Inline wrap spread align="baseline">
-          <Text size={seconds > 0 ? 'heading' : 'body'} bold tone={seconds > 0 ? 'ink' : 'pencil'}>
-            {words.left(seconds)}
+          <Text size={over ? 'body' : 'heading'} bold tone={over ? 'pencil' : 'ink'}>
+            {words.left(seconds, over)}
           </Text>
           {pinned && <Caption>{t('pinned')}</Caption>}
         </Inline>

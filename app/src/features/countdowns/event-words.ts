@@ -9,26 +9,28 @@ export const twoDigits = (value: number): string => String(value).padStart(2, '0
 interface EventWords {
   /** An instant as the device's own clock reads it. */
   moment(at: string): string;
-  left(seconds: number): string;
+  /** At 0 an event is over, or else it lasts the day. */
+  left(seconds: number, over: boolean): string;
   /** Without seconds: a screen reader repeats the name of its focus whenever that changes. */
-  spoken(seconds: number): string;
+  spoken(seconds: number, over: boolean): string;
 }
 
 export function useEventWords(): EventWords {
   const { t } = useTranslation('countdowns');
   const language = useLanguage();
+  const atZero = (over: boolean): string => t(over ? 'finished' : 'today');
   return {
     moment(at) {
       const moment = new Date(at);
       const weekday = t('weekdays').split(' ')[moment.getDay()] ?? '';
       return t('moment', { date: formatDate(calendarDate(moment), language), weekday, time: clockTime(moment) });
     },
-    left(total) {
+    left(total, over) {
       const { days, hours, minutes, seconds } = timeLeft(total);
       return total === 0
-        ? t('finished')
+        ? atZero(over)
         : t('left', { days, clock: [hours, minutes, seconds].map(twoDigits).join(':') });
     },
-    spoken: (total) => (total === 0 ? t('finished') : t('spoken', { ...timeLeft(total) })),
+    spoken: (total, over) => (total === 0 ? atZero(over) : t('spoken', { ...timeLeft(total) })),
   };
 }
