@@ -29,6 +29,14 @@ describe('the total line', () => {
     expect(latestOf(series)).toMatchObject({ value: 75, change: 5 });
   });
 
+  test('day 1 alone is not compared with a whole mock', () => {
+    const mock = exam('2027-01-04', { japanese: 170, reading: 85, math1A: 85 });
+    const after = (scores: Record<string, number>) =>
+      latestOf(total(libraryOf(mock, exam('2027-01-16', scores, { examType: 'commonTest' }))));
+    expect(after({ japanese: 160, reading: 80 })).toMatchObject({ value: 80, change: null, partial: true });
+    expect(after({ japanese: 160, reading: 80, math1A: 80 })).toMatchObject({ change: -5, partial: false });
+  });
+
   test('written and multiple-choice exams part once each can show a trend', () => {
     const exams = [70, 45, 72, 48, 75, 50].map((raw, at) =>
       exam(`2026-0${at + 1}-01`, { math1A: raw, reading: raw }, { examType: at % 2 ? 'writtenMock' : 'choiceMock' }),

@@ -10,6 +10,8 @@ export interface SeriesPoint {
   readonly value: number | null;
   /** Only points of one strand are joined. Null stands alone, off every line. */
   readonly strand: string | null;
+  /** The subject areas in a total of the common test's kind. */
+  readonly areas?: ReadonlySet<string | undefined>;
 }
 
 /** Oldest first. */
@@ -56,12 +58,16 @@ export function measuredSubjects(library: Library, results: readonly Result[], m
 const markedSubjectIds = (library: Library, result: Result): string[] =>
   [...scoresOf(library, result.id)].filter(([, score]) => isMarked(score.data)).map(([id]) => id);
 
+function markedAreas(library: Library, result: Result): Set<string | undefined> {
+  const subjects = subjectsById(library);
+  return new Set(markedSubjectIds(library, result).map((id) => subjects.get(id)?.data.category));
+}
+
 /** One paper, or past papers of one category (both maths papers, say): it tells nothing about the total. */
 export function isOneSubject(library: Library, result: Result): boolean {
   const papers = resultTotal(library, result)?.papers ?? 0;
   if (papers <= 1 || result.data.examType !== 'pastPaper') return papers === 1;
-  const subjects = subjectsById(library);
-  const categories = new Set(markedSubjectIds(library, result).map((id) => subjects.get(id)?.data.category));
+  const categories = markedAreas(library, result);
   return categories.size === 1 && !categories.has('other');
 }
 
@@ -123,7 +129,9 @@ export function totalSeries(library: Library, newestFirst: readonly Result[], me
 
   return series.map(({ result, value, strand }) => {
     if (!isOneSubject(library, result)) {
-      return { result, value, strand: trends.length > 1 ? styleOf(library, result) : strand };
+      const style = styleOf(library, result);
+      const areas = style === 'choice' ? markedAreas(library, result) : undefined;
+      return { result, value, strand: trends.length > 1 ? style : strand, areas };
     }
     return { result, value, strand: styles.length > 0 ? null : markedSubjectIds(library, result).sort().join() };
   });
@@ -132,8 +140,10 @@ export function totalSeries(library: Library, newestFirst: readonly Result[], me
 export interface Latest {
   readonly result: Result;
   readonly value: number;
-  /** Since the point before it on the same line, or null when there is none. */
+  /** Since the point before it on the same line, or null when there is none to compare with. */
   readonly change: number | null;
+  /** It lacks a subject area that the point before had, as on the night after day 1, so it shows no change. */
+  readonly partial: boolean;
 }
 
 /** Rounded to four places, which is all that a form accepts: 61.3 − 58.1 is 3.2 and not 3.1999…. */
@@ -142,6 +152,8 @@ export const difference = (value: number, before: number): number => Number((val
 export function latestOf(series: Series): Latest | null {
   const [last, ...earlier] = series.filter(({ value, strand }) => value !== null && strand !== null).reverse();
   if (!last || last.value === null) return null;
-  const before = earlier.find(({ strand }) => strand === last.strand)?.value ?? null;
-  return { result: last.result, value: last.value, change: before === null ? null : difference(last.value, before) };
+  const { result, value, areas } = last;
+  const before = earlier.find(({ strand }) => strand === last.strand);
+  const partial = areas !== undefined && [...(before?.areas ?? [])].some((area) => !areas.has(area));
+  return { result, value, partial, change: partial || before?.value == null ? null : difference(value, before.value) };
 }

@@ -32,13 +32,14 @@ function seriesSummary(series: Series, measure: Measure, wording: Wording): Summ
   const latest = latestOf(series);
   if (!latest) return null;
   const { t } = wording;
-  const { result, value, change } = latest;
+  const { result, value, change, partial } = latest;
   const key = measure === 'percent' ? 'change' : 'changeInCohort';
+  const remark = partial ? t('partial') : change !== null && t(key, { change: formatSigned(change) });
   return {
     caption: t('latest', nameAndDate(result, wording)),
     value: formatPoints(value),
     suffix: measure === 'percent' ? '%' : undefined,
-    remark: change === null ? undefined : { text: t(key, { change: formatSigned(change) }) },
+    remark: remark ? { text: remark } : undefined,
   };
 }
 
