@@ -65,10 +65,10 @@ test("One student's January, from day 1 to the second stage", planning, async ({
   await openTab(page, 'Universities');
   await expect(universityRow(page, 'Kyoto')).toContainText('Incomplete');
   await button(page, 'Pass Simulation').click();
-  await expect(text(page, 'once the common test is complete')).toBeVisible();
-  await radio(page, 'Common test').click();
   await expect(text(page, '72.5 of the points still open would reach the target')).toBeVisible();
   await expect(text(page, /\d short|Remaining gap|Gap to|Out of reach/)).toHaveCount(0);
+  await radio(page, 'Second stage').click();
+  await expect(text(page, 'once the common test is complete')).toBeVisible();
 
   await button(page, 'Edit result').click();
   await expect(field(page, 'Math (2nd stage)')).toHaveCount(0);
@@ -116,6 +116,8 @@ test("One student's January, from day 1 to the second stage", planning, async ({
       'English (2nd stage)': 120,
     },
   });
+  await button(page, 'Back').click();
+  await addResult(page, { name: 'One paper', type: 'Past paper', scores: { 'English (2nd stage)': 90 } });
   await page.goto('/simulation');
   await expect(text(page, 'Combined total 640.5 / 1025')).toBeVisible();
   await expect(text(page, 'Remaining gap 15.5')).toBeVisible();

@@ -4,15 +4,18 @@ import type { PaperShare, PlanRow } from '@grade/domain/scoring/planning/simulat
 import { subjectName } from '@grade/domain/scoring/subject-name';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useLibrary } from '../../data/use-workspace';
 import { formatPlain } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
+import { Facts } from '../../ui/facts';
 import { FieldError } from '../../ui/field';
 import { Inline, Stack } from '../../ui/layout';
 import { PointsInput, type useNextDown } from '../../ui/points-input';
 import { Row } from '../../ui/row';
 import { SubjectTab } from '../../ui/subject-tab';
 import { Caption, Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
 import type { Plan } from './use-plan';
 
 interface GainRowProps {
@@ -38,15 +41,16 @@ export function GainRow({ row, plan, input, fromZero, now, planned, needed }: Ga
   const error = plan.errorOf(row);
 
   const weighted = now ? t('weighted', { earned: short(now.earned), points: short(now.points) }) : t('notCounted');
-  const marks = fromZero
-    ? t('outOf', { full: fullMarks })
-    : `${t('raw', { raw: raw ?? 0, full: fullMarks })} · ${weighted}`;
+  const marks = fromZero ? [t('outOf', { full: fullMarks })] : [t('raw', { raw: raw ?? 0, full: fullMarks }), weighted];
+  const facts: string[] = raw === null ? [t('blank')] : marks;
+  // Where the paper is out of its own points, a mark is a point and that needs no saying.
+  if (pointWorth > 0 && !(fromZero && pointWorth === 1)) facts.push(t('worth', { worth: formatPlain(pointWorth) }));
 
   return (
     <Row>
       <SubjectTab subject={subjectsById(library).get(subjectId)} />
       <Stack gap="none" grow>
-        <Inline wrap align="baseline">
+        <Inline wrap align="baseline" gap="none" style={styles.apart}>
           <Text bold>{name}</Text>
           {needed ? (
             <Caption bold tone="under">
@@ -54,8 +58,7 @@ export function GainRow({ row, plan, input, fromZero, now, planned, needed }: Ga
             </Caption>
           ) : null}
         </Inline>
-        <Caption>{raw === null ? t('blank') : marks}</Caption>
-        {pointWorth > 0 && <Caption>{t('worth', { worth: formatPlain(pointWorth) })}</Caption>}
+        <Facts facts={facts} />
         {!fromZero && planned && planned.earned !== now?.earned && (
           <Caption tone="ink">{t('becomes', { earned: short(planned.earned) })}</Caption>
         )}
@@ -78,3 +81,5 @@ export function GainRow({ row, plan, input, fromZero, now, planned, needed }: Ga
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ apart: { columnGap: space.s } });

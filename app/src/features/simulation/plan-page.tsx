@@ -10,7 +10,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPoints, formatSigned } from '../../i18n/format';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { DraftNotice } from '../../ui/form';
 import { Columns, Inline } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -124,7 +124,7 @@ export function PlanPage({
       wide
       title={t('title')}
       pinned={(target !== null || hasGains) && pinned}
-      actions={<Button kind="plain" icon={Share} label={t('saveAndShare')} onPress={() => void saveAndShare()} />}
+      actions={<IconButton icon={Share} label={t('saveAndShare')} onPress={() => void saveAndShare()} />}
       footer={<Button grow kind="primary" label={t('save')} onPress={() => void plan.save()} />}
     >
       <Columns first={summary} second={gains} />

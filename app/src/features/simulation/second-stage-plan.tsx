@@ -39,7 +39,12 @@ export function SecondStagePlan({ standing, result, table, choices }: SecondStag
   const library = useLibrary();
   const [chosenId, setChosenId] = useState<string>();
   const written = useMemo(() => secondStageResults(library, table), [library, table]);
-  const second = chosenId === '' ? undefined : (written.find(({ id }) => id === chosenId) ?? written[0]);
+  // A past paper in one subject would leave the other papers blank, with nothing to plan.
+  const latestWhole = useMemo(
+    () => written.find((each) => !isUnsettled(verdictOf(table, sheetOf(library, each), null))),
+    [library, table, written],
+  );
+  const second = chosenId === '' ? undefined : (written.find(({ id }) => id === chosenId) ?? latestWhole);
   const sheet = useMemo(
     () => (second ? sheetOf(library, second) : startingSheet(library, table)),
     [library, second, table],

@@ -3,6 +3,7 @@ import { convertibleResults } from '@grade/domain/scoring/planning/comparison';
 import { sheetOf } from '@grade/domain/scoring/sheet';
 import { baseResultOf, standingOf } from '@grade/domain/scoring/standing';
 import { fullTotalOf } from '@grade/domain/scoring/table-rules';
+import { isUnsettled } from '@grade/domain/scoring/verdict';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,8 +48,8 @@ export function SimulationScreen({ route }: RouteProps<'Simulation'>): ReactElem
   const standing = standingOf(library, university, sheetOf(library, result));
   const secondTable = tableOf(library, university.id, 'secondStage')?.data;
   const hasSecondStage = secondTable !== undefined && fullTotalOf(secondTable) > 0;
-  // Once the real test is sat, or where it carries no points, only the second stage can still move the total.
-  const settled = result.data.examType === 'commonTest' || standing.status === 'noTable';
+  // Once both days are entered, or where it carries no points, only the second stage can still move the total.
+  const settled = (result.data.examType === 'commonTest' && !isUnsettled(standing)) || standing.status === 'noTable';
   const stage = chosenStage ?? (settled ? 'secondStage' : 'commonTest');
   const choose = (params: typeof route.params): void => navigation.setParams(params as never);
 
