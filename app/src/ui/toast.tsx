@@ -15,12 +15,12 @@ interface Toast {
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 
-const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const useToast = create<{ toast: Toast | null; shownAt: number }>(() => ({ toast: null, shownAt: 0 }));
 
 export const hideToast = (): void => useToast.setState({ toast: null });
 
 export function showToast(toast: Toast): void {
-  useToast.setState({ toast });
+  useToast.setState({ toast, shownAt: performance.now() });
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
@@ -32,13 +32,14 @@ export function hideErrorToast(): void {
 export function ToastBar(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { toast } = useToast();
+  const { toast, shownAt } = useToast();
 
   useEffect(() => {
     if (!toast || toast.error) return;
-    const timer = setTimeout(hideToast, toast.action ? 15_000 : 4000);
+    // Each screen has its own bar. Counted afresh on each, an Undo would follow the student long after its cause.
+    const timer = setTimeout(hideToast, shownAt + (toast.action ? 15_000 : 4000) - performance.now());
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, shownAt]);
 
   if (!toast) return null;
   const act = (): void => {
