@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
 import { pressOnSpace } from '../platform/press-on-space';
 import { TARGET } from './tokens';
 
@@ -7,6 +7,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
   readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
+  readonly ref?: Ref<View>;
 }
 
 /** The base of every control: large enough for a thumb, and it shows that it was pressed. */
