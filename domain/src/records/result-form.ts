@@ -1,3 +1,4 @@
+import { isCommonTestOn } from './common-test-days';
 import type { Library } from './library';
 import type { ResultData, ScoreData } from './result';
 import { allResults, allSubjects, type Result, scoresOf } from './select';
@@ -73,11 +74,12 @@ function usualRows(library: Library, examType: string): ResultForm['scores'] {
   return Object.fromEntries(usualSubjects(library, examType).map(({ id }) => [id, blankRow(library, examType, id)]));
 }
 
-/** The type that a new result starts as: that of the latest one. */
-export const usualExamType = (library: Library): string => allResults(library)[0]?.data.examType ?? 'choiceMock';
+/** The type that a new result starts as: the common test while it is on, or else that of the latest one. */
+export const usualExamType = (library: Library, today: string): string =>
+  isCommonTestOn(library, today) ? 'commonTest' : (allResults(library)[0]?.data.examType ?? 'choiceMock');
 
 export function newResultForm(library: Library, today: string): ResultForm {
-  const examType = usualExamType(library);
+  const examType = usualExamType(library, today);
   const fields = fieldsOf({ name: '', examType, date: today, progress: 'selfGraded', source: 'manual' });
   return { ...fields, scores: usualRows(library, examType) };
 }
