@@ -1,10 +1,7 @@
 import { expect, test } from 'vitest';
-import { buildServer } from '../../scripts/build/server';
 import { client, events, signUp } from '../../server/src/testing/client';
 import { scratchDatabase } from '../../server/src/testing/scratch-database';
 import { runServer } from '../support/run-server';
-
-await buildServer();
 
 /** Pushes until the server is gone or the rounds are done, and notes each acknowledged id. */
 async function keepPushing(device, rounds, onAcknowledged) {
