@@ -1,5 +1,8 @@
+import { recoverFocus } from './move-focus';
+
 export function announcePage(title: string): void {
   document.title = title;
+  recoverFocus();
 }
 
 /** So that the next person to sign in here starts at Home. */

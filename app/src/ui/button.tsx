@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import type { View } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Text, type Tone } from './text';
 import { themedStyles } from './theme';
@@ -41,6 +42,7 @@ interface IconButtonProps {
   readonly tone?: Tone;
   readonly disabled?: boolean;
   readonly expanded?: boolean;
+  readonly ref?: Ref<View>;
 }
 
 export function IconButton({ label, icon, tone, expanded, ...rest }: IconButtonProps): ReactElement {

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { recoverFocus } from '../platform/move-focus';
 import { Button, IconButton } from './button';
 import { Text } from './text';
 import { themedStyles } from './theme';
@@ -21,6 +22,8 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Modal loses track of its opener when a field inside takes the focus first.
+  useEffect(() => recoverFocus, []);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
