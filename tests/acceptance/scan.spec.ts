@@ -2,10 +2,10 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { addResult, finishSetUp, pickPapers } from './support/results';
+import { ANSWERED_SCANS, answerNextScan, CARD, choosePhoto, line } from './support/scan';
 import { button, choose, field, openTab, register, text, title } from './support/student';
 import { expect, test } from './support/test';
 
-const CARD = readFileSync('tests/fixtures/report-card.jpg');
 const printed = JSON.parse(readFileSync('tests/fixtures/report-card.json', 'utf8'));
 const rawOf = (subject) => String(printed.lines.find((line) => line.subject === subject).raw);
 const UNREADABLE = "Couldn't read this image — try again in better light or enter by hand.";
@@ -17,26 +17,9 @@ async function openScan(page: Page, without: string[] = []) {
   await button(page, 'Scan report card').click();
 }
 
-async function choosePhoto(page: Page, buffer: Buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a photo').click()]);
-  await chooser.setFiles({ name: 'card.jpg', mimeType: 'image/jpeg', buffer });
-}
-
 const reviewShows = (page: Page) => expect(title(page, 'Check the scores')).toBeVisible({ timeout: 45_000 });
 
-/** Answers the next scan in the server's place, for lines that a clear card never gives. */
-const answerNextScan = (page: Page, json: object, status = 200) =>
-  page.context().route('**/scan', (route) => route.fulfill({ status, json }), { times: 1 });
-const line = (label, subject, raw, more = {}) => ({
-  label,
-  subject,
-  raw,
-  full: null,
-  deviation: null,
-  grade: null,
-  uncertain: false,
-  ...more,
-});
+test.use(ANSWERED_SCANS);
 
 test.describe('scanning', { tag: '@scan' }, () => {
   test('Acceptance 5: a clear card gives a review, and nothing is saved until Confirm', async ({ page }) => {
@@ -158,21 +141,33 @@ test.describe('scanning', { tag: '@scan' }, () => {
     await button(page, /^Japanese.*Assuming full marks of 200.*Unsure/).click();
     await field(page, 'Raw score').fill('151');
     await button(page, 'This is right').click();
-    await button(page, /^理科Ｂ/).click();
+    await expect(button(page, /^Physics/)).toBeFocused();
+    await button(page, 'Next to check').click();
+    await expect(button(page, 'Make it a new subject')).toBeInViewport();
     await choose(page, 'Subject', 'Chemistry');
+
+    await answerNextScan(page, { lines: [line('国語', 'Japanese', 99)] });
+    await choosePhoto(page, CARD);
+    await expect(button(page, /^Japanese.*Another line/)).toHaveCount(2);
+    await button(page, 'Confirm').click();
+    await expect(text(page, 'Correct or ignore one of them.')).toBeVisible();
+    await button(page, 'Remove page 2').click();
 
     await answerNextScan(page, { lines: [line('数学', 'Math IA', 130, { full: 150 })] });
     await choosePhoto(page, CARD);
     await expect(button(page, /^Math IA/)).toBeVisible();
     await button(page, 'Confirm').click();
+    await expect(text(page, 'Not filled in: 物理')).toBeVisible();
+    await button(page, 'Continue').click();
     for (const [name, raw] of Object.entries({ Japanese: '151', Physics: '', Chemistry: '77', 'Math IA': '130' })) {
       await expect(field(page, name)).toHaveValue(raw);
     }
     await expect(text(page, '/ 150')).toBeVisible();
 
     await button(page, 'Scan').click();
-    await answerNextScan(page, { lines: [line('理科Ｂ', null, 81)] });
+    await answerNextScan(page, { lines: [line('理科Ｂ', null, 81)], examName: '2学期 期末考査' });
     await choosePhoto(page, CARD);
+    await expect(button(page, 'Exam type: School test')).toBeVisible();
     await expect(button(page, /^Chemistry.*81/)).toBeVisible();
   });
 });

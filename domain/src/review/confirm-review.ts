@@ -9,7 +9,7 @@ import { SUBJECT_NAME_MAX } from '../records/subject';
 import { addSubjects, type NewSubject, subjectForPaper } from '../records/subject-changes';
 import { nameKey, parseTypedNumber } from '../records/typed-text';
 import { usualFullMarks } from '../records/usual-papers';
-import { aliasIdOf, lineStatus, NEW_SUBJECT, type ReviewLine, type ValueField } from './review-line';
+import { aliasIdOf, type LineStatus, lineStatus, NEW_SUBJECT, type ReviewLine, type ValueField } from './review-line';
 
 export interface Review {
   readonly examType: string;
@@ -21,13 +21,28 @@ export interface Review {
 }
 
 /** The full marks of a line whose card prints none. */
-export function assumedFullMarks(
+function assumedFullMarks(
   library: Library,
   { examType, resultId = '' }: Review,
   { target, label }: ReviewLine,
 ): number {
   if (!target || !library.subject.has(target)) return paperOfLabel(label)?.fullMarks ?? 100;
   return scoresOf(library, resultId).get(target)?.data.fullMarks ?? usualFullMarks(library, examType, target);
+}
+
+export interface ReviewedLine {
+  /** Its place in the review's lines. */
+  readonly at: number;
+  readonly line: ReviewLine;
+  readonly assumed: number;
+  readonly status: LineStatus;
+}
+
+export function reviewRows(library: Library, review: Review): ReviewedLine[] {
+  return review.lines.map((line, at) => {
+    const assumed = assumedFullMarks(library, review, line);
+    return { at, line, assumed, status: lineStatus(line, review.lines, assumed) };
+  });
 }
 
 function subjectForLabel(
@@ -58,9 +73,7 @@ export function confirmReview(
   const aliases = new Map<string, Change>();
   const read = new Map<string, { line: ReviewLine; assumed: number }[]>();
 
-  for (const line of review.lines) {
-    const assumed = assumedFullMarks(library, review, line);
-    const status = lineStatus(line, review.lines, assumed);
+  for (const { line, assumed, status } of reviewRows(library, review)) {
     if (status !== 'read' && status !== 'uncertain') continue;
 
     const key = nameKey(line.label);

@@ -82,3 +82,12 @@ export function lineStatus(line: ReviewLine, all: readonly ReviewLine[], assumed
   if (all.some((other) => clash(line, other))) return 'clash';
   return line.uncertain ? 'uncertain' : 'read';
 }
+
+export const needsLook = (status: LineStatus): boolean => status !== 'read' && status !== 'ignored';
+
+/** The lines of the other pages, renumbered. */
+export function withoutPage(lines: readonly ReviewLine[], page: number): ReviewLine[] {
+  return lines
+    .filter((line) => line.page !== page)
+    .map((line) => (line.page > page ? { ...line, page: line.page - 1 } : line));
+}

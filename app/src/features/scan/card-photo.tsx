@@ -2,9 +2,8 @@ import type { ReviewLine } from '@grade/domain/review/review-line';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import Svg, { Polygon } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import type { Photo } from '../../platform/photos';
-import { useIsWide } from '../../ui/layout';
 import { COLORS } from '../../ui/tokens';
 
 interface CardPhotoProps {
@@ -12,9 +11,11 @@ interface CardPhotoProps {
   readonly page: number;
   /** Zooms to this line and marks it. */
   readonly line: ReviewLine | undefined;
+  readonly frameHeight: number;
 }
 
-const MARGIN = 0.03;
+const MARGIN = 0.015;
+const LOOSENESS = 0.3;
 
 /** The part of the photo to show, as shares of its width and height. */
 function regionOf(outline: ReviewLine['outline']): { x: number; y: number; width: number; height: number } {
@@ -26,9 +27,19 @@ function regionOf(outline: ReviewLine['outline']): { x: number; y: number; width
   return { x: (left + right) / 2, y: (top + bottom) / 2, width: right - left, height: bottom - top };
 }
 
-export function CardPhoto({ photo, page, line }: CardPhotoProps): ReactElement {
+type Point = readonly [x: number, y: number];
+
+/** Moves each corner away from the one across the line's height, so that the mark clears the digits. */
+function loosened(corners: readonly Point[]): Point[] {
+  return corners.map(([x, y]) => {
+    const distance = (other: Point): number => Math.hypot(other[0] - x, other[1] - y);
+    const [acrossX, acrossY] = [...corners].sort((a, b) => distance(a) - distance(b))[1] ?? [x, y];
+    return [x + (x - acrossX) * LOOSENESS, y + (y - acrossY) * LOOSENESS];
+  });
+}
+
+export function CardPhoto({ photo, page, line, frameHeight }: CardPhotoProps): ReactElement {
   const { t } = useTranslation('scan');
-  const frameHeight = useIsWide() ? 300 : 168;
   const [frameWidth, setFrameWidth] = useState(0);
   const source = useMemo(() => ({ uri: `data:image/jpeg;base64,${photo.base64}` }), [photo]);
 
@@ -36,7 +47,7 @@ export function CardPhoto({ photo, page, line }: CardPhotoProps): ReactElement {
   const scale = Math.min(1, frameWidth / (region.width * photo.width), frameHeight / (region.height * photo.height));
   const [width, height] = [photo.width * scale, photo.height * scale];
   const [left, top] = [frameWidth / 2 - region.x * width, frameHeight / 2 - region.y * height];
-  const corners = line?.outline?.map(({ x, y }) => `${left + x * width},${top + y * height}`).join(' ');
+  const corners = loosened(line?.outline?.map(({ x, y }) => [left + x * width, top + y * height]) ?? []).join(' ');
 
   return (
     <View
@@ -50,13 +61,13 @@ export function CardPhoto({ photo, page, line }: CardPhotoProps): ReactElement {
       {corners ? (
         <Svg width={frameWidth} height={frameHeight} style={StyleSheet.absoluteFill}>
           {/* The card is white paper in either theme. */}
-          <Polygon
-            points={corners}
-            fill={COLORS.light.highlighter}
-            fillOpacity={0.3}
-            stroke={COLORS.light.accent}
-            strokeWidth={2}
+          <Path
+            d={`M0,0 H${frameWidth} V${frameHeight} H0 Z M${corners} Z`}
+            fillRule="evenodd"
+            fill={COLORS.light.ink}
+            fillOpacity={0.25}
           />
+          <Path d={`M${corners} Z`} fill="none" stroke={COLORS.light.highlighter} strokeWidth={2} />
         </Svg>
       ) : null}
     </View>

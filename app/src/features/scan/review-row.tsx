@@ -8,11 +8,13 @@ import {
   type ValueField,
   valueProblems,
 } from '@grade/domain/review/review-line';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLibrary } from '../../data/use-workspace';
+import { moveFocus } from '../../platform/move-focus';
 import { Button } from '../../ui/button';
+import { Facts } from '../../ui/facts';
 import { TextField } from '../../ui/input';
 import { Inline, Stack } from '../../ui/layout';
 import { Rule } from '../../ui/row';
@@ -29,34 +31,47 @@ interface ReviewRowProps {
   readonly assumed: number;
   readonly open: boolean;
   onToggle(): void;
+  /** Called once it is open, to be scrolled into view. */
+  onOpened(row: View): void;
   onChange(change: Partial<ReviewLine>): void;
+  /** A change that may be all that the line needed. */
+  onSettle(change: Partial<ReviewLine>): void;
 }
 
 const TONES = { uncertain: 'under', unmapped: 'under', invalid: 'danger', clash: 'danger', ignored: 'pencil' } as const;
 
 export function ReviewRow(props: ReviewRowProps): ReactElement {
-  const { line, status, assumed, open, onToggle } = props;
+  const { line, status, assumed, open, onToggle, onOpened } = props;
   const { t } = useTranslation(['scan', 'common']);
   const styles = useStyles();
   const subject = useLibrary(subjectsById).get(line.target ?? '');
   const tone = status === 'read' ? undefined : TONES[status];
   const name = subject?.data.name ?? (line.target === NEW_SUBJECT ? t('newNamed', { label: line.label }) : line.label);
   const notes = [
-    subject && subject.data.name !== line.label && t('printedAs', { label: line.label }),
     line.deviation && `${t('common:deviation')} ${line.deviation}`,
     line.grade && `${t('common:grade')} ${line.grade}`,
     line.fullMarks.trim() === '' && line.raw !== '' && t('assumed', { fullMarks: assumed }),
-  ].filter(Boolean);
+  ].flatMap((note) => note || []);
+
+  const header = useRef<View>(null);
+  const reveal = useEffectEvent((row: View) => {
+    moveFocus(row);
+    onOpened(row);
+  });
+  useEffect(() => {
+    if (open && header.current) reveal(header.current);
+  }, [open]);
 
   return (
     <View style={tone && tone !== 'pencil' && [styles.flagged, styles[tone]]}>
-      <Touchable aria-expanded={open} onPress={onToggle} style={styles.line}>
+      <Touchable ref={header} aria-expanded={open} onPress={onToggle} style={styles.line}>
         <SubjectTab subject={subject} />
         <Stack gap="none" grow>
           <Text bold tone={status === 'ignored' ? 'pencil' : 'ink'}>
             {name}
           </Text>
-          {notes.length > 0 && <Caption>{notes.join(' · ')}</Caption>}
+          {subject && subject.data.name !== line.label && <Caption>{t('printedAs', { label: line.label })}</Caption>}
+          <Facts facts={notes} />
           {status !== 'read' && (
             <Caption bold tone={tone}>
               {t(`status.${status}`)}
@@ -74,7 +89,7 @@ export function ReviewRow(props: ReviewRowProps): ReactElement {
   );
 }
 
-function LineFields({ line, status, assumed, onToggle, onChange }: ReviewRowProps): ReactElement {
+function LineFields({ line, status, assumed, onChange, onSettle }: ReviewRowProps): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const styles = useStyles();
   const subjects = useLibrary(activeSubjects);
@@ -85,17 +100,14 @@ function LineFields({ line, status, assumed, onToggle, onChange }: ReviewRowProp
     error: problems[field] ? problemMessage(problems[field]) : undefined,
     onChangeText: (typed: string) => onChange({ [field]: typed }),
   });
-  const settle = (): void => {
-    onChange({ uncertain: false });
-    onToggle();
-  };
+  const assign = (target: string): Partial<ReviewLine> => ({ target, assigned: true });
 
   return (
     <Stack style={styles.fields}>
       <Select
         label={t('subject')}
         value={line.target}
-        onChange={(target) => onChange({ target, assigned: true })}
+        onChange={(target) => onChange(assign(target))}
         options={[
           { value: IGNORED, label: t('ignore') },
           { value: NEW_SUBJECT, label: t('newSubject'), detail: line.label },
@@ -110,7 +122,13 @@ function LineFields({ line, status, assumed, onToggle, onChange }: ReviewRowProp
         <TextField numeric label={t('common:deviation')} {...bound('deviation')} />
         <TextField autoCapitalize="characters" autoCorrect={false} label={t('common:grade')} {...bound('grade')} />
       </Inline>
-      {status === 'uncertain' && <Button label={t('looksRight')} onPress={settle} />}
+      <Inline wrap>
+        {status === 'uncertain' && (
+          <Button grow label={t('looksRight')} onPress={() => onSettle({ uncertain: false })} />
+        )}
+        {status === 'unmapped' && <Button grow label={t('newSubject')} onPress={() => onSettle(assign(NEW_SUBJECT))} />}
+        {status !== 'ignored' && <Button grow label={t('ignore')} onPress={() => onSettle(assign(IGNORED))} />}
+      </Inline>
     </Stack>
   );
 }

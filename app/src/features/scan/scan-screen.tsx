@@ -1,7 +1,10 @@
+import type { ScanResponse } from '@grade/domain/protocol/scan';
+import { calendarDate } from '@grade/domain/records/calendar';
 import { usualExamType } from '@grade/domain/records/result-form';
 import { scannedDraftKey } from '@grade/domain/records/scanned-result';
 import { confirmReview, type Review } from '@grade/domain/review/confirm-review';
-import { reviewLines } from '@grade/domain/review/review-line';
+import { type ReviewLine, reviewLines, withoutPage } from '@grade/domain/review/review-line';
+import { suggestedExamType } from '@grade/domain/transfer/sheet/exam-type';
 import { type NavigationAction, StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +23,10 @@ import { PhotoButtons } from './photo-buttons';
 import { ReviewScreen } from './review-screen';
 import { useScanner } from './use-scanner';
 
+interface Page extends Pick<ScanResponse, 'examName' | 'examDate'> {
+  readonly photo: Photo;
+}
+
 /** The photos live only in this screen's state, so they are gone when it closes. */
 export function ScanScreen({ route }: RouteProps<'Scan'>): ReactElement {
   const { t } = useTranslation('scan');
@@ -27,20 +34,29 @@ export function ScanScreen({ route }: RouteProps<'Scan'>): ReactElement {
   const language = useLanguage();
   const { library, drafts, write } = useWorkspace();
   const save = useSave();
-  const { resultId, examType = usualExamType(library.getState()) } = route.params ?? {};
-  const [photos, setPhotos] = useState<readonly Photo[]>([]);
-  const [review, setReview] = useState<Review>({ examType, resultId, name: null, date: null, lines: [] });
+  const { resultId, examType: editorsType } = route.params ?? {};
+  const [pages, setPages] = useState<readonly Page[]>([]);
+  const [lines, setLines] = useState<readonly ReviewLine[]>([]);
+  const usualType = usualExamType(library.getState(), calendarDate(new Date()));
+  const [chosenType, setChosenType] = useState(resultId || editorsType !== usualType ? editorsType : undefined);
   const [leaving, setLeaving] = useState<NavigationAction>();
 
-  const scanner = useScanner((photo, { lines, examName, examDate }) => {
-    setPhotos([...photos, photo]);
-    setReview((before) => ({
-      ...before,
-      name: before.name ?? examName ?? null,
-      date: before.date ?? examDate ?? null,
-      lines: [...before.lines, ...reviewLines(library.getState(), lines, photos.length)],
-    }));
+  const name = pages.find(({ examName }) => examName)?.examName ?? null;
+  const date = pages.find(({ examDate }) => examDate)?.examDate ?? null;
+  // Taken for a mock, a school test would become the base of every university's total.
+  const examType = chosenType ?? suggestedExamType(name ?? '') ?? usualType;
+  const review: Review = { examType, resultId, name, date, lines };
+  const photos = pages.map(({ photo }) => photo);
+
+  const scanner = useScanner((photo, { lines: read, examName, examDate }) => {
+    setPages([...pages, { photo, examName, examDate }]);
+    setLines([...lines, ...reviewLines(library.getState(), read, pages.length)]);
   });
+
+  function dropPage(page: number): void {
+    setPages(pages.filter((_, each) => each !== page));
+    setLines(withoutPage(lines, page));
+  }
 
   // Back to the editor that opened this screen, or else into a new one.
   const toEditor = StackActions.popTo('ResultEditor', resultId ? { id: resultId } : undefined);
@@ -77,7 +93,15 @@ export function ScanScreen({ route }: RouteProps<'Scan'>): ReactElement {
   }
   return (
     <>
-      <ReviewScreen review={review} photos={photos} scanner={scanner} onChange={setReview} onConfirm={confirm} />
+      <ReviewScreen
+        review={review}
+        photos={photos}
+        scanner={scanner}
+        onLines={setLines}
+        onExamType={setChosenType}
+        onDropPage={dropPage}
+        onConfirm={confirm}
+      />
       {leaving && (
         <Confirm
           destructive

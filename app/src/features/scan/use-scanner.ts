@@ -36,6 +36,11 @@ export function useScanner(onRead: (photo: Photo, response: ScanResponse) => voi
   const [denied, setDenied] = useState<readonly PhotoSource[]>([]);
   const running = useRef<AbortController>(undefined);
 
+  // The student goes on correcting the first page while a second is read.
+  const latestOnRead = useRef(onRead);
+  useEffect(() => {
+    latestOnRead.current = onRead;
+  });
   useEffect(() => () => running.current?.abort(), []);
   // The student may be back from system settings with a permission granted.
   useEffect(() => useIsForeground.subscribe((active) => active && setDenied([])), []);
@@ -53,7 +58,7 @@ export function useScanner(onRead: (photo: Photo, response: ScanResponse) => voi
       } else if (photo) {
         const subjects = activeSubjects(workspace.library.getState()).map(({ data }) => data.name);
         const answer = await request('/scan', { body: { image: photo.base64, subjects }, timeoutMs: WAIT_MS, signal });
-        onRead(photo, checkedAnswer(scanResponseSchema, answer));
+        latestOnRead.current(photo, checkedAnswer(scanResponseSchema, answer));
       }
     } catch (error) {
       if (!signal.aborted) setFailure(troubleOf(error));
