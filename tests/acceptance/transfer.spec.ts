@@ -75,6 +75,9 @@ test.describe('import and export', { tag: '@analysis' }, () => {
     await button(page, /Row 3, column C.*“8O” is not a score/).click();
     await field(page, 'Cell').fill('80');
     await button(page, 'Fix').click();
+    await page.goBack();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await button(page, 'Cancel').click();
     await choose(page, 'ぶつり', '物理');
     await field(page, 'Full marks of 国語 (School test)').fill('0');
     await expect(button(page, 'Import')).toBeDisabled();
@@ -94,11 +97,23 @@ test.describe('import and export', { tag: '@analysis' }, () => {
     await expect(text(page, /^75\s*\/\s*100$/)).toBeVisible();
   });
 
-  test('a workbook and a damaged backup are refused with what to do', async ({ page, server }) => {
+  test('a workbook, an empty or binary file and a damaged backup are refused with what to do', async ({
+    page,
+    server,
+  }) => {
     await signInWith(page, server.url, SUBJECTS);
     await open(page, 'Import a spreadsheet');
     await pickFile(page, 'Choose a CSV file', '成績.xlsx', Buffer.from([0x50, 0x4b, 3, 4, 20, 0]));
     await expect(page.getByRole('alert')).toContainText('Use Save As and pick CSV');
+    for (const [content, message] of [
+      ['', 'It is empty.'],
+      ['試験名,日付,国語\n模試,2026/5/3,1\x0050', 'This does not look like a table'],
+      ['\n \n', 'It is empty.'],
+      ['\x1b[32m試験名,日付,国語\x1b[0m\n\x1b[32m模試,2026/5/3,150\x1b[0m', 'This does not look like a table'],
+    ]) {
+      await pickFile(page, 'Choose a CSV file', '成績.csv', Buffer.from(content));
+      await expect(page.getByRole('alert')).toContainText(message);
+    }
 
     await button(page, 'Back').click();
     await open(page, 'Export and restore');

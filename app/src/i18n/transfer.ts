@@ -140,7 +140,8 @@ export const ja = {
     empty: '中身が空です。表の入ったファイルやセルを選んでください。',
     workbook:
       'Excel などのブック（.xlsx）は直接読めません。「名前を付けて保存」で CSV 形式にするか、セルをコピーして下の欄に貼り付けてください。',
-    notText: '表のファイルではないようです。CSV ファイルを選ぶか、セルを貼り付けてください。',
+    notText:
+      '表にはないはずの制御文字が入っています。表計算アプリで CSV として保存し直すか、セルを貼り付けてください。',
     isBackup: 'これはバックアップです。設定の「書き出しと復元」から復元してください。',
     noHeadings: '見出しが見つかりません。「試験名」「日付」や科目名の見出しも含めてください。',
     brokenQuotes: '{{row}}行目の引用符（"）が正しく閉じていません。直してからもう一度お試しください。',
@@ -299,7 +300,7 @@ export const en: Translation<typeof ja> = {
     empty: 'It is empty. Choose a file or cells that hold a table.',
     workbook:
       'A workbook (.xlsx) cannot be read directly. Use Save As and pick CSV, or copy the cells and paste them below.',
-    notText: 'This does not look like a table. Choose a CSV file, or paste the cells.',
+    notText: 'This does not look like a table: it holds control characters. Save it again as CSV, or paste the cells.',
     isBackup: 'This is a backup. Restore it under Export and restore in Settings.',
     noHeadings: 'No headings found. Include the headings, such as Exam, Date and the subjects.',
     brokenQuotes: 'A quotation mark (") in row {{row}} is not closed properly. Fix it and try again.',

@@ -11,11 +11,18 @@ const WORKBOOK_STARTS = [
   [0x50, 0x4b, 0x03, 0x04],
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
+const UTF16_STARTS = [
+  [0xff, 0xfe],
+  [0xfe, 0xff],
+];
+/** NUL, and the escape that begins a terminal's colour codes. */
+const NEVER_IN_A_TABLE = [0x00, 0x1b];
 
 /** Reads CSV, or cells pasted from a spreadsheet. Empty rows stay, so that rows keep their numbers. */
 export function gridOfText(text: string): Grid {
   checkSize(text.length, SHEET_BYTES_MAX);
-  if (text.includes('\0')) throw new UnreadableFile({ code: 'notText' });
+  if (NEVER_IN_A_TABLE.some((code) => text.includes(String.fromCharCode(code))))
+    throw new UnreadableFile({ code: 'notText' });
   if (text.slice(0, 100).includes(BACKUP_FORMAT)) throw new UnreadableFile({ code: 'isBackup' });
 
   const lines = text.replace(/\r\n?/g, '\n');
@@ -41,8 +48,11 @@ export function gridOfText(text: string): Grid {
 
 export function gridOfFile(bytes: Uint8Array): Grid {
   checkSize(bytes.length, SHEET_BYTES_MAX);
-  if (WORKBOOK_STARTS.some((start) => start.every((byte, index) => bytes[index] === byte))) {
-    throw new UnreadableFile({ code: 'workbook' });
+  const begins = (start: readonly number[]): boolean => start.every((byte, index) => bytes[index] === byte);
+  if (WORKBOOK_STARTS.some(begins)) throw new UnreadableFile({ code: 'workbook' });
+  // One such byte would make the decoder take the whole file for another encoding, and the headings seem missing.
+  if (!UTF16_STARTS.some(begins) && NEVER_IN_A_TABLE.some((code) => bytes.includes(code))) {
+    throw new UnreadableFile({ code: 'notText' });
   }
   return gridOfText(Encoding.convert(bytes, { to: 'UNICODE', from: 'AUTO', type: 'string' }));
 }

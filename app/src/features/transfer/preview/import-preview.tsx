@@ -1,4 +1,5 @@
 import { type CellText, cellName } from '@grade/domain/transfer/sheet/cell';
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
@@ -29,6 +30,9 @@ export function ImportPreview({ opened, onChange, onImport, onClose }: ImportPre
   const [leaving, setLeaving] = useState(false);
   const { plan, ready } = preview;
   const { sheet, context } = opened;
+  const corrected = context.corrections?.cells !== undefined;
+  // Android's Back and the browser's do not pass through the title bar's button.
+  usePreventRemove(corrected, () => setLeaving(true));
   const parts = { opened, plan, onChange };
   // Until its date is settled, an exam cannot be told from one that is already recorded.
   const count = (plan.ready ? plan.added : sheet.exams).length;
@@ -90,12 +94,7 @@ export function ImportPreview({ opened, onChange, onImport, onClose }: ImportPre
   );
 
   return (
-    <Screen
-      wide
-      title={t('preview.title')}
-      footer={footer}
-      onBack={context.corrections?.cells ? () => setLeaving(true) : onClose}
-    >
+    <Screen wide title={t('preview.title')} footer={footer} onBack={corrected ? () => setLeaving(true) : onClose}>
       <Columns first={first} second={second} />
       {leaving && (
         <Confirm
