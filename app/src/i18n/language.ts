@@ -1,7 +1,8 @@
 import type { Language } from '@grade/domain/catalog/papers';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 import { NAMESPACES } from './namespaces';
 
 /** The first of the device's languages that the app speaks, else Japanese. */
@@ -28,6 +29,12 @@ export function speak(choice: Language | 'system'): Language {
   return language;
 }
 
+function onLanguageChange(notify: () => void): () => void {
+  i18next.on('languageChanged', notify);
+  return () => i18next.off('languageChanged', notify);
+}
+
+/** Rows of long lists call this, and `useTranslation` copies the whole of i18next for each caller. */
 export function useLanguage(): Language {
-  return useTranslation().i18n.language === 'en' ? 'en' : 'ja';
+  return useSyncExternalStore(onLanguageChange, () => (i18next.language === 'en' ? 'en' : 'ja'));
 }

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Box } from '../platform/elements';
 import type { Tone } from './text';
 import { useColors } from './theme';
 
@@ -14,10 +14,10 @@ interface IconProps {
 }
 
 /** Always decoration: the control around it carries the name. */
-export function Icon({ glyph: Shape, tone = 'accent', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ glyph: Shape, tone = 'accent', size = 20 }: IconProps): ReactElement {
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Shape color={useColors()[tone]} size={size} />
-    </View>
+    </Box>
   );
-}
+});

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
+import { Box } from '../platform/elements';
 import { space, WIDE_FROM } from './tokens';
 
 interface BoxProps extends ViewProps {
@@ -10,7 +11,7 @@ interface BoxProps extends ViewProps {
 
 /** Children one under another. */
 export function Stack({ gap = 'm', grow, style, ...rest }: BoxProps): ReactElement {
-  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
+  return <Box {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 interface InlineProps extends BoxProps {
@@ -22,23 +23,31 @@ interface InlineProps extends BoxProps {
 /** Children side by side. */
 export function Inline({ gap = 's', grow, wrap, spread, align = 'center', style, ...rest }: InlineProps): ReactElement {
   const flow = [styles[align], wrap && styles.wrap, spread && styles.spread];
-  return <View {...rest} style={[flow, gaps[gap], grow && styles.grow, style]} />;
+  return <Box {...rest} style={[flow, gaps[gap], grow && styles.grow, style]} />;
 }
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
 
+interface ColumnsProps {
+  readonly first: ReactNode;
+  readonly second: ReactNode;
+  /** The first column fills a phone's screen, so the screen need not wait for the second before it shows. */
+  readonly longFirst?: boolean;
+}
+
 /** Two columns on a tablet or laptop, one on a phone. */
-export function Columns({ first, second }: { readonly first: ReactNode; readonly second: ReactNode }): ReactElement {
+export function Columns({ first, second, longFirst = false }: ColumnsProps): ReactElement {
   const wide = useIsWide();
+  const waiting = useDeferredValue(false, longFirst && !wide);
   return (
-    <View style={wide ? [styles.top, gaps.xxl] : gaps.xl}>
+    <Box style={wide ? [styles.top, gaps.xxl] : gaps.xl}>
       <Stack gap="xl" grow={wide}>
         {first}
       </Stack>
       <Stack gap="xl" grow={wide}>
-        {second}
+        {!waiting && second}
       </Stack>
-    </View>
+    </Box>
   );
 }
 

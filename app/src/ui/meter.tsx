@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { type DimensionValue, View } from 'react-native';
+import type { DimensionValue } from 'react-native';
+import { Box } from '../platform/elements';
 import { themedStyles } from './theme';
 
 interface MeterProps {
@@ -27,10 +28,10 @@ export function Meter({ share, mark, color, label }: MeterProps): ReactElement {
       } as const)
     : { 'aria-hidden': true };
   return (
-    <View {...meaning} style={styles.track}>
-      <View style={[styles.fill, { width: width(share) }, color ? { backgroundColor: color } : null]} />
-      {typeof mark === 'number' && <View style={[styles.mark, { left: width(mark) }]} />}
-    </View>
+    <Box {...meaning} style={styles.track}>
+      <Box style={[styles.fill, { width: width(share) }, color ? { backgroundColor: color } : null]} />
+      {typeof mark === 'number' && <Box style={[styles.mark, { left: width(mark) }]} />}
+    </Box>
   );
 }
 

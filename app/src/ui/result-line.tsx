@@ -3,9 +3,10 @@ import { known } from '@grade/domain/records/fields';
 import { EXAM_TYPES, type ResultData } from '@grade/domain/records/result';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatDate, formatPlain } from '../i18n/format';
 import { useLanguage } from '../i18n/language';
+import { Box } from '../platform/elements';
 import { Stack } from './layout';
 import { Caption, Text } from './text';
 
@@ -32,10 +33,10 @@ export function ResultLine({
         <Caption>{facts(result)}</Caption>
       </Stack>
       {total && (
-        <View style={styles.figures}>
+        <Box style={styles.figures}>
           <Text size="title" bold>{`${total.percent.toFixed(1)}%`}</Text>
           <Caption>{`${formatPlain(total.raw)} / ${total.fullMarks}`}</Caption>
-        </View>
+        </Box>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../platform/elements';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './layout';
 import { Caption, Text, type Tone } from './text';
@@ -20,18 +20,18 @@ interface RowProps {
 export function Row({ children, onPress, controls }: RowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {onPress ? (
         <Touchable onPress={onPress} style={styles.content}>
           {children}
           {!controls && <Icon glyph={ChevronRight} tone="pencil" size={16} />}
         </Touchable>
       ) : (
-        <View style={styles.content}>{children}</View>
+        <Box style={styles.content}>{children}</Box>
       )}
       {controls}
       <Rule />
-    </View>
+    </Box>
   );
 }
 
@@ -40,9 +40,9 @@ export function Rule(): ReactElement {
   const styles = useStyles();
   // iOS draws a dotted border only when all four sides have it, so a whole box is drawn and clipped.
   return (
-    <View style={styles.clip}>
-      <View style={styles.dots} />
-    </View>
+    <Box style={styles.clip}>
+      <Box style={styles.dots} />
+    </Box>
   );
 }
 

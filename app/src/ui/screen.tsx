@@ -2,8 +2,9 @@ import { NavigationContext } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, type ReactElement, type ReactNode, type Ref, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '../platform/elements';
 import { announcePage } from '../platform/page';
 import { scaled } from '../platform/typeface';
 import { IconButton } from './button';
@@ -54,10 +55,10 @@ export function Screen(props: ScreenProps): ReactElement {
   };
 
   return (
-    <View role="main" style={[styles.page, clear]}>
+    <Box role="main" style={[styles.page, clear]}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <View style={styles.titleBar}>
-          <View style={[column, styles.titleLine, goBack && styles.afterBack]}>
+        <Box style={styles.titleBar}>
+          <Box style={[column, styles.titleLine, goBack && styles.afterBack]}>
             {goBack && <IconButton label={t('back')} icon={ChevronLeft} onPress={() => goBack()} />}
             <Text
               role="heading"
@@ -70,28 +71,28 @@ export function Screen(props: ScreenProps): ReactElement {
               {title}
             </Text>
             {actions}
-          </View>
-        </View>
+          </Box>
+        </Box>
         {pinned && (
-          <View style={styles.pinned}>
-            <View style={column}>{pinned}</View>
-          </View>
+          <Box style={styles.pinned}>
+            <Box style={column}>{pinned}</Box>
+          </Box>
         )}
         {list ? (
           children
         ) : (
           <ScrollView ref={scrollRef} {...scrollProps}>
-            <View style={styles.sections}>{children}</View>
+            <Box style={styles.sections}>{children}</Box>
           </ScrollView>
         )}
         <WhileInFront title={title} />
         {footer && (
-          <View style={styles.footer}>
-            <View style={[column, styles.footerLine]}>{footer}</View>
-          </View>
+          <Box style={styles.footer}>
+            <Box style={[column, styles.footerLine]}>{footer}</Box>
+          </Box>
         )}
       </KeyboardAvoidingView>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../platform/elements';
+import { BELOW_FOLD } from '../platform/out-of-view';
 import { Text } from './text';
 import { themedStyles } from './theme';
 import { space } from './tokens';
@@ -10,31 +11,34 @@ interface SectionProps {
   readonly action?: ReactNode;
   /** Rows sit flush under the title. Anything else wants `padded`. */
   readonly padded?: boolean;
+  /** A long section that starts under a phone's first screenful. */
+  readonly belowFold?: boolean;
   readonly children?: ReactNode;
 }
 
-export function Section({ title, action, padded, children }: SectionProps): ReactElement {
+export function Section({ title, action, padded, belowFold, children }: SectionProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={padded && styles.padded}>
-      <View style={styles.titleLine}>
+    <Box style={[padded && styles.padded, belowFold && styles.belowFold]}>
+      <Box style={styles.titleLine}>
         <Text role="heading" aria-level={2} bold style={styles.title}>
           {title}
         </Text>
         {action}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 
 /** Holds a screen's headline. */
 export function Panel({ children }: { readonly children: ReactNode }): ReactElement {
-  return <View style={useStyles().panel}>{children}</View>;
+  return <Box style={useStyles().panel}>{children}</Box>;
 }
 
 const useStyles = themedStyles((colors) => ({
   padded: { gap: space.m },
+  belowFold: BELOW_FOLD,
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

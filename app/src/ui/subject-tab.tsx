@@ -1,6 +1,7 @@
 import type { Subject } from '@grade/domain/records/select';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../platform/elements';
 import { subjectColor } from './subject-color';
 import { useColors, useScheme } from './theme';
 
@@ -8,7 +9,7 @@ import { useColors, useScheme } from './theme';
 export function SubjectTab({ subject }: { readonly subject: Subject | undefined }): ReactElement {
   const scheme = useScheme();
   const { rule } = useColors();
-  return <View style={[styles.tab, { backgroundColor: subject ? subjectColor(subject, scheme) : rule }]} />;
+  return <Box style={[styles.tab, { backgroundColor: subject ? subjectColor(subject, scheme) : rule }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
+import { Words } from '../platform/elements';
 import { FONT_FAMILY, scaled } from '../platform/typeface';
 import { themedStyles } from './theme';
 import { fontSize } from './tokens';
@@ -23,7 +24,7 @@ export function typeStyle(size: number, leading = 1.5): TextStyle {
 
 export function Text({ size = 'body', tone = 'ink', bold = false, style, ...rest }: TextProps): ReactElement {
   const styles = useStyles();
-  return <NativeText {...rest} style={[styles[size], styles[tone], bold && styles.bold, style]} />;
+  return <Words {...rest} style={[styles[size], styles[tone], bold && styles.bold, style]} />;
 }
 
 /** The small grey line that explains or qualifies. */

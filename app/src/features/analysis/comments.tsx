@@ -18,7 +18,7 @@ export const Comments = memo(function Comments({ results }: { readonly results: 
   const groups = commentsBySubject(useLibrary(), results);
   if (results.length === 0) return null;
   return (
-    <Section padded title={t('comments')}>
+    <Section padded belowFold title={t('comments')}>
       {groups.length === 0 && <Text tone="pencil">{t('noComments')}</Text>}
       {groups.map(({ subject, comments }) => (
         <Stack key={subject.id} gap="none">

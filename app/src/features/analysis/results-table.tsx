@@ -47,7 +47,7 @@ export const ResultsTable = memo(function ResultsTable({ analysis }: { readonly 
   if (results.length === 0) return null;
 
   return (
-    <Section title={t('table')}>
+    <Section belowFold title={t('table')}>
       <Animated.ScrollView horizontal onScroll={sticky.onScroll} scrollEventThrottle={16} bounces={false}>
         <View role="table" aria-label={t('table')}>
           <View role="row" style={styles.row}>

@@ -1,0 +1,13 @@
+import type { ViewStyle } from 'react-native';
+
+/** A tab behind another, out of the keyboard's way. Unlike `display: none` this keeps its layout for the way back. */
+export const BEHIND = (
+  CSS.supports('content-visibility', 'hidden') ? { contentVisibility: 'hidden' } : { display: 'none' }
+) as ViewStyle;
+
+/** Laid out once it is scrolled near. The margin keeps focus rings whole. */
+export const BELOW_FOLD = {
+  contentVisibility: 'auto',
+  containIntrinsicHeight: 'auto 600px',
+  overflowClipMargin: '4px',
+} as ViewStyle;
