@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { AccountState, Ready } from './account-state';
 import type { Accounts } from './accounts';
 import type { SyncStatus } from './sync/create-sync';
+import { usePacedStore } from './use-paced-store';
 
 export const AccountsContext = createContext<Accounts | null>(null);
 
@@ -29,5 +30,5 @@ export function useSession(): Ready {
 export function useSyncStatus(): SyncStatus;
 export function useSyncStatus<T>(select: (status: SyncStatus) => T): T;
 export function useSyncStatus(select: (status: SyncStatus) => unknown = (status) => status): unknown {
-  return useStore(useSession().sync.status, select);
+  return usePacedStore(useSession().sync.status, select);
 }

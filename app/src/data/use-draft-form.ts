@@ -15,6 +15,8 @@ export interface DraftForm<F extends FieldValues> {
   /** The form started from an earlier, unsaved visit. */
   readonly restored: boolean;
   discard(): void;
+  /** Hands valid values to `save`. Otherwise it shows each error at its field, and calls `refused`. */
+  submit(save: (values: F) => Promise<void>, refused: () => void): Promise<void>;
 }
 
 /**
@@ -50,5 +52,11 @@ export function useDraftForm<F extends FieldValues>(key: string, open: () => F, 
     drafts.discard(key).catch(() => {});
   }
 
-  return { form, opened: start.opened, restored: start.restored, discard };
+  const submit: DraftForm<F>['submit'] = async (save, refused) => {
+    // `handleSubmit` redraws every field, which is wasted on a valid form that is about to close.
+    const checked = await resolver(form.getValues(), undefined, { fields: {}, shouldUseNativeValidation: false });
+    await (Object.keys(checked.errors).length === 0 ? save(checked.values as F) : form.handleSubmit(save, refused)());
+  };
+
+  return { form, opened: start.opened, restored: start.restored, discard, submit };
 }

@@ -1,6 +1,6 @@
 import type { Library } from '@grade/domain/records/library';
 import { createContext, useContext } from 'react';
-import { useStore } from 'zustand';
+import { usePacedStore } from './use-paced-store';
 import type { Workspace } from './workspace';
 
 export const WorkspaceContext = createContext<Workspace | null>(null);
@@ -15,5 +15,5 @@ export function useWorkspace(): Workspace {
 export function useLibrary(): Library;
 export function useLibrary<T>(select: (library: Library) => T): T;
 export function useLibrary(select: (library: Library) => unknown = (library) => library): unknown {
-  return useStore(useWorkspace().library, select);
+  return usePacedStore(useWorkspace().library, select);
 }

@@ -1,43 +1,40 @@
-import type { Library } from '@grade/domain/records/library';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, Suspense, useMemo } from 'react';
+import { type ReactElement, type ReactNode, Suspense, useCallback } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useWorkspace, WorkspaceContext } from '../data/use-workspace';
-import type { Workspace } from '../data/workspace';
+import { type Pace, PaceContext } from '../data/use-paced-store';
 import { CrashedScreen, OpeningScreen } from './start-screens';
 
 /** Wraps every screen: a crash stays inside it, and it hears of changed records only while it is in front. */
 export function ScreenFrame({ children }: { readonly children: ReactNode }): ReactElement {
   const navigation = useNavigation();
-  const workspace = useWorkspace();
 
   // Otherwise each save would redraw every screen ever opened, and take longer the more there are.
-  const whileInFront = useMemo((): Workspace => {
-    const { library } = workspace;
-    const subscribe = (listener: (now: Library, before: Library) => void): (() => void) => {
-      const stopStore = library.subscribe((now, before) => navigation.isFocused() && listener(now, before));
-      const stopFocus = navigation.addListener('focus', () => listener(library.getState(), library.getState()));
+  const whileInFront = useCallback<Pace>(
+    (subscribe) => (notify) => {
+      let frame = 0;
+      const stopStore = subscribe(() => {
+        cancelAnimationFrame(frame);
+        // In time for the next paint, and late enough that an editor which closes on saving is not redrawn first.
+        if (navigation.isFocused()) frame = requestAnimationFrame(notify);
+      });
+      const stopFocus = navigation.addListener('focus', notify);
       return () => {
+        cancelAnimationFrame(frame);
         stopStore();
         stopFocus();
       };
-    };
-    return {
-      library: { ...library, subscribe },
-      drafts: workspace.drafts,
-      allRecords: workspace.allRecords,
-      write: (...args) => workspace.write(...args),
-    };
-  }, [workspace, navigation]);
+    },
+    [navigation],
+  );
 
   return (
-    <WorkspaceContext value={whileInFront}>
+    <PaceContext value={whileInFront}>
       <ErrorBoundary
         FallbackComponent={CrashedScreen}
         onReset={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
       >
         <Suspense fallback={<OpeningScreen />}>{children}</Suspense>
       </ErrorBoundary>
-    </WorkspaceContext>
+    </PaceContext>
   );
 }

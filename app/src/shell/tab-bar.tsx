@@ -4,7 +4,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type Glyph, Icon } from '../ui/icon';
@@ -35,35 +35,45 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View role="navigation" aria-label={t('tabs')} style={[wide ? styles.side : styles.foot, clear]}>
       <View role="tablist" style={!wide && styles.across}>
-        {state.routes.map((route, index) => {
-          const name = route.name as TabName;
-          const selected = index === state.index;
-          const tone = selected ? 'accent' : 'pencil';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
-              style={[wide ? styles.sideTab : styles.footTab, selected && styles.selected]}
-            >
-              <Icon glyph={GLYPHS[name]} tone={tone} size={22} />
-              <Text
-                tone={tone}
-                bold={selected}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={!wide && styles.footLabel}
-              >
-                {t(`tab.${name}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={key}
+            name={name as TabName}
+            selected={index === state.index}
+            wide={wide}
+            onOpen={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );
 }
+
+interface TabButtonProps {
+  readonly name: TabName;
+  readonly selected: boolean;
+  readonly wide: boolean;
+  readonly onOpen: (name: TabName) => void;
+}
+
+const TabButton = memo(function TabButton({ name, selected, wide, onOpen }: TabButtonProps): ReactElement {
+  const { t } = useTranslation('shell');
+  const styles = useStyles();
+  const tone = selected ? 'accent' : 'pencil';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => onOpen(name)}
+      style={[wide ? styles.sideTab : styles.footTab, selected && styles.selected]}
+    >
+      <Icon glyph={GLYPHS[name]} tone={tone} size={22} />
+      <Text tone={tone} bold={selected} numberOfLines={1} maxFontSizeMultiplier={1.2} style={!wide && styles.footLabel}>
+        {t(`tab.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
 
 const useStyles = themedStyles((colors) => ({
   foot: { backgroundColor: colors.tint, borderTopWidth: 1, borderColor: colors.rule },

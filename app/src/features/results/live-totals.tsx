@@ -1,26 +1,43 @@
 import { totalOfScores } from '@grade/domain/progress/result-total';
-import { allUniversities, subjectsById } from '@grade/domain/records/select';
+import type { ResultForm } from '@grade/domain/records/result-form';
+import { allUniversities, subjectsById, type University } from '@grade/domain/records/select';
 import { converts, standingOf } from '@grade/domain/scoring/standing';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, memo, type ReactElement, type ReactNode, useContext } from 'react';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { useLibrary } from '../../data/use-workspace';
 import { formatPlain } from '../../i18n/format';
+import { Box } from '../../platform/elements';
 import { scaled } from '../../platform/typeface';
 import { universityTitle } from '../../ui/standing';
 import { Caption, Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { totalText, VerdictText } from '../../ui/verdict';
-import { useTypedSheet } from './use-typed-sheet';
+import { type TypedSheet, useTypedSheet } from './use-typed-sheet';
+
+interface LiveTotalsProps {
+  readonly control: Control<ResultForm>;
+  readonly examType: string;
+}
+
+// A keystroke reaches the cells through this, past the list, which would take longer to redraw than they do.
+const TypedContext = createContext<TypedSheet | null>(null);
+const useTyped = (): TypedSheet => useContext(TypedContext) as TypedSheet;
 
 /** The strip over the form: the raw total, then each university's. Only those near the view are worked out. */
-export function LiveTotals({ examType }: { readonly examType: string }): ReactElement {
-  const { t } = useTranslation('results');
-  const library = useLibrary();
-  const { scores, sheet } = useTypedSheet();
-  const total = totalOfScores(subjectsById(library), scores);
+export const LiveTotals = memo(function LiveTotals({ control, examType }: LiveTotalsProps): ReactElement {
+  return (
+    <TypedContext value={useTypedSheet(control)}>
+      <Strip weighted={converts(examType)} />
+    </TypedContext>
+  );
+});
 
+const Strip = memo(function Strip({ weighted }: { readonly weighted: boolean }): ReactElement {
+  const { t } = useTranslation('results');
+  const universities = useLibrary(allUniversities);
   return (
     <FlatList
       horizontal
@@ -28,25 +45,31 @@ export function LiveTotals({ examType }: { readonly examType: string }): ReactEl
       aria-label={t('editor.liveTotals')}
       tabIndex={0}
       keyboardShouldPersistTaps="always"
-      data={converts(examType) ? allUniversities(library) : []}
-      extraData={sheet}
-      keyExtractor={(university) => university.id}
+      data={weighted ? universities : []}
       initialNumToRender={3}
       windowSize={2}
-      ListHeaderComponent={
-        <Cell narrow title={t('editor.total')} figure={total ? `${total.percent.toFixed(1)}%` : '—'}>
-          <Caption>{total ? `${formatPlain(total.raw)} / ${total.fullMarks}` : ' '}</Caption>
-        </Cell>
-      }
-      renderItem={({ item }) => {
-        const standing = standingOf(library, item, sheet);
-        return (
-          <Cell title={universityTitle(item.data)} figure={totalText(standing)}>
-            <VerdictText verdict={standing} size="caption" numberOfLines={1} />
-          </Cell>
-        );
-      }}
+      ListHeaderComponent={RawTotal}
+      renderItem={({ item }) => <WeightedTotal university={item} />}
     />
+  );
+});
+
+function RawTotal(): ReactElement {
+  const { t } = useTranslation('results');
+  const total = totalOfScores(useLibrary(subjectsById), useTyped().scores);
+  return (
+    <Cell narrow title={t('editor.total')} figure={total ? `${total.percent.toFixed(1)}%` : '—'}>
+      <Caption>{total ? `${formatPlain(total.raw)} / ${total.fullMarks}` : ' '}</Caption>
+    </Cell>
+  );
+}
+
+function WeightedTotal({ university }: { readonly university: University }): ReactElement {
+  const standing = standingOf(useLibrary(), university, useTyped().sheet);
+  return (
+    <Cell title={universityTitle(university.data)} figure={totalText(standing)}>
+      <VerdictText verdict={standing} size="caption" numberOfLines={1} />
+    </Cell>
   );
 }
 
@@ -60,13 +83,13 @@ interface CellProps {
 function Cell({ title, figure, narrow, children }: CellProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={narrow ? styles.first : styles.cell}>
+    <Box style={narrow ? styles.first : styles.cell}>
       <Caption numberOfLines={1}>{title}</Caption>
       <Text size="title" bold>
         {figure}
       </Text>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -2,7 +2,7 @@ import { resultTotal } from '@grade/domain/progress/result-total';
 import { remove } from '@grade/domain/records/change';
 import { known } from '@grade/domain/records/fields';
 import { PROGRESS_STATES } from '@grade/domain/records/result';
-import { liveRecord, type Result } from '@grade/domain/records/select';
+import { allUniversities, liveRecord, type Result } from '@grade/domain/records/select';
 import { converts } from '@grade/domain/scoring/standing';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -32,6 +32,7 @@ export function ResultDetailScreen({ route }: RouteProps<'ResultDetail'>): React
   const save = useSave();
   const { id } = route.params;
   const result = useLibrary((library) => liveRecord(library.result, id));
+  const manyUniversities = useLibrary((library) => allUniversities(library).length > 5);
   const [asking, setAsking] = useState(false);
   if (!result) return <NotFound title={t('detail.title')} />;
 
@@ -58,6 +59,7 @@ export function ResultDetailScreen({ route }: RouteProps<'ResultDetail'>): React
   return (
     <Screen wide title={name} actions={actions}>
       <Columns
+        longFirst={converts(examType) && manyUniversities}
         first={
           <>
             <Summary result={result} />

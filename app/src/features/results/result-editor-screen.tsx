@@ -69,10 +69,11 @@ function ResultEditor({ result }: { readonly result: Result | undefined }): Reac
         wide
         title={t(result ? 'editor.editTitle' : 'add')}
         actions={<Button kind="plain" icon={ScanLine} label={t('editor.scan')} onPress={scan} />}
-        pinned={<LiveTotals examType={examType} />}
+        pinned={<LiveTotals control={control} examType={examType} />}
         footer={<Button grow kind="primary" label={t('common:save')} onPress={submit} />}
       >
         <Columns
+          longFirst
           first={examAndScores}
           second={
             <>

@@ -57,7 +57,7 @@ export function ResultsScreen(): ReactElement {
         renderItem={({ item }) => <ResultRow result={item} />}
         initialNumToRender={11}
         maxToRenderPerBatch={6}
-        windowSize={5}
+        windowSize={3}
         ListEmptyComponent={empty}
         ListHeaderComponentStyle={styles.filters}
         ListHeaderComponent={

@@ -4,10 +4,11 @@ import type { ResultForm } from '@grade/domain/records/result-form';
 import type { Subject } from '@grade/domain/records/select';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactElement, useState } from 'react';
-import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { memo, type ReactElement, useMemo, useState } from 'react';
+import { type Control, useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../platform/elements';
 import { scaled } from '../../platform/typeface';
 import { IconButton } from '../../ui/button';
 import { FieldError } from '../../ui/field';
@@ -21,15 +22,15 @@ import { space } from '../../ui/tokens';
 import { ConfirmDeviation } from './confirm-deviation';
 
 interface ScoreRowProps {
+  readonly control: Control<ResultForm>;
   readonly subjectId: string;
   readonly subject: Subject | undefined;
   readonly name: string;
-  readonly onNext: (() => void) | undefined;
+  readonly onNext: ((subjectId: string) => void) | undefined;
 }
 
-export function ScoreRow({ subjectId, subject, name, onNext }: ScoreRowProps): ReactElement | null {
+export const ScoreRow = memo(function ScoreRow({ control, subjectId, subject, name, onNext }: ScoreRowProps) {
   const { t } = useTranslation(['results', 'common']);
-  const { control } = useFormContext<ResultForm>();
   const path = `scores.${subjectId}` as const;
   const row = useWatch({ control, name: path });
   const { field } = useController({ control, name: `${path}.raw` });
@@ -37,6 +38,17 @@ export function ScoreRow({ subjectId, subject, name, onNext }: ScoreRowProps): R
     useFormState({ control, name: path }).errors.scores?.[subjectId] ?? {};
   const [open, setOpen] = useState(false);
   if (!open && Object.keys(hiddenErrors).length > 0) setOpen(true);
+  const opener = useMemo(
+    () => (
+      <IconButton
+        label={t('editor.details', { name })}
+        icon={open ? ChevronUp : ChevronDown}
+        expanded={open}
+        onPress={() => setOpen(!open)}
+      />
+    ),
+    [t, name, open],
+  );
   // Another exam type has taken this row away, and the list is about to follow.
   if (row?.fullMarks === undefined) return null;
 
@@ -46,7 +58,7 @@ export function ScoreRow({ subjectId, subject, name, onNext }: ScoreRowProps): R
     .join(' · ');
 
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Inline wrap gap="xs">
         <Inline style={styles.name}>
           <SubjectTab subject={subject} />
@@ -65,24 +77,19 @@ export function ScoreRow({ subjectId, subject, name, onNext }: ScoreRowProps): R
             readOnly={row.notSat}
             invalid={problem !== null}
             onChangeText={field.onChange}
-            onNext={onNext}
+            onNext={onNext && (() => onNext(subjectId))}
             style={styles.raw}
           />
           <Caption style={styles.fullMarks}>{row.notSat ? t('common:notSat') : `/ ${row.fullMarks}`}</Caption>
-          <IconButton
-            label={t('editor.details', { name })}
-            icon={open ? ChevronUp : ChevronDown}
-            expanded={open}
-            onPress={() => setOpen(!open)}
-          />
+          {opener}
         </Inline>
       </Inline>
       <FieldError error={problem ? problemMessage(problem) : undefined} />
       {open && <ScoreDetails path={path} name={name} />}
       <Rule />
-    </View>
+    </Box>
   );
-}
+});
 
 function ScoreDetails({ path, name }: { readonly path: `scores.${string}`; readonly name: string }): ReactElement {
   const { t } = useTranslation(['results', 'common']);

@@ -3,7 +3,7 @@ import { activeSubjects } from '@grade/domain/records/select';
 import { subjectName } from '@grade/domain/scoring/subject-name';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLibrary } from '../../data/use-workspace';
@@ -29,20 +29,24 @@ export function ScoreRows({ subjectIds, onAdd }: ScoreRowsProps): ReactElement {
   const { control, getValues } = useFormContext<ResultForm>();
   const others = activeSubjects(library).filter(({ id }) => !subjectIds.includes(id));
 
-  const focusAfter = (index: number): void => {
-    const next = subjectIds.slice(index + 1).find((id) => !getValues(`scores.${id}.notSat`));
-    if (next) focusField(control, `scores.${next}.raw`);
-  };
+  const focusAfter = useCallback(
+    (subjectId: string): void => {
+      const next = subjectIds.slice(subjectIds.indexOf(subjectId) + 1).find((id) => !getValues(`scores.${id}.notSat`));
+      if (next) focusField(control, `scores.${next}.raw`);
+    },
+    [subjectIds, control, getValues],
+  );
 
   return (
     <Section title={t('editor.scores')}>
       {subjectIds.map((id, index) => (
         <ScoreRow
           key={id}
+          control={control}
           subjectId={id}
           subject={library.subject.get(id)}
           name={subjectName(library, id, language)}
-          onNext={index < subjectIds.length - 1 ? () => focusAfter(index) : undefined}
+          onNext={index < subjectIds.length - 1 ? focusAfter : undefined}
         />
       ))}
       {others.length > 0 && (

@@ -23,7 +23,6 @@ import { useDraftForm } from '../../data/use-draft-form';
 import { useLibrary, useWorkspace } from '../../data/use-workspace';
 import { newId } from '../../platform/new-id';
 import { showToast } from '../../ui/toast';
-import { useInFront } from '../../ui/use-in-front';
 import { useSave } from '../../ui/use-save';
 
 export interface ResultEditing {
@@ -50,7 +49,7 @@ export function useResultForm(result: Result | undefined): ResultEditing {
   const discardDraft = `result:${result?.id ?? 'new'}`;
   const open = (): ResultForm =>
     result ? resultFormOf(library, result) : newResultForm(library, calendarDate(new Date()));
-  const { form, opened, restored, discard } = useDraftForm(discardDraft, open, resolver);
+  const { form, opened, restored, discard, submit } = useDraftForm(discardDraft, open, resolver);
   const { control } = form;
 
   // Only these two are watched, so that a keystroke redraws its own row and the totals, never the whole form.
@@ -74,10 +73,10 @@ export function useResultForm(result: Result | undefined): ResultEditing {
     replace(withScanned(library, form.getValues(), opened, waiting));
     drafts.discard(key).catch(() => {});
   });
-  const inFront = useInFront();
   useEffect(() => {
-    if (inFront) takeScanned();
-  }, [inFront]);
+    takeScanned();
+    return navigation.addListener('focus', () => takeScanned());
+  }, [navigation]);
 
   // Subjects set up after the form was opened, here or on another device, get their rows.
   const addUsualRows = useEffectEvent((_after: unknown) => {
@@ -87,19 +86,12 @@ export function useResultForm(result: Result | undefined): ResultEditing {
   const active = activeSubjects(library);
   useEffect(() => addUsualRows(active), [active]);
 
-  const submit = form.handleSubmit(
-    async (typed) => {
-      const id = result?.id ?? newId();
-      const saved = await save(() =>
-        write(resultChanges(library, { id, opened, typed, defaultName }), { discardDraft }),
-      );
-      if (saved)
-        navigation.dispatch(
-          result ? StackActions.popTo('ResultDetail', { id }) : StackActions.replace('ResultDetail', { id }),
-        );
-    },
-    () => showToast({ message: t('fixFields'), error: true }),
-  );
+  async function store(typed: ResultForm): Promise<void> {
+    const id = result?.id ?? newId();
+    if (await save(() => write(resultChanges(library, { id, opened, typed, defaultName }), { discardDraft }))) {
+      navigation.dispatch(StackActions[result ? 'popTo' : 'replace']('ResultDetail', { id }));
+    }
+  }
 
   return {
     form,
@@ -108,7 +100,7 @@ export function useResultForm(result: Result | undefined): ResultEditing {
     subjectIds,
     restored,
     addRow,
-    submit: () => submit(),
+    submit: () => submit(store, () => showToast({ message: t('fixFields'), error: true })),
     discard() {
       discard();
       // What goes is the earlier draft, not the card that has just been read over it.

@@ -1,15 +1,15 @@
+import { useFocusEffect } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession, useSyncStatus } from '../../data/use-accounts';
 import { Confirm } from '../../ui/dialog';
 import { TextRow } from '../../ui/row';
 import { Section } from '../../ui/section';
-import { useInFront } from '../../ui/use-in-front';
 import { useSave } from '../../ui/use-save';
 import { ChangePasswordDialog, DeleteAccountDialog, DisplayNameDialog } from './account-dialogs';
 
@@ -20,11 +20,12 @@ export function AccountSection(): ReactElement {
   const close = (): void => setDialog(undefined);
 
   // The profile is no record, so a name changed on another device does not come with a pull.
-  const inFront = useInFront();
   const online = useSyncStatus((status) => status.online);
-  useEffect(() => {
-    if (inFront && online) reloadProfile().catch(() => undefined);
-  }, [inFront, online, reloadProfile]);
+  useFocusEffect(
+    useCallback(() => {
+      if (online) reloadProfile().catch(() => undefined);
+    }, [online, reloadProfile]),
+  );
 
   return (
     <Section title={t('account.title')}>

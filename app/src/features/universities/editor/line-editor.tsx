@@ -6,8 +6,9 @@ import type { SubjectGuide } from '@grade/domain/scoring/subject-guide';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLibrary } from '../../../data/use-workspace';
+import { Box } from '../../../platform/elements';
 import { Button, IconButton } from '../../../ui/button';
 import { FieldError } from '../../../ui/field';
 import { Inline, Stack } from '../../../ui/layout';
@@ -45,7 +46,7 @@ export function LineEditor({ line, stage, guide, words, input, onChange, onRemov
   const rules = { line, guide, words, problems, onChange };
 
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <Inline>
         <SubjectTab subject={lead && subjects.get(lead.ownId)} />
         <Stack gap="none" grow>
@@ -76,7 +77,7 @@ export function LineEditor({ line, stage, guide, words, input, onChange, onRemov
         )}
       </Stack>
       <Rule />
-    </View>
+    </Box>
   );
 }
 

@@ -14,8 +14,8 @@ import { sumOfPoints } from '@grade/domain/scoring/table-rules';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatPlain } from '../../../i18n/format';
+import { Box } from '../../../platform/elements';
 import { Button } from '../../../ui/button';
 import { Choice } from '../../../ui/chips';
 import { Disclosure } from '../../../ui/disclosure';
@@ -64,7 +64,7 @@ export function TableEditor({ stage, guide, value: table, onChange }: TableEdito
           <Caption>{t(table.lines.length > 0 ? 'table.hint' : 'table.noSubjects')}</Caption>
         </>
       )}
-      <View>
+      <Box>
         {table.lines.map((line, index) => (
           <LineEditor
             key={line.key}
@@ -77,13 +77,13 @@ export function TableEditor({ stage, guide, value: table, onChange }: TableEdito
             onRemove={() => setLines(table.lines.filter((each) => each !== line))}
           />
         ))}
-      </View>
+      </Box>
       {hasTooManySlots(table, guide) ? (
         <FieldError error={t('table.tooManySlots', { max: SLOTS_MAX })} />
       ) : (
         <UnmetRequirements rules={rules} guide={guide} />
       )}
-      <View>
+      <Box>
         <Inline>
           <Button kind="plain" icon={Plus} label={t('table.addLine')} onPress={addLine} />
         </Inline>
@@ -97,7 +97,7 @@ export function TableEditor({ stage, guide, value: table, onChange }: TableEdito
             onChangeText={(rescaleTo) => onChange({ ...table, rescaleTo })}
           />
         </Disclosure>
-      </View>
+      </Box>
     </Stack>
   );
 }

@@ -190,7 +190,7 @@ export function UniversityEditor({ draftKey, university, open, notice, onBack }:
       }
       footer={<Button grow kind="primary" label={t('common:save')} onPress={submit} />}
     >
-      <Columns first={first} second={second} />
+      <Columns longFirst first={first} second={second} />
     </Screen>
   );
 }

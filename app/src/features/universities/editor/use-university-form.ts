@@ -13,7 +13,7 @@ import { newId } from '../../../platform/new-id';
 import { showToast } from '../../../ui/toast';
 import { useSave } from '../../../ui/use-save';
 
-export interface UniversityDraft extends DraftForm<UniversityForm> {
+export interface UniversityDraft extends Omit<DraftForm<UniversityForm>, 'submit'> {
   readonly id: string;
   submit(): void;
 }
@@ -39,12 +39,10 @@ export function useUniversityForm(
   };
   const draft = useDraftForm(draftKey, () => open(workspace.library.getState()), resolver);
 
-  const submit = draft.form.handleSubmit(
-    async (form) => {
-      const changes = saveUniversity(workspace.library.getState(), id, { form, opened: draft.opened }, language);
-      if (await save(() => workspace.write(changes, { discardDraft: draftKey }))) navigation.goBack();
-    },
-    () => showToast({ message: t('fixFields'), error: true }),
-  );
-  return { ...draft, id, submit: () => void submit() };
+  async function store(form: UniversityForm): Promise<void> {
+    const changes = saveUniversity(workspace.library.getState(), id, { form, opened: draft.opened }, language);
+    if (await save(() => workspace.write(changes, { discardDraft: draftKey }))) navigation.goBack();
+  }
+  const refused = (): void => showToast({ message: t('fixFields'), error: true });
+  return { ...draft, id, submit: () => void draft.submit(store, refused) };
 }
