@@ -3,10 +3,13 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlatformProof } from '../../data/auth/auth-provider';
 import { useAccounts } from '../../data/use-accounts';
+import { AppleButton } from '../../platform/apple-button';
 import { askProvider, clientIdOf, type IdentityOffer, takeReturnedProof } from '../../platform/identity';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { useScheme } from '../../ui/theme';
+import { RADIUS } from '../../ui/tokens';
 import { useServerCall } from '../../ui/use-server-call';
 
 const NAMES = { apple: 'Apple', google: 'Google' };
@@ -19,6 +22,7 @@ export function PlatformButtons({ providers }: Pick<AuthOptions, 'providers'>): 
   const { t } = useTranslation('account');
   const accounts = useAccounts();
   const call = useServerCall();
+  const scheme = useScheme();
 
   const signIn = (ask: () => Promise<PlatformProof | 'failed' | null>): Promise<boolean> =>
     call.run(
@@ -42,14 +46,22 @@ export function PlatformButtons({ providers }: Pick<AuthOptions, 'providers'>): 
       {providers
         .filter(isKnown)
         .filter(clientIdOf)
-        .map((offer) => (
-          <Button
-            key={offer.provider}
-            label={t('continueWith', { provider: NAMES[offer.provider] })}
-            disabled={call.busy}
-            onPress={() => signIn(() => askProvider(offer))}
-          />
-        ))}
+        .map((offer) => {
+          const { provider } = offer;
+          const onPress = (): void => void signIn(() => askProvider(offer));
+          const plain = (
+            <Button
+              key={provider}
+              label={t('continueWith', { provider: NAMES[provider] })}
+              disabled={call.busy}
+              onPress={onPress}
+            />
+          );
+          if (provider !== 'apple') return plain;
+          return (
+            <AppleButton key={provider} scheme={scheme} height={48} radius={RADIUS} onPress={onPress} plain={plain} />
+          );
+        })}
     </Stack>
   );
 }

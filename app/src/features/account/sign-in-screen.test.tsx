@@ -9,7 +9,10 @@ import { AccountsContext } from '../../data/use-accounts';
 import { speak } from '../../i18n/language';
 import { SignInScreen } from './sign-in-screen';
 
-jest.mock('expo-apple-authentication', () => ({ signInAsync: jest.fn() }));
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
+  signInAsync: jest.fn(),
+}));
 jest.mock('expo-application', () => ({ applicationId: 'jp.example.grades' }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => {
@@ -96,10 +99,11 @@ test("Google's code is exchanged with PKCE, and the server gets the token with t
 });
 
 if (Platform.OS === 'ios') {
-  test("Apple's sheet is given the nonce's hash", async () => {
+  test("Apple's own button opens its sheet, which is given the nonce's hash", async () => {
     jest.mocked(Apple.signInAsync).mockResolvedValue({ identityToken: 'from-apple' });
     const { posted, signedIn } = open('https://school.invalid');
-    await press('Continue with Apple');
+    await screen.findByRole('button', { name: 'Continue with Google' });
+    await act(async () => fireEvent.press(screen.UNSAFE_getByType(Apple.AppleAuthenticationButton)));
     await signedIn();
     expect(posted).toMatchObject([{ provider: 'apple', idToken: 'from-apple' }]);
     expect(Apple.signInAsync).toHaveBeenCalledWith({ nonce: sha256(posted[0].nonce) });
@@ -108,6 +112,6 @@ if (Platform.OS === 'ios') {
   test('Apple is not offered', async () => {
     open('https://school.invalid');
     await screen.findByRole('button', { name: 'Continue with Google' });
-    expect(screen.queryByRole('button', { name: 'Continue with Apple' })).toBeNull();
+    expect(screen.UNSAFE_queryByType(Apple.AppleAuthenticationButton)).toBeNull();
   });
 }

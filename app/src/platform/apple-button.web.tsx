@@ -1,0 +1,4 @@
+import type { ReactElement } from 'react';
+import type { AppleButtonProps } from './apple-button';
+
+export const AppleButton = ({ plain }: AppleButtonProps): ReactElement => plain;
