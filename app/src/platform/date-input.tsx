@@ -41,7 +41,7 @@ export function DateInput(props: DateInputProps): ReactElement {
     <Pressable
       role="button"
       aria-label={`${label}: ${value}`}
-      style={boxStyle}
+      style={({ pressed }) => [boxStyle, { justifyContent: 'center', opacity: pressed ? 0.6 : 1 }]}
       onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
     >
       <Text style={textStyle}>{value.replaceAll('-', '/')}</Text>

@@ -25,8 +25,14 @@ export async function getPhoto(source: PhotoSource, onPicked: () => void): Promi
   if (denied) return 'denied';
 
   const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  const asset = (await launch({ mediaTypes: ['images'], cameraType: ImagePicker.CameraType.back })).assets?.[0];
-  if (!asset) return null;
-  onPicked();
-  return shrinkPhoto(asset.uri, LONG_SIDE, QUALITY);
+  try {
+    const asset = (await launch({ mediaTypes: ['images'], cameraType: ImagePicker.CameraType.back })).assets?.[0];
+    if (!asset) return null;
+    onPicked();
+    return await shrinkPhoto(asset.uri, LONG_SIDE, QUALITY);
+  } catch (error) {
+    // Before Android 10 the camera also asks for storage as it opens.
+    if (Object(error).code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+    throw error;
+  }
 }

@@ -40,6 +40,13 @@ test('with the camera denied, offers the library and system settings', async () 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
+test('storage refused as the camera opens is a denial, not an unreadable image', async () => {
+  permit({ camera: 'granted', photos: 'undetermined' });
+  jest.mocked(ImagePicker.launchCameraAsync).mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await takePhoto();
+  expect(await screen.findByText(/^The camera is not allowed/)).toBeOnTheScreen();
+});
+
 test('with photos denied too, only entry by hand remains', async () => {
   permit({ camera: 'denied', photos: 'denied' });
   await takePhoto();

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, type ModalProps, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { recoverFocus } from '../platform/move-focus';
 import { Button, IconButton } from './button';
@@ -17,6 +17,9 @@ interface DialogProps {
   readonly children?: ReactNode;
 }
 
+// Left to its default, a dialog turns an iPhone that is held sideways back to portrait.
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
+
 /** Open while it is rendered. */
 export function Dialog({ title, onClose, footer, children }: DialogProps): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +28,14 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
   // Modal loses track of its opener when a field inside takes the focus first.
   useEffect(() => recoverFocus, []);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      supportedOrientations={ORIENTATIONS}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.sheet, { marginTop: insets.top + space.l, marginBottom: insets.bottom + space.l }]}>
           <View style={styles.titleLine}>

@@ -1,5 +1,6 @@
+import i18next from 'i18next';
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps, type TextStyle, type ViewStyle } from 'react-native';
+import { Platform, TextInput, type TextInputProps, type TextStyle, type ViewStyle } from 'react-native';
 import { SELECT_ON_FOCUS } from '../platform/select-on-focus';
 import { Field, type FieldProps } from './field';
 import { typeStyle } from './text';
@@ -23,6 +24,8 @@ export function Input({ label, invalid, numeric, onNext, style, ...rest }: Input
   const styles = useStyles();
   const next: TextInputProps | undefined = onNext && {
     enterKeyHint: 'next',
+    // The bar over an iPhone's number pad would say Next in every language.
+    inputAccessoryViewButtonLabel: i18next.t('next'),
     submitBehavior: 'submit',
     blurOnSubmit: false,
     onSubmitEditing: onNext,
@@ -33,6 +36,8 @@ export function Input({ label, invalid, numeric, onNext, style, ...rest }: Input
       aria-invalid={invalid}
       placeholderTextColor={useColors().pencil}
       {...(numeric && NUMERIC)}
+      // iOS brings a field of several lines above the keyboard only if it grows and does not scroll.
+      {...(rest.multiline && !rest.numberOfLines && { scrollEnabled: false })}
       {...next}
       {...rest}
       style={[styles.box, numeric && styles.numeric, rest.multiline && styles.lines, invalid && styles.invalid, style]}
@@ -62,9 +67,12 @@ export const boxStyle = (colors: Colors): TextStyle & ViewStyle => ({
   borderRadius: RADIUS,
 });
 
+// Given a line height, iOS sets a field's text below its centre.
+const OWN_LEADING = Platform.OS === 'ios' ? { lineHeight: undefined } : {};
+
 const useStyles = themedStyles((colors) => ({
   // Safari zooms the page on a field whose text is under 16 px.
-  box: { ...boxStyle(colors), ...typeStyle(fontSize.title, 1.3), color: colors.ink },
+  box: { ...boxStyle(colors), ...typeStyle(fontSize.title, 1.3), ...OWN_LEADING, color: colors.ink },
   numeric: { textAlign: 'right' },
   lines: { minHeight: 2 * TARGET, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger, borderWidth: 2 },

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
 import { Icon } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
@@ -24,6 +24,10 @@ export function Notice({
 }: MessageProps & { readonly kind?: keyof typeof TONES }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  // A phone does not read out `role="alert"` when it appears, as a browser does.
+  useEffect(() => {
+    if (kind === 'error') AccessibilityInfo.announceForAccessibility(message);
+  }, [kind, message]);
   return (
     <View style={[styles.notice, { borderColor: kind === 'info' ? colors.rule : colors[TONES[kind]] }]}>
       <View style={styles.icon}>
