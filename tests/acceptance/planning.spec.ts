@@ -121,6 +121,13 @@ test("One student's January, from day 1 to the second stage", planning, async ({
   await page.goto('/simulation');
   await expect(text(page, 'Combined total 640.5 / 1025')).toBeVisible();
   await expect(text(page, 'Remaining gap 15.5')).toBeVisible();
+
+  await button(page, 'Change the passing total').click();
+  await field(page, 'Passing total, both stages').fill('650');
+  await expect(button(page, 'Save')).toBeDisabled();
+  await radio(page, 'Points').click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Remaining gap 9.5')).toBeVisible();
 });
 
 test(

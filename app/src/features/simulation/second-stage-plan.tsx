@@ -24,6 +24,7 @@ import { Caption, Text } from '../../ui/text';
 import { totalText, VerdictReason } from '../../ui/verdict';
 import { CutOffLine } from './cut-off-line';
 import { NextStep } from './next-step';
+import { PassingTotalButton } from './passing-total';
 import { PlanPage } from './plan-page';
 
 interface SecondStagePlanProps {
@@ -60,13 +61,10 @@ export function SecondStagePlan({ standing, result, table, choices }: SecondStag
         <NeedHeadline need={need} standing={standing} />
         <VerdictReason verdict={standing} library={library} />
         <CutOffLine standing={standing} />
-        {(need.status === 'noPassingTotal' || isUnsettled(standing) || standing.status === 'orderNeeded') && (
-          <NextStep
-            status={need.status === 'noPassingTotal' ? 'noTarget' : standing.status}
-            universityId={universityId}
-            resultId={result.id}
-          />
+        {(isUnsettled(standing) || standing.status === 'orderNeeded') && (
+          <NextStep status={standing.status} universityId={universityId} resultId={result.id} />
         )}
+        {need.status !== 'needsUpdate' && <PassingTotalButton university={standing.university} />}
       </Panel>
     </>
   );
