@@ -6,7 +6,6 @@ import { Choice, type ChoiceProps } from './chips';
 import { DateField, type DateFieldProps } from './date-field';
 import { TextField, type TextFieldProps } from './input';
 import { Notice } from './notice';
-import { Select } from './select';
 import { Toggle, type ToggleProps } from './toggle';
 
 // The kit's controls, bound to a react-hook-form field. Each redraws alone as it is typed in.
@@ -42,15 +41,6 @@ export function FormChoice<F extends FieldValues>({
 }: Bound<F, ChoiceProps<string>>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return <Choice {...rest} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
-}
-
-export function FormSelect<F extends FieldValues>({
-  control,
-  name,
-  ...rest
-}: Bound<F, ChoiceProps<string>>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return <Select {...rest} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }
 
 export function FormToggle<F extends FieldValues>({ control, name, ...rest }: Bound<F, ToggleProps>): ReactElement {

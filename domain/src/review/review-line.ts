@@ -27,7 +27,7 @@ export interface ReviewLine {
   readonly grade: string;
 }
 
-export const VALUE_FIELDS = ['raw', 'fullMarks', 'deviation', 'grade'] as const;
+const VALUE_FIELDS = ['raw', 'fullMarks', 'deviation', 'grade'] as const;
 export type ValueField = (typeof VALUE_FIELDS)[number];
 
 export const aliasIdOf = (label: string): string => labelAliasId(nameKey(label));
