@@ -1,6 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState, useRoute } from '@react-navigation/native';
-import { type ComponentType, type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
+import { useRoute } from '@react-navigation/native';
+import {
+  type ComponentType,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  startTransition,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { AnalysisScreen } from '../features/analysis/analysis-screen';
 import { CountdownCard } from '../features/countdowns/countdown-card';
@@ -17,6 +26,8 @@ import { ScreenFrame } from './screen-frame';
 import { TabBar } from './tab-bar';
 
 const Tab = createBottomTabNavigator();
+// Not `useNavigationState`, which misses a tab chosen from another screen and would leave its page hidden.
+const ChosenKey = createContext<string | undefined>(undefined);
 
 const SCREENS = Object.entries({
   Home: () => <HomeScreen countdown={<CountdownCard />} />,
@@ -40,6 +51,7 @@ export function Tabs(): ReactElement {
       <Tab.Navigator
         backBehavior="fullHistory"
         tabBar={(props) => <TabBar {...props} />}
+        layout={({ state, children }) => <ChosenKey value={state.routes[state.index]?.key}>{children}</ChosenKey>}
         screenLayout={framed}
         screenOptions={{ headerShown: false, tabBarPosition }}
       >
@@ -59,7 +71,7 @@ const framed = ({ children }: { readonly children: ReactElement }): ReactElement
 
 function TabPage({ children }: { readonly children: ReactNode }): ReactElement {
   const { key } = useRoute();
-  const chosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const chosen = useContext(ChosenKey) === key;
   return <Box style={[styles.page, !chosen && styles.behind]}>{children}</Box>;
 }
 
