@@ -2,24 +2,33 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { screenAddresses } from '../support/screens';
 import { studentYear } from '../support/student-year';
+import { deeperStates } from './support/deeper-states';
+import { ANSWERED_SCANS } from './support/scan';
 import { signInWith, title } from './support/student';
 import { expect, test } from './support/test';
 
 const year = studentYear({ seed: 3, today: '2027-01-06' });
 
+type Check = (screen: string) => Promise<void>;
+
 /** Runs `check` on the sign-in screen and then on each screen behind it. */
-async function visitAll(page: Page, serverUrl: string, check: (screen: string) => Promise<void>, records = year) {
+async function everyScreen(page: Page, serverUrl: string, check: Check) {
   await page.goto('/');
   await expect(page.getByRole('textbox').first()).toBeVisible();
   await check('Sign-in');
-  await signInWith(page, serverUrl, records);
-  for (const [screen, address] of Object.entries(screenAddresses(records))) {
+  await signInWith(page, serverUrl, year);
+  for (const [screen, address] of Object.entries(screenAddresses(year))) {
     await page.goto(address);
     await expect(title(page, /^(?!Grade Management$|成績管理$)/)).toBeVisible();
     if (address !== '/') await expect(title(page, /^(Home|ホーム)$/)).toBeHidden();
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await check(screen);
   }
+}
+
+async function everyState(page: Page, serverUrl: string, check: Check) {
+  await signInWith(page, serverUrl, year);
+  for await (const state of deeperStates(page, year)) await check(state);
 }
 
 async function expectAccessible(page: Page, screen: string) {
@@ -56,51 +65,57 @@ const smallTargets = (page: Page) =>
       .map((element) => element.ariaLabel || element.textContent),
   );
 
-test.describe('every screen', { tag: '@polish' }, () => {
-  test.slow();
+for (const [what, visitAll] of Object.entries({
+  'every screen': everyScreen,
+  'every preview and dialog': everyState,
+})) {
+  test.describe(what, { tag: '@polish' }, () => {
+    test.slow();
+    test.use(ANSWERED_SCANS);
 
-  test.describe('in Japanese, dark, at 320 px', () => {
-    test.use({ locale: 'ja-JP', colorScheme: 'dark', viewport: { width: 320, height: 640 } });
+    test.describe('in Japanese, dark, at 320 px', () => {
+      test.use({ locale: 'ja-JP', colorScheme: 'dark', viewport: { width: 320, height: 640 } });
 
-    test('passes axe, fits, has thumb-sized targets and shows no English', async ({ page, server }) => {
+      test('passes axe, fits, has thumb-sized targets and shows no English', async ({ page, server }) => {
+        await visitAll(page, server.url, async (screen) => {
+          await expectAccessible(page, screen);
+          expect.soft(await stickingOut(page), screen).toEqual([]);
+          expect.soft(await smallTargets(page), screen).toEqual([]);
+          const words = (await page.locator('body').innerText()).replace(/\S+@\S+|English|Excel|Google|Shift_JIS/g, '');
+          expect.soft(words.match(/\S*(?:[a-z]{4}|\{\{)\S*/g), screen).toBeNull();
+        });
+      });
+    });
+
+    test.describe('in English, light, on a laptop', () => {
+      test.use({ viewport: { width: 1280, height: 800 } });
+
+      test('passes axe and shows no Japanese but the student’s own', async ({ page, server }) => {
+        const JAPANESE = /[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}ー]+/gu;
+        const own = `${JSON.stringify(year)} 日本語`;
+        await visitAll(page, server.url, async (screen) => {
+          await expectAccessible(page, screen);
+          const words = await page.locator('body').innerText();
+          expect
+            .soft(
+              (words.match(JAPANESE) ?? []).filter((word) => !own.includes(word)),
+              screen,
+            )
+            .toEqual([]);
+          expect.soft(words, screen).not.toMatch(/\{\{|undefined|NaN|\b[a-z]+\.[a-z]+[A-Z]/);
+        });
+      });
+    });
+
+    test('fits at 200% text', async ({ page, context, server }) => {
+      await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
       await visitAll(page, server.url, async (screen) => {
-        await expectAccessible(page, screen);
+        const size = await page
+          .getByRole('heading', { level: 1 })
+          .evaluate((heading) => getComputedStyle(heading).fontSize);
+        expect(Number.parseFloat(size)).toBeGreaterThanOrEqual(34);
         expect.soft(await stickingOut(page), screen).toEqual([]);
-        expect.soft(await smallTargets(page), screen).toEqual([]);
-        const words = (await page.locator('body').innerText()).replace(/\S+@\S+|English|Excel|Google|Shift_JIS/g, '');
-        expect.soft(words.match(/\S*(?:[a-z]{4}|\{\{)\S*/g), screen).toBeNull();
       });
     });
   });
-
-  test.describe('in English, light, on a laptop', () => {
-    test.use({ viewport: { width: 1280, height: 800 } });
-
-    test('passes axe and shows no Japanese but the student’s own', async ({ page, server }) => {
-      const JAPANESE = /[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}ー]+/gu;
-      const own = `${JSON.stringify(year)} 日本語`;
-      await visitAll(page, server.url, async (screen) => {
-        await expectAccessible(page, screen);
-        const words = await page.locator('body').innerText();
-        expect
-          .soft(
-            (words.match(JAPANESE) ?? []).filter((word) => !own.includes(word)),
-            screen,
-          )
-          .toEqual([]);
-        expect.soft(words, screen).not.toMatch(/\{\{|undefined|NaN|\b[a-z]+\.[a-z]+[A-Z]/);
-      });
-    });
-  });
-
-  test('fits at 200% text', async ({ page, context, server }) => {
-    await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-    await visitAll(page, server.url, async (screen) => {
-      const size = await page
-        .getByRole('heading', { level: 1 })
-        .evaluate((heading) => getComputedStyle(heading).fontSize);
-      expect(Number.parseFloat(size)).toBeGreaterThanOrEqual(34);
-      expect.soft(await stickingOut(page), screen).toEqual([]);
-    });
-  });
-});
+}
