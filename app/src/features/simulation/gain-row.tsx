@@ -43,8 +43,7 @@ export function GainRow({ row, plan, input, fromZero, now, planned, needed }: Ga
   const weighted = now ? t('weighted', { earned: short(now.earned), points: short(now.points) }) : t('notCounted');
   const marks = fromZero ? [t('outOf', { full: fullMarks })] : [t('raw', { raw: raw ?? 0, full: fullMarks }), weighted];
   const facts: string[] = raw === null ? [t('blank')] : marks;
-  // Where the paper is out of its own points, a mark is a point and that needs no saying.
-  if (pointWorth > 0 && !(fromZero && pointWorth === 1)) facts.push(t('worth', { worth: formatPlain(pointWorth) }));
+  if (pointWorth > 0 && pointWorth !== 1) facts.push(t('worth', { worth: formatPlain(pointWorth) }));
 
   return (
     <Row>
