@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { type ScanResponse, scanRequestSchema, scanResponseSchema } from '@grade/domain/protocol/scan';
 import { Refusal } from '../refusal';
+import { INVALID_PHOTO, mayBePhoto } from '../scan/check-photo';
 import { takeScan } from '../scan/quota';
 import { ScanError } from '../scan/scan-recognizer';
 import { answers } from './route-schema';
@@ -29,6 +30,9 @@ export const scanRoutes: Routes = async (app, { context, recognizer, scanTimeout
     '/scan',
     { schema: { summary: 'Read a report card', body: scanRequestSchema, response: answers(scanResponseSchema) } },
     async ({ caller, body, raw }, reply) => {
+      const image = Buffer.from(body.image, 'base64');
+      if (!mayBePhoto(image)) throw new Refusal('invalid_image', INVALID_PHOTO);
+
       const stop = new AbortController();
       let cancelled = raw.socket.destroyed;
       reply.raw.once('close', () => {
@@ -43,7 +47,7 @@ export const scanRoutes: Routes = async (app, { context, recognizer, scanTimeout
         // The race holds the time limit even against a recogniser that ignores its signal.
         const output = await Promise.race([
           once(stop.signal, 'abort').then(() => Promise.reject(stop.signal.reason)),
-          recognizer.recognize(Buffer.from(body.image, 'base64'), body.subjects, stop.signal),
+          recognizer.recognize(image, body.subjects, stop.signal),
         ]);
         return checkOutput(output, body.subjects);
       } catch (error) {

@@ -1,4 +1,4 @@
-import { setPriority } from 'node:os';
+import { getPriority, setPriority } from 'node:os';
 import { openJapaneseReader } from './ocr/japanese-reader';
 import { openPaddleModels } from './ocr/paddle-models';
 import type { ScanJob, ScanOutcome } from './process-messages';
@@ -7,7 +7,7 @@ import { ScanError } from './scan-recognizer';
 
 // Threads take their priority from the one that starts them, so this comes before the readers open.
 // Only a little lower than the server's: at 10, other work on the machine starves a scan past its time limit.
-setPriority(3);
+setPriority(Math.min(19, getPriority() + 3));
 
 const [modelsDir] = process.argv.slice(2);
 let readers: Promise<Readers> | undefined;
@@ -28,4 +28,6 @@ async function scan({ image, subjects }: ScanJob): Promise<ScanOutcome> {
 }
 
 process.on('message', async (job: ScanJob) => process.send?.(await scan(job)));
+// Ctrl-C and supervisors signal every process of the server, which lets its scans finish and then ends this one.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
+import { INVALID_PHOTO, MOST_PIXELS } from '../check-photo';
 import { ScanError } from '../scan-recognizer';
 import type { GrayImage } from './gray-image';
 
-const MOST_PIXELS = 50_000_000;
 const LONGEST_SIDE = 2000;
 const SHORTEST_SIDE = 32;
 
@@ -23,7 +23,7 @@ export async function decodePhoto(file: Uint8Array): Promise<GrayImage> {
         .toBuffer({ resolveWithObject: true }),
     )
     .catch(() => {
-      throw new ScanError('invalid_image', 'The image must be a whole JPEG or PNG of at most 50 megapixels.');
+      throw new ScanError('invalid_image', INVALID_PHOTO);
     });
   if (Math.min(info.width, info.height) < SHORTEST_SIDE)
     throw new ScanError('invalid_image', 'The image is too small to hold text.');
