@@ -1,4 +1,8 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { request } from 'node:http';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { sqliteFile } from '../../server/src/db/sqlite';
 import { client, events, signUp } from '../../server/src/testing/client';
 import { scratchDatabase } from '../../server/src/testing/scratch-database';
 import { runServer } from '../support/run-server';
@@ -59,4 +63,31 @@ test.runIf(process.env.TEST_DATABASE_URL)('two processes on one PostgreSQL skip 
   await database.remove();
   expect(acknowledged).toHaveLength(8 * 15 * 12);
   expect(acknowledged.filter((id) => !seen.has(id))).toEqual([]);
+});
+
+test('SIGTERM closes the port, answers the request under way, and exits with 0', async () => {
+  const database = await scratchDatabase();
+  onTestFinished(database.remove);
+  const server = await runServer(database.env);
+  const { accessToken } = (await signUp(server)).session;
+  const headers = {
+    'content-type': 'application/json',
+    authorization: `Bearer ${accessToken}`,
+    expect: '100-continue',
+  };
+  const push = request(`${server.url}/sync/push`, { method: 'POST', headers });
+  await once(push, 'continue');
+
+  const exitCode = server.stop();
+  await vi.waitFor(() => expect(fetch(`${server.url}/health`)).rejects.toThrow(), 10_000);
+  const records = events(12);
+  push.end(JSON.stringify({ records }));
+  const [answer] = await once(push, 'response');
+  expect(answer.resume().statusCode).toBe(200);
+  expect(await exitCode).toBe(0);
+
+  // Whoever copies the one file of a stopped server has everything.
+  rmSync(`${sqliteFile(database.dir)}-wal`, { force: true });
+  const restarted = await runServer(database.env);
+  expect((await client(restarted, accessToken).pullAll().finally(restarted.stop)).records).toEqual(records);
 });
