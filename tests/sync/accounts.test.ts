@@ -130,6 +130,23 @@ describe('leaving', () => {
     expect(phone.device.databases.names()).toEqual([]);
   });
 
+  it('holds back offline with nothing waiting, since a restored server may lack what it confirmed', async () => {
+    const phone = await connect(stage);
+    const backup = await stage.server.backup();
+    await phone.saveResult('模試');
+    await phone.sync();
+    await stage.server.restore(backup);
+    phone.device.network.set(false);
+    expect(await (await phone.session()).signOut()).toBe(false);
+    expect(await phone.status()).toMatchObject({ waiting: 0, rejected: 0 });
+
+    phone.device.network.set(true);
+    expect(await (await phone.session()).signOut()).toBe(true);
+    const tablet = await connect(stage, phone.credentials.email);
+    await tablet.sync();
+    expect(await tablet.resultNames()).toEqual(['模試']);
+  });
+
   it('can erase the records that a refused token left behind', async () => {
     const phone = await connect(stage);
     const tablet = await connect(stage, phone.credentials.email);

@@ -23,6 +23,25 @@ async function storm(world: World, devices: readonly SimulatedDevice[]) {
     backup = undefined;
   }
 
+  const signOut = (device: SimulatedDevice) =>
+    occupy(device, async () => {
+      if (!(await device.signOut())) return;
+      world.note('sign-out', device.name);
+      // The server now holds the only copy of that device's edits, and no design could save them from a restore.
+      await dropBackup();
+    });
+
+  /** After a restore, a device with nothing waiting may yet hold the only copy. */
+  async function leaveBeforeHearing() {
+    for (const device of devices.filter(({ session }) => session)) {
+      const { network } = device.device;
+      const wasOnline = network.isOnline();
+      network.set(false);
+      await signOut(device);
+      network.set(wasOnline);
+    }
+  }
+
   world.meanwhile = async () => {
     const device = world.pick(devices)!;
     if (!device.session) return;
@@ -57,16 +76,12 @@ async function storm(world: World, devices: readonly SimulatedDevice[]) {
       world.note('restart', device.name);
       await device.restart();
     } else if (dice < 93) {
-      await occupy(device, async () => {
-        if (!(await device.signOut())) return;
-        world.note('sign-out', device.name);
-        // The server now holds the only copy of that device's edits, and no design could save them from a restore.
-        await dropBackup();
-      });
+      await signOut(device);
     } else if (backup) {
       world.note('restore');
       await world.server.restore(backup);
       await dropBackup();
+      if (world.chance(50)) await leaveBeforeHearing();
     } else {
       world.note('backup');
       backup = await world.server.backup();

@@ -107,8 +107,11 @@ export class SimulatedDevice {
     await this.sync();
     const before = this.world.stormy;
     this.world.stormy = false;
-    // Offline, a device cannot learn that a restore has left it with the only copy.
-    const left = (await this.sync()) && (await this.session?.signOut());
+    // The last sync shows the oracle the replaced edits. If the device is offline, the app itself must hold back.
+    const reached = await this.sync();
+    const { waiting, rejected } = this.session?.sync.status.getState() ?? {};
+    if (!reached && waiting === 0 && rejected === 0) this.world.note('sign-out tried offline', this.name);
+    const left = await this.session?.signOut();
     this.world.stormy = before;
     if (left) {
       this.knowsTime = this.skew === 0;

@@ -18,6 +18,7 @@ const EVENTS = [
   'reset',
   'refused token',
   'sign-out',
+  'sign-out tried offline',
   'restart',
   'replaced edit',
 ];

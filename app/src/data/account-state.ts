@@ -29,7 +29,7 @@ export interface Ready {
   reloadProfile(): Promise<void>;
   rename(displayName: string): Promise<void>;
   changePassword(currentPassword: string, password: string): Promise<void>;
-  /** Sends what waits, then removes the account from this device. False, with nothing done, if some still waits. */
+  /** Syncs, then removes the account from this device. False, with nothing done, unless the server has everything. */
   signOut(): Promise<boolean>;
   signOutDiscardingChanges(): Promise<void>;
   deleteAccount(password?: string): Promise<void>;

@@ -123,9 +123,10 @@ export function createAccounts(device: Device): Accounts {
       changePassword: (old, password) => tokens.replace((token) => auth.changePassword(token, old, password)),
       signOutDiscardingChanges: leave,
       async signOut() {
-        await sync.run();
+        // An empty queue is not enough: a server restored from a backup may lack records that it once confirmed.
+        const confirmed = await sync.run();
         const { waiting, rejected } = sync.status.getState();
-        if (waiting + rejected > 0) return false;
+        if (!confirmed || waiting + rejected > 0) return false;
         await leave();
         return true;
       },

@@ -16,6 +16,7 @@ export const ja = {
   left: 'あと{{days}}日 {{clock}}',
   spoken: 'あと{{days}}日{{hours}}時間{{minutes}}分',
   moment: '{{date}}（{{weekday}}）{{time}}',
+  day: '{{date}}（{{weekday}}）',
   weekdays: '日 月 火 水 木 金 土',
   pin: '{{title}}をホームに固定',
   pinned: 'ホームに固定中',
@@ -33,7 +34,7 @@ export const ja = {
     add: '入試日程をまとめて追加',
     addOne: '{{title}}を追加',
     added: '入試日程を追加しました',
-    hint: '00:00の予定は、その日の始まり（日本時間）まで数えます。時刻は受験票や募集要項に合わせて直してください。',
+    hint: '時刻のない予定は、その日の始まり（日本時間）まで数えます。時刻は受験票や募集要項に合わせて直してください。',
   },
 } as const;
 
@@ -53,6 +54,7 @@ export const en: Translation<typeof ja> = {
   left: '{{days}} d {{clock}}',
   spoken: 'Days left: {{days}}, hours: {{hours}}, minutes: {{minutes}}',
   moment: '{{weekday}} {{date}}, {{time}}',
+  day: '{{weekday}} {{date}}',
   weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
   pin: 'Pin {{title}} to Home',
   pinned: 'Pinned to Home',

@@ -24,16 +24,14 @@ export function secondsUntil(event: CountdownEvent, nowMs: number): number {
 }
 
 const DAY_MS = 86_400_000;
-const DAY_STARTS = new Map(
-  NATIONAL_DATES.filter(({ at }) => at.includes('T00:00')).map(({ id, at }) => [id, Date.parse(at)]),
-);
+const DAY_STARTS = new Map(NATIONAL_DATES.filter(({ at }) => at.includes('T00:00')).map(({ id, at }) => [id, at]));
 
 /** A national date that still has no hour of its own, and so lasts its whole day. */
-const isWholeDay = (event: CountdownEvent): boolean => DAY_STARTS.get(event.id) === instantOf(event);
+export const isWholeDay = (id: string, at: string): boolean => DAY_STARTS.get(id) === at;
 
 /** The last day to apply must not read as finished on its own morning. */
 export const isOver = (event: CountdownEvent, nowMs: number): boolean =>
-  nowMs >= instantOf(event) + (isWholeDay(event) ? DAY_MS : 0);
+  nowMs >= instantOf(event) + (isWholeDay(event.id, event.data.at) ? DAY_MS : 0);
 
 export function timeLeft(seconds: number): TimeLeft {
   return {

@@ -21,6 +21,7 @@ export const centreY = (box: Box): number => (box.top + box.bottom) / 2;
 
 /** The shared width. A negative one is the gap between the boxes. */
 export const overlapX = (a: Box, b: Box): number => Math.min(a.right, b.right) - Math.max(a.left, b.left);
+export const overlapY = (a: Box, b: Box): number => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
 
 export function boxAt({ x, y }: Point, width: number, height: number): Box {
   return { left: x - width / 2, right: x + width / 2, top: y - height / 2, bottom: y + height / 2 };

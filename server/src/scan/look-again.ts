@@ -1,5 +1,5 @@
 import { type Box, grow, heightOf } from './geometry';
-import type { ReadOptions } from './ocr/read-text';
+import type { Crop } from './ocr/read-text';
 import { type Entry, FIELDS, type Source } from './tables/gather-entries';
 import { chanceOf, textOf, type Word } from './text/word';
 import { gradeScaleOf, isNotSat, type ReadingsOf } from './values/read-values';
@@ -11,34 +11,35 @@ const LOOKS = [
   { x: 0, y: -0.06, stretch: 1 },
   { x: 0.05, y: 0, stretch: 1.7 },
 ];
-const DIGITS = /^[\d./]$/;
-const LETTERS = /^[SA-G1-3sc+-]$/;
+const DIGITS = '0123456789./';
+const LETTERS = 'SABCDEFG123sc+-';
 
 /** Reads each wanted cell again, knowing what it may hold, until two clear looks agree. */
 export async function lookAgain(
   entries: readonly Entry[],
-  read: (box: Box, options: ReadOptions) => Promise<Word>,
+  read: (crops: readonly Omit<Crop, 'toImage'>[]) => Promise<Word[]>,
 ): Promise<ReadingsOf> {
   const lettered = gradeScaleOf(entries) !== 'number';
-  const byBox = new Map<Box, Reading[]>();
-  for (const source of entries.flatMap(({ sources }) => FIELDS.flatMap((field) => sources[field] ?? []))) {
-    if (byBox.has(source.box) || isNotSat(source)) continue;
-    const readings: Reading[] = source.figure ? [source.figure] : [];
-    byBox.set(source.box, readings);
-    for (const { x, y, stretch } of LOOKS) {
-      const height = heightOf(source.box);
-      const { letters } = await read(grow(source.box, x * height, y * height), {
+  const cells = new Map<Box, { source: Source; readings: Reading[] }>();
+  for (const source of entries.flatMap(({ sources }) => FIELDS.flatMap((field) => sources[field] ?? [])))
+    if (!isNotSat(source)) cells.set(source.box, { source, readings: source.figure ? [source.figure] : [] });
+
+  for (const { x, y, stretch } of LOOKS) {
+    const open = [...cells.values()].filter(({ readings }) => !settled(readings));
+    const words = await read(
+      open.map(({ source }) => ({
+        box: grow(source.box, x * heightOf(source.box), y * heightOf(source.box)),
         stretch,
         only: lettersOf(source, lettered),
-      });
-      readings.push({ text: textOf(letters), chance: chanceOf(letters) });
-      if (settled(readings)) break;
-    }
+      })),
+    );
+    for (const [at, { letters }] of words.entries())
+      open[at]?.readings.push({ text: textOf(letters), chance: chanceOf(letters) });
   }
-  return (source) => byBox.get(source.box) ?? [];
+  return (source) => cells.get(source.box)?.readings ?? [];
 }
 
-function lettersOf({ roles, figure }: Source, lettered: boolean): RegExp | undefined {
+function lettersOf({ roles, figure }: Source, lettered: boolean): string | undefined {
   if (/[点中]/.test(figure?.text ?? '') || !figure) return undefined;
   return roles[0] === 'grade' && lettered ? LETTERS : DIGITS;
 }

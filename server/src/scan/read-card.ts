@@ -1,12 +1,12 @@
 import type { ScanResponse } from '@grade/domain/protocol/scan';
-import { type Box, cornersOf, heightOf, widthOf } from './geometry';
+import { type Box, cornersOf } from './geometry';
 import { decodePhoto } from './image/decode-photo';
 import type { GrayImage } from './image/gray-image';
 import { levelLight } from './image/level-light';
 import { lookAgain } from './look-again';
 import type { JapaneseReader } from './ocr/japanese-reader';
 import type { PaddleModels } from './ocr/paddle-models';
-import { readText } from './ocr/read-text';
+import { textReader } from './ocr/read-text';
 import { ScanError } from './scan-recognizer';
 import { type Page, straighten } from './straighten';
 import { findEntries } from './tables/find-entries';
@@ -34,8 +34,8 @@ export async function readCard(readers: Readers, file: Uint8Array, subjects: rea
 
   const words = await readWords(readers, photo, page);
   const entries = findEntries(tokenize(words, subjectSpeller(subjects)));
-  const readings = await lookAgain(entries, (box, options) =>
-    readText(readers.paddle, photo, page.toPhoto, box, options),
+  const readings = await lookAgain(entries, (crops) =>
+    textReader(readers.paddle, photo)(crops.map((crop) => ({ ...crop, toImage: page.toPhoto }))),
   );
   const lines = makeLines(crossCheck(readValues(entries, readings)), subjects);
   if (lines.length === 0) throw noLines();
@@ -53,12 +53,10 @@ export async function readWords(
   photo: GrayImage,
   { boxes, toPhoto }: Page,
 ): Promise<Word[]> {
-  const words: (Word | Promise<Word>)[] = [];
-  for (const box of boxes) {
-    const word = await readText(paddle, photo, toPhoto, box);
-    // Tesseract has a thread of its own, and works while the next boxes are read.
-    const again = needsSecondReader(word) && widthOf(box) > 1.2 * heightOf(box);
-    words.push(again ? japanese(photo, toPhoto, box).then((text) => mergeReadings(word, text)) : word);
-  }
-  return Promise.all(words);
+  const words = await textReader(paddle, photo)(boxes.map((box) => ({ box, toImage: toPhoto })));
+  return Promise.all(
+    words.map(async (word) =>
+      needsSecondReader(word) ? mergeReadings(word, await japanese(photo, toPhoto, word.box)) : word,
+    ),
+  );
 }

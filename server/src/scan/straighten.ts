@@ -1,9 +1,10 @@
 import { type Box, boxAt, grow, heightOf, type Mapping, rotate, union, widthOf } from './geometry';
 import type { GrayImage } from './image/gray-image';
 import { flattenPage } from './layout/flatten-page';
+import { mendBoxes } from './layout/mend-boxes';
 import { findText, type Patch } from './ocr/find-text';
 import type { PaddleModels } from './ocr/paddle-models';
-import { readText } from './ocr/read-text';
+import { type Crop, type TextReader, textReader } from './ocr/read-text';
 import { median, quantile, sum } from './statistics';
 
 export interface Page {
@@ -25,7 +26,7 @@ export async function straighten(models: PaddleModels, photo: GrayImage): Promis
   const glance = await findText(models, photo, (point) => point, whole, Math.min(2, zoomToFill(whole, GLANCE_PIXELS)));
   if (glance.length === 0) return undefined;
 
-  const angle = await uprightAngle(models, photo, glance);
+  const angle = await uprightAngle(textReader(models, photo), glance);
   const thickness = quantile(
     glance.map((patch) => patch.thickness),
     0.3,
@@ -37,7 +38,7 @@ export async function straighten(models: PaddleModels, photo: GrayImage): Promis
   if (patches.length === 0 || patches.length > MOST_PATCHES) return undefined;
 
   const { boxes, toView } = flattenPage(patches);
-  return { boxes, toPhoto: (point) => rotate(toView(point), angle) };
+  return { boxes: mendBoxes(boxes), toPhoto: (point) => rotate(toView(point), angle) };
 }
 
 const zoomToFill = (area: Box, pixels: number): number => Math.sqrt(pixels / (widthOf(area) * heightOf(area)));
@@ -45,7 +46,7 @@ const zoomToFill = (area: Box, pixels: number): number => Math.sqrt(pixels / (wi
 const boxOf = (patch: Patch, angle: number): Box => boxAt(rotate(patch.centre, -angle), patch.length, patch.thickness);
 
 /** Reads a few lines each way round, since the lie of a line does not tell its start from its end. */
-async function uprightAngle(models: PaddleModels, photo: GrayImage, patches: readonly Patch[]): Promise<number> {
+async function uprightAngle(read: TextReader, patches: readonly Patch[]): Promise<number> {
   const lines = patches.filter((patch) => patch.length > 1.8 * patch.thickness);
   // Doubling the angles makes a line and its reverse point the same way.
   const pull = (of: (angle: number) => number): number => sum(lines.map((line) => line.length * of(2 * line.angle)));
@@ -54,16 +55,19 @@ async function uprightAngle(models: PaddleModels, photo: GrayImage, patches: rea
   const along = lines.filter((line) => Math.abs(offOf(line)) < 0.3);
   const samples = along
     .toSorted((a, b) => Math.abs(a.length / a.thickness - 4) - Math.abs(b.length / b.thickness - 4))
-    .slice(0, 10);
+    .slice(0, 12);
 
-  let lead = 0;
-  for (const line of samples) {
-    for (const turn of [0, Math.PI]) {
+  const legibility = async (some: readonly Patch[], turn: number): Promise<number> => {
+    const crops = some.map((line): Crop => {
       const angle = rough + offOf(line) + turn;
-      const { letters } = await readText(models, photo, (point) => rotate(point, angle), boxOf(line, angle));
-      lead += (turn === 0 ? 1 : -1) * sum(letters.map(({ chance }) => chance ** 4));
-    }
-    if (Math.abs(lead) > 10) break;
+      return { box: boxOf(line, angle), toImage: (point) => rotate(point, angle) };
+    });
+    return sum((await read(crops)).flatMap(({ letters }) => letters.map(({ chance }) => chance ** 4)));
+  };
+  let lead = 0;
+  while (samples.length > 0 && Math.abs(lead) <= 8) {
+    const some = samples.splice(0, 4);
+    lead += (await legibility(some, 0)) - (await legibility(some, Math.PI));
   }
   return rough + median(along.map(offOf)) + (lead < 0 ? Math.PI : 0);
 }

@@ -57,7 +57,7 @@ function TickingCard({ events, onPress }: TickingCardProps): ReactElement | null
             <Text bold size="title" numberOfLines={2}>
               {event.data.title}
             </Text>
-            <Caption>{words.moment(event.data.at)}</Caption>
+            <Caption>{words.moment(event.id, event.data.at)}</Caption>
           </Stack>
           <Icon glyph={ChevronRight} size={18} />
         </Inline>

@@ -33,7 +33,7 @@ export const EventRow = memo(function EventRow({ event, seconds, over, pinned }:
   const workspace = useWorkspace();
   const save = useSave();
   const { title, at, kind } = event.data;
-  const about = `${words.moment(at)} · ${t(`kind.${known(EVENT_KINDS, kind)}`)}`;
+  const about = `${words.moment(event.id, at)} · ${t(`kind.${known(EVENT_KINDS, kind)}`)}`;
   const togglePin = (): void =>
     void save(() => workspace.write([putPreference('pinnedEvent', pinned ? [] : [event.id])]));
 

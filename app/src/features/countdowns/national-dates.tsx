@@ -45,7 +45,7 @@ export function NationalDates({ events }: { readonly events: readonly CountdownE
             <TextRow
               key={date.id}
               title={title}
-              detail={words.moment(date.at)}
+              detail={words.moment(date.id, date.at)}
               controls={<IconButton icon={Plus} label={t('national.addOne', { title })} onPress={() => add([date])} />}
             />
           );

@@ -10,7 +10,7 @@ import { formatPlain, formatPoints, formatSigned } from '../../i18n/format';
 import { Headline } from '../../ui/headline';
 import { Screen } from '../../ui/screen';
 import { Panel } from '../../ui/section';
-import { Text } from '../../ui/text';
+import { Caption, Text } from '../../ui/text';
 import { totalText, VerdictReason, VerdictText } from '../../ui/verdict';
 import { CutOffLine } from './cut-off-line';
 import { NextStep } from './next-step';
@@ -51,6 +51,7 @@ export function CommonTestPlan({ standing, result, choices }: CommonTestPlanProp
           </>
         )}
         <VerdictReason verdict={standing} library={library} />
+        {status === 'incomplete' && standing.score.orderNeeded && <Caption>{t('lowerCounted')}</Caption>}
         {score && toScore > 0 && toScore <= score.pointsOpen && (
           <Text>{t('stillToScore', { points: formatPoints(toScore) })}</Text>
         )}

@@ -11,6 +11,7 @@ import { Choice } from '../../ui/chips';
 import { Dialog } from '../../ui/dialog';
 import { TextField } from '../../ui/input';
 import { Inline } from '../../ui/layout';
+import { universityTitle } from '../../ui/standing';
 import { useSave } from '../../ui/use-save';
 
 interface PassingTotalProps {
@@ -49,7 +50,7 @@ function PassingTotalDialog({ university, onClose }: PassingTotalProps & { onClo
 
   return (
     <Dialog
-      title={university.data.name}
+      title={universityTitle(university.data)}
       onClose={onClose}
       footer={<Button grow kind="primary" label={t('common:save')} disabled={Boolean(problem)} onPress={submit} />}
     >

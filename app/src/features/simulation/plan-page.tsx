@@ -83,6 +83,14 @@ export function PlanPage({
     </PinnedLine>
   );
 
+  const hasSplit = Object.keys(suggested).length > 0;
+  const clear = (
+    <Button
+      label={t('clear')}
+      disabled={Object.values(plan.typed).every((text) => !text)}
+      onPress={() => plan.replace({})}
+    />
+  );
   const gains = (
     <>
       <Section padded title={t('bySubject')} action={<Caption>{t(fromZero ? 'markColumn' : 'gainColumn')}</Caption>}>
@@ -90,16 +98,12 @@ export function PlanPage({
         {split && !split.reachable && (
           <Notice kind="warning" message={t('outOfReach', { points: formatPoints(split.shortBy) })} />
         )}
-        <Inline wrap>
-          {Object.keys(suggested).length > 0 && (
+        {hasSplit && (
+          <Inline wrap>
             <Button grow label={t('takeSplit')} onPress={() => plan.replace(suggested)} />
-          )}
-          <Button
-            label={t('clear')}
-            disabled={Object.values(plan.typed).every((text) => !text)}
-            onPress={() => plan.replace({})}
-          />
-        </Inline>
+            {clear}
+          </Inline>
+        )}
         <View>
           {rows.map((row, index) => (
             <GainRow
@@ -114,6 +118,7 @@ export function PlanPage({
             />
           ))}
         </View>
+        {!hasSplit && <Inline>{clear}</Inline>}
       </Section>
       {effects?.(plannedSheet)}
     </>

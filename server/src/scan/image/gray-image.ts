@@ -60,8 +60,24 @@ const LEAST_CONTRAST = 40;
 /** Makes a crop dark ink on light paper. Clipping the shades to black and white would cost the faint strokes. */
 export function inkOnWhite(crop: GrayImage): GrayImage {
   const [dark = 0, ground = 0, light = 0] = shadesAt(crop, [0.005, 0.5, 0.995]);
-  const [paper, sign] = light - ground > 1.3 * (ground - dark) ? [dark, -1] : [light, 1];
+  const lightInk = light + dark - 2 * ground + 4 * (meanShade(crop, 0.25, 0.75) - edgeShade(crop)) > 0;
+  const [paper, sign] = lightInk ? [dark, -1] : [light, 1];
   const range = sign * Math.max(light - dark, LEAST_CONTRAST);
   const pixels = crop.pixels.map((shade) => Math.min(255, Math.max(0, 235 - (170 * (paper - shade)) / range)));
   return { ...crop, pixels };
+}
+
+function meanShade({ width, height, pixels }: GrayImage, from: number, to: number): number {
+  const band = pixels.subarray(Math.round(from * height) * width, Math.round(to * height) * width);
+  return band.reduce((total, shade) => total + shade, 0) / band.length;
+}
+
+/** Text runs along the middle of a crop, so this is near the shade of its ground. */
+const edgeShade = (crop: GrayImage): number => (meanShade(crop, 0, 0.12) + meanShade(crop, 0.88, 1)) / 2;
+
+/** Makes the paper pure white. Tesseract reads the least grain in it as strokes. */
+export function bleach(crop: GrayImage): GrayImage {
+  const [ink = 0, paper = 0] = shadesAt(crop, [0.01, 0.6]);
+  const range = Math.max(1, 0.85 * (paper - ink));
+  return { ...crop, pixels: crop.pixels.map((shade) => Math.min(255, Math.max(0, (255 * (shade - ink)) / range))) };
 }

@@ -3,8 +3,10 @@ import { cut, type GrayImage } from './gray-image';
 const TILE = 16;
 /** Darker ground than this is a desk or a dark screen; lifting it fully would only lift noise. */
 const DARKEST_PAPER = 70;
+/** In tiles: half the height of the tallest dark header, which must not be taken for a shadow. */
+const REACH = 5;
 
-/** Takes out shadows and dimness by dividing each pixel by the brightest shade near it. */
+/** Takes out shadows and dimness by dividing each pixel by the shade of the paper round it. */
 export function levelLight(photo: GrayImage): GrayImage {
   const width = Math.ceil(photo.width / TILE);
   const height = Math.ceil(photo.height / TILE);
@@ -14,22 +16,24 @@ export function levelLight(photo: GrayImage): GrayImage {
       const tile = ((y / TILE) | 0) * width + ((x / TILE) | 0);
       brightest[tile] = Math.max(brightest[tile] ?? 0, photo.pixels[y * photo.width + x] ?? 0);
     }
+  // Spreading the light and drawing it back fills dark bands, and leaves the edge of a shadow where it was.
+  const paper = spread(spread({ width, height, pixels: brightest }, Math.max), Math.min);
   const whole = { left: 0, top: 0, right: photo.width / TILE, bottom: photo.height / TILE };
-  const light = cut(spread({ width, height, pixels: brightest }), (point) => point, whole, photo.width, photo.height);
-  return {
-    ...photo,
-    pixels: photo.pixels.map((shade, at) => Math.min(255, (250 * shade) / (light.pixels[at] ?? 255))),
-  };
+  const { pixels } = cut(paper, (point) => point, whole, photo.width, photo.height);
+  for (let at = 0; at < pixels.length; at++)
+    pixels[at] = Math.min(255, (250 * (photo.pixels[at] ?? 0)) / (pixels[at] ?? 255));
+  return { ...photo, pixels };
 }
 
-/** Lends each tile its brightest neighbour's shade, so that a tile inside a thick stroke or a dark header has paper. */
-function spread(tiles: GrayImage): GrayImage {
-  const { width, pixels } = tiles;
-  return {
-    ...tiles,
-    pixels: pixels.map((own, at) => {
-      const sides = [at % width > 0 ? -1 : 0, 0, at % width < width - 1 ? 1 : 0];
-      return Math.max(...[-width, 0, width].flatMap((row) => sides.map((side) => pixels[at + row + side] ?? own)));
-    }),
-  };
+function spread(tiles: GrayImage, pick: (a: number, b: number) => number): GrayImage {
+  const { width, height } = tiles;
+  const along = (pixels: Uint8Array, step: number, placeOf: (at: number) => number, length: number): Uint8Array =>
+    pixels.map((own, at) => {
+      let shade = own;
+      for (let by = -Math.min(REACH, placeOf(at)); by <= Math.min(REACH, length - 1 - placeOf(at)); by++)
+        shade = pick(shade, pixels[at + by * step] ?? own);
+      return shade;
+    });
+  const rows = along(tiles.pixels, 1, (at) => at % width, width);
+  return { ...tiles, pixels: along(rows, width, (at) => Math.floor(at / width), height) };
 }

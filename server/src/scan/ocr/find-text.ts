@@ -26,7 +26,7 @@ export async function findText(
 ): Promise<Patch[]> {
   const [width = 0, height = 0] = [widthOf(area), heightOf(area)].map((side) => Math.ceil((side * zoom) / 32) * 32);
   const padded = { ...area, right: area.left + width / zoom, bottom: area.top + height / zoom };
-  const chances = await models.detect(cut(image, toImage, padded, width, height));
+  const [chances = new Float32Array()] = await models.detect([cut(image, toImage, padded, width, height)]);
   return coresOf(chances, width).map((core) => {
     const { centre, angle, length, thickness } = measure(core);
     const margin = (GROWTH * length * thickness) / (length + thickness);

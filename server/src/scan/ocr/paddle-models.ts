@@ -3,17 +3,18 @@ import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 import { dirname, join } from 'node:path';
 import type { GrayImage } from '../image/gray-image';
+import { type LetterDecoder, letterDecoder } from './decode-letters';
+import { simplifyNetwork } from './simplify-network';
 
-/** Runs a network on one image and gives its output, flat. */
-export type Network = (image: GrayImage) => Promise<Float32Array>;
+/** Runs a network on images of one size and gives the output for each, flat. */
+export type Network = (images: readonly GrayImage[]) => Promise<Float32Array[]>;
 
 export interface PaddleModels {
   /** Gives each pixel's chance of being the core of a line of text. Sides must be multiples of 32. */
   readonly detect: Network;
   /** Gives each letter's chance at each step along a line that is 48 pixels high. */
   readonly recognize: Network;
-  /** The first entry is the blank between letters. */
-  readonly letters: readonly string[];
+  readonly decode: LetterDecoder;
 }
 
 const packageFolder = (name: string): string => dirname(createRequire(import.meta.url).resolve(name));
@@ -28,18 +29,26 @@ export async function openPaddleModels(
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
 
   async function open(file: string): Promise<Network> {
-    const session = await InferenceSession.create(join(folder, file), {
+    const session = await InferenceSession.create(simplifyNetwork(await readFile(join(folder, file))), {
       intraOpNumThreads: Math.min(2, availableParallelism()),
       // Every input has another shape, so a remembered plan would only hold memory.
       enableMemPattern: false,
+      logSeverityLevel: 3,
       extra: { session: { intra_op: { allow_spinning: '0' } } },
     });
-    return async ({ width, height, pixels }) => {
-      const planes = new Float32Array(3 * pixels.length);
-      for (let at = 0; at < pixels.length; at++) planes[at] = (pixels[at] ?? 0) / 127.5 - 1;
-      planes.copyWithin(pixels.length, 0, pixels.length).copyWithin(2 * pixels.length, 0, pixels.length);
-      const outputs = await session.run({ x: new Tensor('float32', planes, [1, 3, height, width]) });
-      return Object.values(outputs)[0]?.data as Float32Array;
+    return async (images) => {
+      const { width = 0, height = 0 } = images[0] ?? {};
+      const size = width * height;
+      const planes = new Float32Array(3 * size * images.length);
+      images.forEach(({ pixels }, index) => {
+        const own = planes.subarray(3 * size * index, 3 * size * (index + 1));
+        for (let at = 0; at < size; at++) own[at] = (pixels[at] ?? 0) / 127.5 - 1;
+        own.copyWithin(size, 0, size).copyWithin(2 * size, 0, size);
+      });
+      const outputs = await session.run({ x: new Tensor('float32', planes, [images.length, 3, height, width]) });
+      const all = Object.values(outputs)[0]?.data as Float32Array;
+      const each = all.length / images.length;
+      return images.map((_, index) => all.subarray(index * each, (index + 1) * each));
     };
   }
 
@@ -47,6 +56,6 @@ export async function openPaddleModels(
   return {
     detect: await open('ch_PP-OCRv4_det_infer.onnx'),
     recognize: await open('ch_PP-OCRv4_rec_infer.onnx'),
-    letters: ['', ...dictionary.replace(/\n$/, '').split('\n'), ' '],
+    decode: letterDecoder(['', ...dictionary.replace(/\n$/, '').split('\n'), ' ']),
   };
 }

@@ -1,71 +1,51 @@
 import { type Box, heightOf, type Mapping, widthOf } from '../geometry';
 import { cut, type GrayImage, inkOnWhite } from '../image/gray-image';
-import { foldLetter } from '../text/fold-letter';
-import type { Letter, Word } from '../text/word';
+import { groupBy } from '../statistics';
+import type { Word } from '../text/word';
 import type { PaddleModels } from './paddle-models';
 
 const LINE_HEIGHT = 48;
 const STEP = 8;
 const WIDEST = 1600;
+/** Two threads share a batch well, and a single crop hardly at all. Past this width there is no more to gain. */
+const BATCH_WIDTH = 1000;
 
-export interface ReadOptions {
+/** One line of text to read. */
+export interface Crop {
+  /** Where it stands in a view of the image. */
+  readonly box: Box;
+  readonly toImage: Mapping;
   /** Widens the crop. Another width makes other mistakes, and parts narrow letters. */
   readonly stretch?: number;
   /** Only these letters can be answered. */
-  readonly only?: RegExp;
+  readonly only?: string;
 }
 
-/** Reads the one line of text in `box` of a view. */
-export async function readText(
-  models: PaddleModels,
-  image: GrayImage,
-  toImage: Mapping,
-  box: Box,
-  { stretch = 1, only }: ReadOptions = {},
-): Promise<Word> {
-  const natural = (stretch * LINE_HEIGHT * widthOf(box)) / heightOf(box);
-  const width = Math.min(WIDEST, Math.max(2, Math.round(natural / STEP)) * STEP);
-  const chances = await models.recognize(inkOnWhite(cut(image, toImage, box, width, LINE_HEIGHT)));
-  const { letters } = models;
-  const allowed = only && letters.flatMap((letter, index) => (index === 0 || only.test(letter) ? [index] : []));
-  const steps = chances.length / letters.length;
+export type TextReader = (crops: readonly Crop[]) => Promise<Word[]>;
 
-  const read: Letter[] = [];
-  let previous = 0;
-  for (let step = 0; step < steps; step++) {
-    const row = chances.subarray(step * letters.length, (step + 1) * letters.length);
-    const best = likeliest(row, allowed);
-    const chance = row[best] ?? 0;
-    const repeated = best === previous ? read.at(-1) : undefined;
-    if (best !== 0 && chance > (repeated?.chance ?? 0)) {
-      if (repeated) read.pop();
-      const x = box.left + ((step + 0.5) * widthOf(box)) / steps;
-      read.push({ text: foldLetter(letters[best] ?? ''), x, chance, others: runnersUp(row, best, letters) });
-    }
-    previous = best;
-  }
-  return { box, letters: read };
+/** Crops of one width are read together. None is padded, so a reading never depends on the rest of its batch. */
+export function textReader(models: PaddleModels, image: GrayImage): TextReader {
+  return async (crops) => {
+    const words = new Map<Crop, Word>();
+    for (const alike of groupBy(crops, widthToRead))
+      for (let first = alike[0]; first; first = alike[0]) {
+        const width = widthToRead(first);
+        const batch = alike.splice(0, Math.ceil(BATCH_WIDTH / width));
+        const outputs = await models.recognize(
+          batch.map(({ box, toImage }) => inkOnWhite(cut(image, toImage, box, width, LINE_HEIGHT))),
+        );
+        batch.forEach((crop, at) => {
+          const letters = models.decode(outputs[at] ?? new Float32Array(), crop.box, crop.only);
+          words.set(crop, { box: crop.box, letters });
+        });
+      }
+    return crops.flatMap((crop) => words.get(crop) ?? []);
+  };
 }
 
-function likeliest(row: Float32Array, allowed: readonly number[] | undefined): number {
-  let best = 0;
-  if (allowed) for (const index of allowed) best = (row[index] ?? 0) > (row[best] ?? 0) ? index : best;
-  else if ((row[0] ?? 0) < 0.5)
-    for (let index = 1; index < row.length; index++) if ((row[index] ?? 0) > (row[best] ?? 0)) best = index;
-  return best;
-}
-
-const LEAST_ODDS = 0.005;
-
-function runnersUp(row: Float32Array, best: number, letters: readonly string[]): Letter['others'] {
-  const top = row[best] ?? 1;
-  if (top > 1 - LEAST_ODDS) return undefined;
-  const others: Record<string, number> = {};
-  for (let index = 1; index < row.length; index++) {
-    const odds = (row[index] ?? 0) / top;
-    if (odds < LEAST_ODDS || index === best) continue;
-    const letter = foldLetter(letters[index] ?? '');
-    others[letter] = Math.min(1, odds + (others[letter] ?? 0));
-  }
-  return others;
+/** The natural width, moved by up to an eighth so that there are only four widths to each doubling. */
+function widthToRead({ box, stretch = 1 }: Crop): number {
+  const natural = Math.min(WIDEST, Math.max(2 * STEP, (stretch * LINE_HEIGHT * widthOf(box)) / heightOf(box)));
+  const unit = Math.max(STEP, 2 ** Math.floor(Math.log2(natural)) / 4);
+  return Math.round(natural / unit) * unit;
 }

@@ -1,5 +1,6 @@
-import { centreX, heightOf } from '../geometry';
+import { heightOf, widthOf } from '../geometry';
 import { align } from './align';
+import { isCardKanji } from './card-letters';
 import { foldLetter } from './fold-letter';
 import { chanceOf, type Letter, textOf, UNREAD, type Word } from './word';
 
@@ -8,10 +9,14 @@ const KANA = /[\u3041-\u30fa\u30fc]/;
 const FIGURES = /^[\d./ ()%+-]+$|^[SA-F][1-3]?$/;
 
 /** Whether Tesseract can add anything: it knows more Japanese than PP-OCRv4, and reads figures worse. */
-export function needsSecondReader({ letters }: Word): boolean {
+export function needsSecondReader({ letters, box }: Word): boolean {
   const text = textOf(letters);
+  if (widthOf(box) < 1.2 * heightOf(box)) return false;
   if (FIGURES.test(text)) return text.length < 6 && chanceOf(letters) < 0.6;
-  return !/^[ -~]{5,}$/.test(text) || chanceOf(letters) < 0.7;
+  if (/^[ -~]{5,}$/.test(text)) return chanceOf(letters) < 0.7;
+  // PP-OCRv4 passes over what it cannot write, which shows only as a gap.
+  const places = [box.left - 0.3 * heightOf(box), ...letters.map(({ x }) => x), box.right + 0.3 * heightOf(box)];
+  return chanceOf(letters) < 0.9 || places.some((x, at) => x - (places[at - 1] ?? x) > 1.25 * heightOf(box));
 }
 
 /** Joins Tesseract's text into PP-OCRv4's word, letter by letter, and keeps both where they differ. */
@@ -27,20 +32,24 @@ export function mergeReadings(word: Word, secondText: string): Word {
   if (FIGURES.test(textOf(first)) && second.filter((letter) => /[ァ-ヺ]/.test(letter)).length < 3) return word;
 
   const letters = steps.flatMap(([letter, other]): Letter[] => {
-    if (!letter) {
-      const wanted = other && (JAPANESE.test(other) || other === '+');
-      return wanted ? [{ text: other, x: Number.NaN, chance: KANA.test(other) ? 0.5 : 0.3 }] : [];
-    }
+    const telling = other !== undefined && (KANA.test(other) || isCardKanji(other));
+    if (!letter) return other && (telling || other === '+') ? [{ text: other, x: Number.NaN, chance: 0.5 }] : [];
     if (!other) return [letter];
     if (letter.text === other) return [{ ...letter, chance: 1 - (1 - letter.chance) / 5 }];
-    const trusted = letter.chance > (KANA.test(other) ? 0.98 : /[!-~Ⅰ-Ⅲ]/.test(letter.text) ? 0.3 : 0.7);
     return [
-      trusted || !JAPANESE.test(other)
-        ? { ...letter, others: { ...letter.others, [other]: 1 - 0.9 * letter.chance } }
-        : { text: other, others: { ...letter.others, [letter.text]: 1 }, x: letter.x, chance: 0.5 },
+      telling && letter.chance <= chanceToStand(letter, other)
+        ? { text: other, others: { ...letter.others, [letter.text]: 1 }, x: letter.x, chance: 0.5 }
+        : { ...letter, others: { ...letter.others, [other]: 1 - 0.9 * letter.chance } },
     ];
   });
-  return { box: word.box, letters: placeAdded([...letters, ...unread(letters, word)], word) };
+  const placed = placeAdded(letters, word);
+  return { box: word.box, letters: placeAdded([...placed, ...unread(placed, word)], word) };
+}
+
+/** How sure PP-OCRv4 must be of its letter for it to stand against Tesseract's. */
+function chanceToStand({ text }: Letter, other: string): number {
+  if (isCardKanji(text)) return KANA.test(other) ? 0.8 : 0.3;
+  return /[!-~Ⅰ-Ⅲ]/.test(text) && !KANA.test(other) ? 0.3 : 0.98;
 }
 
 /** Stands in for the end of a word that neither reader made out, so that 英語リスニング is not taken for 英語. */
@@ -59,18 +68,16 @@ function mismatch(letter: Letter, other: string): number {
   return JAPANESE.test(letter.text) === JAPANESE.test(other) && !KANA.test(other) ? 1 : 1.1 + 0.45 * letter.chance;
 }
 
-/** Spreads the letters that only Tesseract saw between their neighbours. */
+/** Spreads the letters that only Tesseract saw between their neighbours, and drops them where no letter would fit. */
 function placeAdded(letters: readonly Letter[], { box }: Word): Letter[] {
-  return letters.map((letter, at) => {
-    if (!Number.isNaN(letter.x)) return letter;
+  const height = heightOf(box);
+  return letters.flatMap((letter, at) => {
+    if (!Number.isNaN(letter.x)) return [letter];
     const before = letters.findLastIndex((each, index) => index < at && !Number.isNaN(each.x));
     const found = letters.findIndex((each, index) => index > at && !Number.isNaN(each.x));
     const after = found < 0 ? letters.length : found;
-    const from = letters[before]?.x ?? box.left;
-    const to = letters[after]?.x ?? box.right;
-    return {
-      ...letter,
-      x: letters.length === 1 ? centreX(box) : from + ((to - from) * (at - before)) / (after - before),
-    };
+    const from = letters[before]?.x ?? box.left - 0.2 * height;
+    const to = letters[after]?.x ?? box.right + 0.2 * height;
+    return to - from < 1.05 * height ? [] : [{ ...letter, x: from + ((to - from) * (at - before)) / (after - before) }];
   });
 }
