@@ -65,6 +65,16 @@ test.describe('accounts', { tag: '@sync' }, () => {
     await expect(text(page, 'On the train').first()).toBeVisible();
   });
 
+  test('sign-out asks offline even with nothing waiting, and can go ahead', async ({ page, server }) => {
+    const student = await signInWith(page, server.url, TWO_RESULTS);
+    await page.context().setOffline(true);
+    await settingsRow(page, /^Sign out/);
+    await expect(page.getByRole('dialog')).toContainText("can't check that the server still has all your records");
+    await button(page, 'Sign out anyway').click();
+    await expect(button(page, 'Sign in')).toBeVisible();
+    await expect.poll(() => deviceHolds(page, student.email)).toBe(false);
+  });
+
   test('a new password signs the other device out, and it loses nothing', async ({ page, server, newDevice }) => {
     const student = await signInWith(page, server.url, TWO_RESULTS);
     const tablet = await newDevice();

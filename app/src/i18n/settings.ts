@@ -61,6 +61,10 @@ export const ja = {
     unsent:
       'サーバーに届いていない変更があります（{{n}}件）。今ログアウトすると失われます。接続して同期するか、先に書き出してください。',
     signOutAnyway: '変更を捨ててログアウト',
+    unconfirmedTitle: 'サーバーに接続できません',
+    unconfirmed:
+      '未送信の変更はありませんが、記録がすべてサーバーに残っているかを確認できません。できれば接続してからログアウトしてください。',
+    signOutUnconfirmed: 'このままログアウト',
     delete: 'アカウントを削除',
     deleteExplain:
       '成績・志望校などすべての記録を、サーバーとすべての端末から削除します。元には戻せません。残したい記録は先に書き出してください。',
@@ -176,6 +180,10 @@ export const en: Translation<typeof ja> = {
     unsent:
       'Signing out now loses the changes that have not reached the server ({{n}}). Connect and sync, or export your records first.',
     signOutAnyway: 'Discard and sign out',
+    unconfirmedTitle: "Couldn't reach the server",
+    unconfirmed:
+      "No changes are waiting, but the app can't check that the server still has all your records. If you can, connect before you sign out.",
+    signOutUnconfirmed: 'Sign out anyway',
     delete: 'Delete account',
     deleteExplain:
       "This deletes every result, university and other record from the server and from all your devices. It can't be undone. Export anything that you want to keep first.",

@@ -76,9 +76,9 @@ function SignOutRow(): ReactElement {
       {step === 'asking' && (
         <Confirm
           destructive
-          title={t('account.unsentTitle')}
-          message={t('account.unsent', { n: unsent })}
-          confirmLabel={t('account.signOutAnyway')}
+          title={t(unsent > 0 ? 'account.unsentTitle' : 'account.unconfirmedTitle')}
+          message={unsent > 0 ? t('account.unsent', { n: unsent }) : t('account.unconfirmed')}
+          confirmLabel={t(unsent > 0 ? 'account.signOutAnyway' : 'account.signOutUnconfirmed')}
           onConfirm={() => save(signOutDiscardingChanges)}
           onClose={() => setStep(undefined)}
         />
