@@ -11,7 +11,8 @@ import { ScanError } from './scan-recognizer';
 import { type Page, straighten } from './straighten';
 import { findEntries } from './tables/find-entries';
 import { findExam } from './text/find-exam';
-import { mergeReadings, needsSecondReader } from './text/merge-readings';
+import { mergeReadings } from './text/merge-readings';
+import { needsSecondReader, stretchesOf } from './text/second-reading';
 import { subjectSpeller } from './text/subject-speller';
 import { tokenize } from './text/tokenize';
 import type { Word } from './text/word';
@@ -54,9 +55,12 @@ export async function readWords(
   { boxes, toPhoto }: Page,
 ): Promise<Word[]> {
   const words = await textReader(paddle, photo)(boxes.map((box) => ({ box, toImage: toPhoto })));
+  const reread = async (stretch: Word): Promise<Word> =>
+    needsSecondReader(stretch) ? mergeReadings(stretch, await japanese(photo, toPhoto, stretch.box)) : stretch;
   return Promise.all(
-    words.map(async (word) =>
-      needsSecondReader(word) ? mergeReadings(word, await japanese(photo, toPhoto, word.box)) : word,
-    ),
+    words.map(async (word) => {
+      const stretches = await Promise.all(stretchesOf(word).map(reread));
+      return { ...word, letters: stretches.flatMap(({ letters }) => letters) };
+    }),
   );
 }

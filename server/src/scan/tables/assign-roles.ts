@@ -42,7 +42,7 @@ function most(cells: readonly Cell[], test: (text: string) => boolean): boolean 
 
 function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefined {
   const { figure, heads } = cell;
-  const [first, ...rest] = heads.flatMap(({ header }) => header.roles);
+  const [first, ...rest] = heads.flatMap(({ header }) => header.roles).filter((role) => suits(role, cell, alike));
   if (figure?.unit && figure.unit !== 'points' && !figure.text.includes('/') && first !== 'other') return [figure.unit];
   if (figure?.text.startsWith('/')) return [first === 'other' ? 'other' : 'full'];
   if (first === 'raw' || first === 'deviation') {
@@ -53,9 +53,17 @@ function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefi
   const paired = PAIR.test(figure?.text ?? '') || (!figure?.unit && most(alike, (text) => PAIR.test(text)));
   if (first === 'raw' && (paired || (rest[0] === 'full' && most(alike, (text) => text.length > 3))))
     return ['raw', rest[0] === 'other' && !most(alike, endsInFullMarks) ? 'other' : 'full'];
-  if (first === 'full' && rest[0] === 'raw' && paired) return ['full', 'raw'];
+  if (first === 'full' && paired)
+    return rest[0] === 'raw' && !most(alike, endsInFullMarks) ? ['full', 'raw'] : ['raw', 'full'];
   if (first === 'deviation' && paired) return ['deviation', 'other'];
   return first && [first];
+}
+
+/** A header that the figures under it belie was misread, or belongs to other figures. */
+function suits(role: Role, { figure }: Cell, alike: readonly Cell[]): boolean {
+  const belied = (pattern: RegExp): boolean =>
+    pattern.test(figure?.text ?? '') || (!figure && most(alike, (text) => pattern.test(text)));
+  return role !== 'grade' || !belied(/^\d\d[.,]?\d|\d\d ?\/ ?\d\d/);
 }
 
 const endsInFullMarks = (text: string): boolean => isFullMarks(Number(PAIR.exec(text)?.[2]));
@@ -77,5 +85,7 @@ function guessRoles({ figure, heads }: Cell, alike: readonly Cell[]): Pick<Fact,
   if (named) return { roles: ['other'], guessed: true };
   if (alike.length > 2 && most(alike, (each) => /^(50|[12]00)$/.test(each))) return { roles: ['full'], guessed: false };
   if (most(alike, (each) => /^[2-8]\d\.\d$/.test(each))) return { roles: ['deviation'], guessed: true };
-  return { roles: [most(alike, (each) => /^1?\d\d$/.test(each)) ? 'raw' : 'other'], guessed: true };
+  // Under the name of an exam, such as 中間, a whole number is its score.
+  const ofExam = heads.length > 0 && heads.every(({ header }) => header.sitting !== undefined);
+  return { roles: [most(alike, (each) => /^1?\d\d$/.test(each)) ? 'raw' : 'other'], guessed: !ofExam };
 }

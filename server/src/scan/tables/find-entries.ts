@@ -1,10 +1,11 @@
 import { meaningOfLabel } from '@grade/domain/catalog/match-label';
 
-import type { Token } from '../text/token';
+import { isText, namesLine, type Token } from '../text/token';
 import { assignRoles } from './assign-roles';
 import { findTables } from './find-tables';
 import { type Entry, FIELDS, gatherEntries, nameOf } from './gather-entries';
 import { listCells } from './list-cells';
+import { weighDeviations } from './weigh-deviations';
 
 interface Part {
   readonly entries: readonly Entry[];
@@ -19,9 +20,10 @@ const SCORE_WORDS = /点|成績|結果|模試|考査|テスト|偏差|score|resu
 
 /** Finds this exam's subjects and totals among all the tables of a page. */
 export function findEntries(tokens: readonly Token[]): Entry[] {
+  const labels = tokens.filter(isText).filter(namesLine);
   const parts = findTables(tokens).flatMap((table): Part[] => {
-    const cells = listCells(table);
-    const entries = gatherEntries(assignRoles(cells));
+    const cells = listCells(table, labels);
+    const entries = gatherEntries(weighDeviations(assignRoles(cells)));
     const subjects = entries.filter(({ label }) => label.subject);
     // A caption such as 前回 can also be one header of the main table, and then it is about its own columns only.
     const end = Math.max(...entries.map(({ box }) => box.right));

@@ -1,4 +1,4 @@
-import { type Box, centreX, centreY, overlapX, union } from '../geometry';
+import { type Box, centreX, centreY, overlapX, overlapY, union } from '../geometry';
 import { cheapest } from '../statistics';
 import { align } from '../text/align';
 import { describesFigures, isUnderstood, namesLine, type Text } from '../text/token';
@@ -12,7 +12,13 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
   const stubEnd = Math.max(
     ...beside.map(({ box }) => box.right).filter((right) => right < (columns[0]?.left ?? 0) + size),
   );
-  const heads = above.filter((text) => centreX(text.box) > stubEnd && !(text.header.stub && !describesFigures(text)));
+  // Names of exams head columns only where several stand side by side.
+  const isCaption = (text: Text): boolean =>
+    text.title === true &&
+    !above.some((other) => other.title && overlapY(text.box, other.box) > 0 && differ(text, other));
+  const heads = above.filter(
+    (text) => centreX(text.box) > stubEnd && !(text.header.stub && !describesFigures(text)) && !isCaption(text),
+  );
   const slots = columns.map((box) => ({ box, heads: [] as Text[] }));
 
   const touches = (a: Text, b: Text): boolean => a !== b && !namesLine(a) && overlapX(a.box, b.box) > -0.7 * size;
@@ -52,6 +58,9 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
   }
   return slots.map((slot) => slot.heads);
 }
+
+const differ = ({ header: a }: Text, { header: b }: Text): boolean =>
+  a.sitting !== undefined && b.sitting !== undefined && a.sitting !== b.sitting;
 
 /** A centred header can stand well clear of right-aligned figures, but never beyond the next column. */
 function costOfHeading(head: Box, column: Box, columns: readonly Box[]): number {

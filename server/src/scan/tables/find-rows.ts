@@ -26,7 +26,9 @@ export interface Row {
 }
 
 export function findRows(tokens: readonly Token[]): Row[] {
-  return chain(tokens).flatMap((line) => (isHeaderLine(line) ? [] : cutIntoRows(line)));
+  return chain(tokens).flatMap((line) =>
+    isHeaderLine(line) ? [] : cutIntoRows(line.filter((_, at) => !isOrdinal(line, at))),
+  );
 }
 
 /** Links each token to its nearest level neighbour, so that tables side by side can keep their own row heights. */
@@ -62,6 +64,22 @@ function isHeaderLine(line: readonly Token[]): boolean {
   return slight && texts.length > 2 * figures.length && texts.some(isUnderstood) && !texts.slice(0, 2).some(namesLine);
 }
 
+/** A number or code before a name. In a table beside the scores, it would pass for the end of their row. */
+function isOrdinal(line: readonly Token[], at: number): boolean {
+  const [before, own, after] = [line[at - 1], line[at], line[at + 1]];
+  if (own?.kind !== 'figure' || after?.kind !== 'text' || !/^\d+$/.test(own.text) || describesFigures(after))
+    return false;
+  if (!before) return true;
+  const nearer = after.box.left - own.box.right < own.box.left - before.box.right;
+  return own.text.length === 1 && !namesLine(after) && (nearer || /大学|学部/.test(after.text));
+}
+
+/** Whether texts side by side head columns, so that figures after them are a scale or belong to another table. */
+function areHeaders(texts: readonly Text[]): boolean {
+  const roles = texts.filter(({ header }) => header.roles.length > 0).length;
+  return !texts.some(namesLine) && roles >= (texts.some(({ header }) => header.stub) ? 1 : 3);
+}
+
 function cutIntoRows(line: readonly Token[]): Row[] {
   const rows: { head?: Text; figures: KeyedFigure[] }[] = [];
   let texts: Text[] = [];
@@ -72,6 +90,7 @@ function cutIntoRows(line: readonly Token[]): Row[] {
     }
     const current = rows.at(-1);
     const keys = texts.slice(texts.findLastIndex((text) => !describesFigures(text)) + 1);
+    if (keys.length > 0 && areHeaders(texts)) continue;
     const goesOn = keys.length === texts.length || (keys.length > 0 && !texts.some(namesLine) && texts.length < 3);
     if (current && goesOn) current.figures.push({ figure: token, keys });
     else rows.push({ head: texts.at(-1), figures: [{ figure: token, keys: [] }] });

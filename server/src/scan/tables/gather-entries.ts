@@ -32,8 +32,12 @@ export function gatherEntries(all: readonly Fact[]): Entry[] {
   );
   const latest = Math.max(...sat.flatMap(({ sitting }) => sitting ?? []));
   const facts = all.filter(({ sitting }) => sitting === undefined || sitting === latest);
-  const told = new Set(facts.flatMap(({ roles, guessed, figure }) => (guessed || !figure ? [] : roles)));
-  const usable = facts.filter(({ roles, guessed }) => !(guessed && roles.slice(0, 1).some((role) => told.has(role))));
+  // A guess yields to a header, unless that header says that its figures are not the wanted ones.
+  const told = facts.filter(({ guessed, figure }) => figure && !guessed);
+  const usable = facts.filter(
+    ({ roles: [role], guessed, distance }) =>
+      !guessed || !told.some((fact) => role && fact.roles.includes(role) && fact.distance <= Math.max(0, distance)),
+  );
 
   return groupBy(usable, (fact) => fact.label).flatMap((group) => {
     const label = group[0]?.label;

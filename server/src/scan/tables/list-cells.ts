@@ -1,4 +1,4 @@
-import { type Box, centreX, overlapX, union } from '../geometry';
+import { type Box, centreX, centreY, overlapX, union } from '../geometry';
 import { cheapest } from '../statistics';
 import { describesFigures, type Figure, isUnderstood, namesLine, type Text } from '../text/token';
 import { columnHeads, rowHeads } from './find-heads';
@@ -18,30 +18,54 @@ export interface Cell {
   readonly series: number;
 }
 
-export function listCells(table: Table): Cell[] {
+/** `labels` are all the subjects and totals of the page. */
+export function listCells(table: Table, labels: readonly Text[]): Cell[] {
   const ofColumns = columnHeads(table);
   const ofRows = rowHeads(table);
   const subjectsIn = (heads: readonly Text[][]): number =>
     heads.filter((each) => each.some((text) => text.subject)).length;
-  const captions = table.above.filter((text) => text.subject);
   const across = subjectsIn(ofColumns) > Math.max(1, subjectsIn(ofRows));
-  const caption = subjectsIn(ofRows) === 0 && !across ? captions[0] : undefined;
+  const ruled = across || ofColumns.some((heads) => heads.some(describesFigures)) || isAligned(table);
+  const listed = subjectsIn(ofRows) > table.rows.length / 2;
 
-  let previous: Text | undefined;
   return table.rows.flatMap((row, rowAt) => {
     const ofRow = ofRows[rowAt] ?? [];
-    const continues = ofRow.every(describesFigures) && (ofRow.length > 0 || caption !== undefined);
-    const rowLabel = labelAmong(ofRow) ?? (continues ? (caption ?? previous) : undefined);
-    previous = rowLabel;
-    return placesIn(row, table).flatMap(({ column, keys, ...place }) => {
-      const ofColumn = ofColumns[column] ?? [];
-      const label = across ? labelAmong(ofColumn) : rowLabel;
+    // In a list of subjects, a row with no head is one whose name was missed.
+    const adoptable = ofRow.every(describesFigures) && (ofRow.length > 0 || !listed);
+    const places = ruled
+      ? placesIn(row, table)
+      : row.figures.map((each, column) => ({ ...each, box: each.figure.box, column }));
+    return places.flatMap(({ column, keys, ...place }) => {
+      const ofColumn = ruled ? (ofColumns[column] ?? []) : [];
+      const label = across
+        ? labelAmong(ofColumn)
+        : (labelAmong(ofRow) ?? (adoptable ? ownerOf(row, place.box, labels, table) : undefined));
       const heads = [...keys, ...(across ? [...ofRow, ...ofColumn] : [...ofColumn, ...ofRow])];
       const own = heads.filter(
         (text) => text !== label && !text.subject && (across || isUnderstood(text) || !ofRow.includes(text)),
       );
       return label ? [{ ...place, label, heads: own, series: across ? rowAt : column }] : [];
     });
+  });
+}
+
+/** Plain lines put each figure wherever its name ends, and so make more columns than any row has figures. */
+const isAligned = ({ rows, columns }: Table): boolean =>
+  columns.length <= Math.max(...rows.map(({ figures }) => figures.length)) &&
+  rows.every(({ figures }) => figures.every(({ figure }) => columns.some((box) => overlapX(box, figure.box) > 0)));
+
+/** In lines of text: how far over its figures a subject may stand. */
+const TALLEST_BLOCK = 12;
+
+/** The subject that heads the block in which a figure stands: the nearest one over it or at its upper left. */
+function ownerOf(row: Row, figure: Box, labels: readonly Text[], { size }: Table): Text | undefined {
+  const line = union([row.head?.box ?? row.box, figure]);
+  return cheapest(labels, ({ box }) => {
+    const rise = (centreY(figure) - centreY(box)) / size;
+    const possible = rise > -0.4 && rise < TALLEST_BLOCK && box.left < Math.max(row.box.right, figure.right) + size;
+    return possible
+      ? rise + Math.max(0, -overlapX(box, line)) / size + Math.max(0, -overlapX(box, figure)) / (10 * size)
+      : Number.POSITIVE_INFINITY;
   });
 }
 

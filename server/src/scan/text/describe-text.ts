@@ -11,6 +11,7 @@ const SIGNIFICANT = /[\p{L}\p{N}]/u;
 const LEAD_IN =
   /^\W*?(?:(?:理科[①②]?|地理?歴史?・?(?:公民)?|地公|公民|社会|外国語|国語|数学[①②]?|情報) ?(?=..))?(?:\(?第 ?[12](?:解答)?(?:科目)?\)? ?)?/u;
 const LEAD_OUT = / ?\(?第 ?[12](?:解答)?(?:科目)?\)?$/;
+const TITLE = /成績[表票]|通知[書表]|実施|\d年\d+月\d+日|(?=.{7}).*(?:模試|模擬|考査|テスト|試験)/;
 const LONGEST_LABEL = 40;
 
 /** Says what a stretch of text is: a subject, a total, headers, or several of these in a row. */
@@ -20,11 +21,14 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
   if (from < 0) return [];
   const word = partOf(stretch, from, all.replace(/[^\p{L}\p{N})]+$/u, '').length);
   const text = textOf(word.letters);
-  const token: Text = { kind: 'text', box: word.box, text, chance: chanceOf(word.letters), header: NO_HEADER };
+  const token: Text = { kind: 'text', ...word, text, chance: chanceOf(word.letters), header: NO_HEADER };
   const split = (at: number): Text[] => [
     ...describeText(partOf(word, 0, at), spell),
     ...describeText(partOf(word, at, text.length), spell),
   ];
+  const packed = text.replaceAll(' ', '');
+  if (TITLE.test(packed) && !/点$|値$/.test(text))
+    return [{ ...token, title: true, header: { ...readHeader(word.letters), roles: [], distance: 0, stub: false } }];
   if (text.length > LONGEST_LABEL) return [token];
 
   const headerWords = findHeaderWords(word.letters);
@@ -46,8 +50,13 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
     if (parts.some((part) => part.subject || part.total) || headerWords.length > 0) return parts;
   }
   const header = readHeader(word.letters);
+  if (isSmudge(token) && header.roles.length === 0) return [];
   return [{ ...token, header: LONE_SCORE_WORDS.test(text) ? { ...header, roles: ['raw'] } : header }];
 }
+
+/** Dotted leaders, bars and rules come out as a few weak letters, which would pass for an unknown name. */
+const isSmudge = ({ text, chance }: Text): boolean =>
+  chance < 0.6 && !/\p{Script=Han}{2}|[A-Za-z]{4}/u.test(text) && new Set(text.match(/[ァ-ヺ]/g)).size < 3;
 
 function subjectOf({ letters }: Word, spell: SubjectSpeller): Text['subject'] {
   const text = textOf(letters);

@@ -13,7 +13,7 @@ export interface Exam {
 const EXAM_WORD = /模試|模擬|テスト|考査|試験|オープン|実戦|\b(?:mock|exam|examination|test)\b/i;
 const NOT_A_TITLE = /換算|判定|[。、]|前回|得点|受験番号/;
 const KIND_OF_SHEET = /\s*(?:個人|今回)?の?(?:成績|結果|自己採点).{0,5}$|\s*(?:score )?(?:report|results?)$/i;
-const DATE = /(?:(20\d\d)|(?:令和|R)(\d\d?))[年/.-](\d\d?)[月/.-](\d\d?)/g;
+const DATE = /(?:(20\d\d)|(?:[令今]和|R)(\d\d?))[年/.-](\d\d?)[月/.-](\d\d?)/g;
 const OTHER_DATE = /(?:生年月日|発行日?|返却日?|作成日?|印刷日?|born|birth|issued|printed)\W*$/i;
 const REIWA_ZERO = 2018;
 
@@ -21,12 +21,19 @@ const REIWA_ZERO = 2018;
 export function findExam(words: readonly Word[]): Exam {
   const lines = joinPhrases(words)
     .sort((a, b) => a.box.top - b.box.top)
-    .map(({ box, letters }) => ({ box, text: textOf(letters).replace(/ +/g, ' ').trim() }));
+    .map(({ box, letters }) => ({ box, text: tidy(textOf(letters)) }));
   const titles = lines.filter(({ text }) => EXAM_WORD.test(text) && !NOT_A_TITLE.test(text));
   const title = cheapest(titles, ({ box }) => -heightOf(box) + box.top / 100);
   const name = title?.text.replace(KIND_OF_SHEET, '').slice(0, RESULT_NAME_MAX) ?? '';
   return { examName: name.length > 2 ? name : null, examDate: lines.flatMap(({ text }) => datesIn(text))[0] ?? null };
 }
+
+/** The kanji 一 looks just like the katakana's long mark. */
+const tidy = (text: string): string =>
+  text
+    .replace(/(?<=[ァ-ヺ])[一-](?=[ァ-ヺ])/g, 'ー')
+    .replace(/ +/g, ' ')
+    .trim();
 
 function datesIn(line: string): string[] {
   const text = line.replaceAll(' ', '');

@@ -31,7 +31,7 @@ function follows({ box: a }: Word, { box: b }: Word): boolean {
 const space = (x: number): Letter => ({ text: ' ', x, chance: 1 });
 
 function spaced({ letters, box }: Word): Letter[] {
-  const halfWidth = (letter: Letter): number => (NARROW.test(letter.text) ? 0.24 : 0.42) * heightOf(box);
+  const halfWidth = (letter: Letter): number => (NARROW.test(letter.text) ? 0.3 : 0.5) * heightOf(box);
   return letters.flatMap((letter, at) => {
     const before = letters[at - 1];
     if (!before || before.text === ' ' || letter.text === ' ') return [letter];

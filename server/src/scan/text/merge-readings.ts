@@ -1,23 +1,12 @@
-import { heightOf, widthOf } from '../geometry';
+import { heightOf } from '../geometry';
 import { align } from './align';
 import { isCardKanji } from './card-letters';
 import { foldLetter } from './fold-letter';
-import { chanceOf, type Letter, textOf, UNREAD, type Word } from './word';
+import { isFigures } from './second-reading';
+import { type Letter, UNREAD, type Word } from './word';
 
 const JAPANESE = /[\u3041-\u30ff\u4e00-\u9fff]/;
 const KANA = /[\u3041-\u30fa\u30fc]/;
-const FIGURES = /^[\d./ ()%+-]+$|^[SA-F][1-3]?$/;
-
-/** Whether Tesseract can add anything: it knows more Japanese than PP-OCRv4, and reads figures worse. */
-export function needsSecondReader({ letters, box }: Word): boolean {
-  const text = textOf(letters);
-  if (widthOf(box) < 1.2 * heightOf(box)) return false;
-  if (FIGURES.test(text)) return text.length < 6 && chanceOf(letters) < 0.6;
-  if (/^[ -~]{5,}$/.test(text)) return chanceOf(letters) < 0.7;
-  // PP-OCRv4 passes over what it cannot write, which shows only as a gap.
-  const places = [box.left - 0.3 * heightOf(box), ...letters.map(({ x }) => x), box.right + 0.3 * heightOf(box)];
-  return chanceOf(letters) < 0.9 || places.some((x, at) => x - (places[at - 1] ?? x) > 1.25 * heightOf(box));
-}
 
 /** Joins Tesseract's text into PP-OCRv4's word, letter by letter, and keeps both where they differ. */
 export function mergeReadings(word: Word, secondText: string): Word {
@@ -29,7 +18,7 @@ export function mergeReadings(word: Word, secondText: string): Word {
     onlySecond: (other) => (KANA.test(other) ? 0.6 : 1),
   });
   // Figures are left alone unless they turn out to be a misread kana word.
-  if (FIGURES.test(textOf(first)) && second.filter((letter) => /[ァ-ヺ]/.test(letter)).length < 3) return word;
+  if (isFigures(word) && second.filter((letter) => /[ァ-ヺ]/.test(letter)).length < 3) return word;
 
   const letters = steps.flatMap(([letter, other]): Letter[] => {
     const telling = other !== undefined && (KANA.test(other) || isCardKanji(other));

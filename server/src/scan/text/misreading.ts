@@ -1,4 +1,5 @@
 import { align } from './align';
+import { isCardKanji, isKanji } from './card-letters';
 import { foldLetter } from './fold-letter';
 import { type Letter, textOf } from './word';
 
@@ -47,7 +48,7 @@ export function toleranceFor(name: readonly string[]): number {
 }
 
 function costOfSwap(seen: Letter, wanted: string): number {
-  const doubt = seen.chance ** 2;
+  const doubt = seen.chance ** 2 * (isKanji(seen.text) && !isCardKanji(seen.text) ? 0.5 : 1);
   if (NUMERALS.includes(wanted))
     return NUMERALS.includes(seen.text)
       ? 0.1 * Math.abs(NUMERALS.indexOf(wanted) - NUMERALS.indexOf(seen.text)) + 0.05 + 0.45 * doubt

@@ -2,6 +2,7 @@ import type { Box } from '../geometry';
 import type { Role } from './header-words';
 import type { Header } from './read-header';
 import type { Spelling } from './subject-speller';
+import type { Letter } from './word';
 
 interface Printed {
   readonly box: Box;
@@ -19,7 +20,10 @@ export interface Figure extends Printed {
 
 export interface Text extends Printed {
   readonly kind: 'text';
+  readonly letters: readonly Letter[];
   readonly header: Header;
+  /** The name or date of an exam, or of the sheet. It heads no figures, whatever words it holds. */
+  readonly title?: boolean;
   readonly subject?: Spelling;
   readonly total?: boolean;
   /** Full marks printed as part of it, as in 国語(200). */

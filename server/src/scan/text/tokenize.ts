@@ -1,5 +1,6 @@
 import { describeText } from './describe-text';
 import { joinPhrases } from './join-phrases';
+import { joinWrapped } from './join-wrapped';
 import type { SubjectSpeller } from './subject-speller';
 import type { Figure, Token } from './token';
 import { chanceOf, partOf, textOf, type Word } from './word';
@@ -15,8 +16,8 @@ const NAME = [
   String.raw`(?:Test|Mock|Exam|Term|Round|Q|問) ?\d\b`,
 ].join('|');
 const FIGURE = [
-  `${NUMBER}点?(?:満点)?中 ?${NUMBER}`,
-  `(?:${NUMBER}|[-欠])点? ?/ ?${NUMBER}`,
+  `${NUMBER} ?点? ?(?:満点)? ?中 ?${NUMBER}`,
+  `(?:${NUMBER}|[-欠])[点.]? ?/[. ]{0,2}${NUMBER}`,
   String.raw`(?:/ ?|[+▲▼△¥$]|-(?=\d))?${NUMBER}`,
   String.raw`(?<![A-Za-z・,+-])[SA-Gsc](?:[1-3Il+-])?(?![A-Za-z\d-]|ス|コ)`,
   String.raw`(?<!\S)(?:[-ー一*]+|欠席?(?! ?[課時日])|未受験?|absent|Absent)(?!\S)`,
@@ -33,7 +34,7 @@ const PIECE = new RegExp(`${NAME}|(\\( ?)?(${FIGURE})(?:${UNIT})?(\\))?`, 'gd');
 
 /** Cuts the words of a page into figures and the texts between them. */
 export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[] {
-  return joinPhrases(words).flatMap((phrase) => {
+  const all = joinPhrases(words).flatMap((phrase) => {
     if (isOneLabel(phrase, spell)) return describeText(phrase, spell);
     const tokens: Token[] = [];
     let done = 0;
@@ -62,6 +63,7 @@ export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[]
     addText(phrase.letters.length);
     return tokens;
   });
+  return joinWrapped(all, spell);
 }
 
 const takesFullMarks = (text: string, figure: Figure): boolean =>

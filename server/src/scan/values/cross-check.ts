@@ -2,7 +2,7 @@ import { paperOfLabel } from '@grade/domain/catalog/match-label';
 import { DEVIATION_USUAL } from '@grade/domain/records/result';
 import { sum } from '../statistics';
 import { nameOf } from '../tables/gather-entries';
-import { isFullMarks } from './parse-figure';
+import { isFullMarks, standingOf } from './parse-figure';
 import type { Values } from './read-values';
 import type { Verdict } from './vote';
 
@@ -71,12 +71,6 @@ function checkTotal(lines: readonly Values[]): readonly Values[] {
   return lines.map((line) =>
     line.raw && parts.includes(line) && !line.raw.firm ? { ...line, raw: { ...line.raw, sure: false } } : line,
   );
-}
-
-/** Higher is better: S over A over B, A1 over A2, 9 over 1. */
-function standingOf(grade: string): number {
-  if (/^\d+$/.test(grade)) return Number(grade);
-  return -10 * 'SABCDEFG'.indexOf(grade.charAt(0)) - (Number(grade.charAt(1)) || 0);
 }
 
 /** Grades rise with deviation. Their bounds differ a little from paper to paper, hence the slack. */

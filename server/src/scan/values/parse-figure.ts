@@ -74,3 +74,9 @@ export function parseGrade(text: string, scale: GradeScale): Guess<string>[] {
   if (!/^[SA-G][1-3+-]?$/.test(value)) return [];
   return [{ value, weight: (value === plain ? 1 : 0.7) * (scaleOf(value) === scale ? 1 : 0.3) }];
 }
+
+/** Higher is better: S over A over B, A1 over A2, 9 over 1. */
+export function standingOf(grade: string): number {
+  if (/^\d+$/.test(grade)) return Number(grade);
+  return -10 * 'SABCDEFG'.indexOf(grade.charAt(0)) - (Number(grade.charAt(1)) || 0);
+}

@@ -1,0 +1,40 @@
+import { heightOf, widthOf } from '../geometry';
+import { chanceOf, textOf, type Word } from './word';
+
+const NUMBER = /\d[\d./]*\d/g;
+const FIGURES = /^[\d./ ()%+-]*$|^[SA-F][1-3]?$/;
+
+export const isFigures = (word: Word): boolean => FIGURES.test(textOf(word.letters));
+
+/** Cuts a word into its numbers and the stretches between them, so that Tesseract never has a say in a number. */
+export function stretchesOf({ box, letters }: Word): Word[] {
+  const reach = 0.3 * heightOf(box);
+  const stretches: Word[] = [];
+  let [done, left] = [0, box.left];
+  const add = (to: number, right: number): void => {
+    stretches.push({ box: { ...box, left, right }, letters: letters.slice(done, to) });
+    [done, left] = [to, right];
+  };
+  for (const { 0: number, index } of textOf(letters).matchAll(NUMBER)) {
+    const end = index + number.length;
+    if (chanceOf(letters.slice(index, end)) < 0.6) continue;
+    add(index, (letters[index]?.x ?? 0) - reach);
+    add(end, (letters[end - 1]?.x ?? 0) + reach);
+  }
+  add(letters.length, box.right);
+  return stretches;
+}
+
+/** Whether Tesseract can add anything: it knows more Japanese than PP-OCRv4, and reads figures worse. */
+export function needsSecondReader(word: Word): boolean {
+  const { letters, box } = word;
+  const height = heightOf(box);
+  if (widthOf(box) < 1.2 * height) return false;
+  // PP-OCRv4 passes over what it cannot write, which shows only as a gap.
+  const places = [box.left - 0.3 * height, ...letters.map(({ x }) => x), box.right + 0.3 * height];
+  const gap = Math.max(...places.map((x, at) => x - (places[at - 1] ?? x))) / height;
+  if (isFigures(word))
+    return gap > 2.2 || (letters.length < 6 && chanceOf(letters) < 0.6 && widthOf(box) > 1.8 * height);
+  if (/^[ -~]{5,}$/.test(textOf(letters))) return chanceOf(letters) < 0.7;
+  return chanceOf(letters) < 0.9 || gap > 1.25;
+}
