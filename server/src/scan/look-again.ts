@@ -1,7 +1,7 @@
 import { type Box, grow, heightOf } from './geometry';
-import type { Crop } from './ocr/read-text';
+import type { WordReader } from './read-words';
 import { type Entry, FIELDS, type Source } from './tables/gather-entries';
-import { chanceOf, textOf, type Word } from './text/word';
+import { chanceOf, textOf } from './text/word';
 import { gradeScaleOf, isNotSat, type ReadingsOf } from './values/read-values';
 import type { Reading } from './values/vote';
 
@@ -12,13 +12,10 @@ const LOOKS = [
   { x: 0.05, y: 0, stretch: 1.7 },
 ];
 const DIGITS = '0123456789./';
-const LETTERS = 'SABCDEFG123sc+-';
+const LETTERS = 'SABCDEFG123Ilsc+-';
 
 /** Reads each wanted cell again, knowing what it may hold, until two clear looks agree. */
-export async function lookAgain(
-  entries: readonly Entry[],
-  read: (crops: readonly Omit<Crop, 'toImage'>[]) => Promise<Word[]>,
-): Promise<ReadingsOf> {
+export async function lookAgain(entries: readonly Entry[], read: WordReader): Promise<ReadingsOf> {
   const lettered = gradeScaleOf(entries) !== 'number';
   const cells = new Map<Box, { source: Source; readings: Reading[] }>();
   for (const source of entries.flatMap(({ sources }) => FIELDS.flatMap((field) => sources[field] ?? [])))
@@ -39,8 +36,10 @@ export async function lookAgain(
   return (source) => cells.get(source.box)?.readings ?? [];
 }
 
-function lettersOf({ roles, figure }: Source, lettered: boolean): string | undefined {
-  if (/[点中]/.test(figure?.text ?? '') || !figure) return undefined;
+function lettersOf({ roles, figure }: Source, lettered: boolean): string {
+  // An empty cell may hold a dash, which must not be forced into a digit.
+  if (!figure) return `${DIGITS}${LETTERS}一欠`;
+  if (/[点中]/.test(figure.text)) return `${DIGITS}点中満`;
   return roles[0] === 'grade' && lettered ? LETTERS : DIGITS;
 }
 

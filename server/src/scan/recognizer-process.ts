@@ -2,7 +2,8 @@ import { getPriority, setPriority } from 'node:os';
 import { openJapaneseReader } from './ocr/japanese-reader';
 import { openPaddleModels } from './ocr/paddle-models';
 import type { ScanJob, ScanOutcome } from './process-messages';
-import { type Readers, readCard } from './read-card';
+import { readCard } from './read-card';
+import type { Readers } from './read-words';
 import { ScanError } from './scan-recognizer';
 
 // Threads take their priority from the one that starts them, so this comes before the readers open.

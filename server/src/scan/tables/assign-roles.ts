@@ -15,6 +15,7 @@ export interface Fact extends Cell {
 }
 
 const PAIR = /^(\d+(?:\.\d)?|[-欠])点? ?\/ ?(\d+)$|中/;
+const PAIR_WITHOUT_SLASH = /^1?\d\d[12]00$/;
 const LETTER_GRADE = /^[SA-Gsc]/;
 
 export function assignRoles(cells: readonly Cell[]): Fact[] {
@@ -74,6 +75,7 @@ function guessRoles({ figure, heads }: Cell, alike: readonly Cell[]): Pick<Fact,
   const named = heads.slice(0, 1).some((head) => !isUnderstood(head) && head.chance > 0.8);
   if (text.includes('中') || endsInFullMarks(text) || (figure?.unit === undefined && most(alike, endsInFullMarks)))
     return { roles: ['raw', 'full'], guessed: named };
+  if (heads.length === 0 && PAIR_WITHOUT_SLASH.test(text)) return { roles: ['raw', 'full'], guessed: true };
   if (figure?.bracketed && /^\d/.test(text))
     return {
       roles: [isFullMarks(Number(text)) && most(alike, (each) => isFullMarks(Number(each))) ? 'full' : 'other'],

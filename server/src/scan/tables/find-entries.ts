@@ -62,8 +62,8 @@ function isReportCard(entries: readonly Entry[], tokens: readonly Token[]): bool
   if (raws.length > 0 && raws.every((text) => /^\d$/.test(text))) return false;
   const told = subjects.some(
     ({ sources: { raw, deviation, grade } }) =>
-      [raw, deviation].some((source) => source?.figure && !source.doubtful) ||
-      (grade?.figure && !grade.doubtful && subjects.length > 2),
+      [raw, deviation].some((source) => source?.figure && !source.doubt) ||
+      (grade?.figure && !grade.doubt && subjects.length > 2),
   );
   return told || (raws.length > 2 && tokens.some(({ text }) => SCORE_WORDS.test(text)));
 }
@@ -87,7 +87,7 @@ function combine([main, ...others]: readonly Part[]): Entry[] {
       part.entries.find((other) => meaningOf(other) === meaningOf(entry));
     const clashes = entries.filter((entry) => {
       const [own, other] = [entry, twinOf(entry)].map((each) =>
-        each?.sources.raw?.doubtful ? undefined : /^\d+/.exec(each?.sources.raw?.figure?.text ?? '')?.[0],
+        each?.sources.raw?.doubt ? undefined : /^\d+/.exec(each?.sources.raw?.figure?.text ?? '')?.[0],
       );
       return entry.label.subject && own !== undefined && other !== undefined && own !== other;
     });
@@ -113,11 +113,11 @@ function combine([main, ...others]: readonly Part[]): Entry[] {
 
 function doubted(entry: Entry): Entry {
   const { raw } = entry.sources;
-  return { ...entry, sources: { ...entry.sources, raw: raw && { ...raw, doubtful: true } } };
+  return { ...entry, sources: { ...entry.sources, raw: raw && { ...raw, doubt: 'contested' } } };
 }
 
 function filledFrom(entry: Entry, twin: Entry | undefined): Entry {
   const sources = { ...entry.sources };
-  for (const field of FIELDS) if (twin?.sources[field]?.doubtful === false) sources[field] ??= twin.sources[field];
+  for (const field of FIELDS) if (twin && !twin.sources[field]?.doubt) sources[field] ??= twin.sources[field];
   return { ...entry, sources };
 }

@@ -12,8 +12,8 @@ export interface Source {
   readonly box: Box;
   readonly figure?: Figure;
   readonly roles: readonly Role[];
-  /** It is not clear that this is the right place. */
-  readonly doubtful: boolean;
+  /** Why this may be the wrong place: no header says that it is the right one, or another place looks as right. */
+  readonly doubt?: 'guessed' | 'contested';
 }
 
 /** One subject or total, and where its values are. */
@@ -46,7 +46,7 @@ export function gatherEntries(all: readonly Fact[]): Entry[] {
     for (const field of FIELDS) sources[field] = bestSource(group, field);
     const printedFull =
       label.full ?? group.find(({ roles }) => roles[0] === 'raw')?.heads.find((head) => head.full)?.full;
-    if (printedFull) sources.full ??= { box: printedFull.box, figure: printedFull, roles: ['full'], doubtful: false };
+    if (printedFull) sources.full ??= { box: printedFull.box, figure: printedFull, roles: ['full'] };
     const boxes = FIELDS.flatMap((field) => (field === 'percent' ? [] : (sources[field]?.box ?? [])));
     return boxes.length > 0 ? [{ label, sources, box: union([label.box, ...boxes]) }] : [];
   });
@@ -61,8 +61,11 @@ function bestSource(facts: readonly Fact[], field: Field): Source | undefined {
     (fact.figure ? 0 : 0.05);
   const [best, ...others] = facts.filter(({ roles }) => roles.includes(field)).sort((a, b) => costOf(a) - costOf(b));
   if (!best || best.distance >= FOREIGN - 1) return undefined;
-  const contested = others.some(
+  const rivals = others.filter(
     (other) => costOf(other) === costOf(best) && other.figure && other.figure.text !== best.figure?.text,
   );
-  return { box: best.box, figure: best.figure, roles: best.roles, doubtful: best.guessed || contested };
+  // So many scores of one subject are those of its single questions.
+  if (rivals.length > 1 && rivals.every(({ series }) => series === best.series)) return undefined;
+  const doubt = rivals.length > 0 ? 'contested' : best.guessed ? 'guessed' : undefined;
+  return { box: best.box, figure: best.figure, roles: best.roles, doubt };
 }

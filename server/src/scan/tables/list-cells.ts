@@ -105,7 +105,8 @@ function placesIn(row: Row, { columns, size }: Table): Place[] {
       };
     } else places.push({ box: figure.box, figure, keys, column });
   }
-  if (row.figures.some(({ keys, figure }) => keys.length > 0 || figure.unit === 'points')) return places;
+  const explained = row.figures.filter(({ keys, figure }) => keys.length > 0 || figure.unit === 'points');
+  if (explained.length >= row.figures.length / 3) return places;
   const holes = columns.flatMap(({ left, right }, column) =>
     places.some((place) => place.column === column)
       ? []

@@ -11,6 +11,8 @@ const SIGNIFICANT = /[\p{L}\p{N}]/u;
 const LEAD_IN =
   /^\W*?(?:(?:理科[①②]?|地理?歴史?・?(?:公民)?|地公|公民|社会|外国語|国語|数学[①②]?|情報) ?(?=..))?(?:\(?第 ?[12](?:解答)?(?:科目)?\)? ?)?/u;
 const LEAD_OUT = / ?\(?第 ?[12](?:解答)?(?:科目)?\)?$/;
+/** The dots that lead from a name to its figures, as they get read. */
+const LEADER = /(?<=..)(?:[ー一二・.-]{2}|(?<=グ)[ー一二]).*$/;
 const TITLE = /成績[表票]|通知[書表]|実施|\d年\d+月\d+日|(?=.{7}).*(?:模試|模擬|考査|テスト|試験)/;
 const LONGEST_LABEL = 40;
 
@@ -56,11 +58,11 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
 
 /** Dotted leaders, bars and rules come out as a few weak letters, which would pass for an unknown name. */
 const isSmudge = ({ text, chance }: Text): boolean =>
-  chance < 0.6 && !/\p{Script=Han}{2}|[A-Za-z]{4}/u.test(text) && new Set(text.match(/[ァ-ヺ]/g)).size < 3;
+  chance < 0.6 && !/\p{Script=Han}{2}|^[ -~]{4,}$/u.test(text) && new Set(text.match(/[ァ-ヺ]/g)).size < 3;
 
 function subjectOf({ letters }: Word, spell: SubjectSpeller): Text['subject'] {
   const text = textOf(letters);
-  const end = text.replace(LEAD_OUT, '').length;
+  const end = text.replace(LEADER, '').replace(LEAD_OUT, '').length;
   const whole = spell(letters.slice(0, end));
   const start = LEAD_IN.exec(text)?.[0].length ?? 0;
   const rest = start > 0 ? spell(letters.slice(start, end)) : undefined;

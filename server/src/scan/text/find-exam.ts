@@ -2,6 +2,7 @@ import { RESULT_NAME_MAX } from '@grade/domain/records/result';
 import * as z from 'zod/mini';
 import { heightOf } from '../geometry';
 import { cheapest } from '../statistics';
+import { align } from './align';
 import { joinPhrases } from './join-phrases';
 import { textOf, type Word } from './word';
 
@@ -13,7 +14,7 @@ export interface Exam {
 const EXAM_WORD = /模試|模擬|テスト|考査|試験|オープン|実戦|\b(?:mock|exam|examination|test)\b/i;
 const NOT_A_TITLE = /換算|判定|[。、]|前回|得点|受験番号/;
 const KIND_OF_SHEET = /\s*(?:個人|今回)?の?(?:成績|結果|自己採点).{0,5}$|\s*(?:score )?(?:report|results?)$/i;
-const DATE = /(?:(20\d\d)|(?:[令今]和|R)(\d\d?))[年/.-](\d\d?)[月/.-](\d\d?)/g;
+const DATE = /(?:(20\d\d)|(?:.和|R)(\d\d?))[年/.-](\d\d?)[月/.-](\d\d?)/g;
 const OTHER_DATE = /(?:生年月日|発行日?|返却日?|作成日?|印刷日?|born|birth|issued|printed)\W*$/i;
 const REIWA_ZERO = 2018;
 
@@ -28,10 +29,17 @@ export function findExam(words: readonly Word[]): Exam {
   return { examName: name.length > 2 ? name : null, examDate: lines.flatMap(({ text }) => datesIn(text))[0] ?? null };
 }
 
-/** The kanji 一 looks just like the katakana's long mark. */
+const KATAKANA_WORDS = ['テスト', 'マーク', 'レベル', 'オープン'];
+const slips = (seen: string, word: string): number =>
+  align([...seen], [...word], { pair: (a, b) => Number(a !== b), onlyFirst: () => 1, onlySecond: () => 1 }).cost;
+
+/** Katakana are read worst, and the names of exams use only a few such words. The kanji 一 looks like their long mark. */
 const tidy = (text: string): string =>
   text
-    .replace(/(?<=[ァ-ヺ])[一-](?=[ァ-ヺ])/g, 'ー')
+    .replace(/[ァ-ヺー一]*[ァ-ヺ][ァ-ヺー一]*/g, (run) => {
+      const seen = run.replaceAll('一', 'ー');
+      return KATAKANA_WORDS.find((word) => slips(seen, word) <= 1) ?? run;
+    })
     .replace(/ +/g, ' ')
     .trim();
 

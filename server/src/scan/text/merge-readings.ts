@@ -45,7 +45,7 @@ function chanceToStand({ text }: Letter, other: string): number {
 function unread(letters: readonly Letter[], { box }: Word): Letter[] {
   const pitch = 0.8 * heightOf(box);
   const room = Math.floor((box.right - (letters.at(-1)?.x ?? box.left - pitch / 2)) / pitch - 0.8);
-  return Array.from({ length: Number.isNaN(room) ? 0 : Math.min(8, room) }, () => ({
+  return Array.from({ length: room > 1 ? Math.min(8, room) : 0 }, () => ({
     text: UNREAD,
     x: Number.NaN,
     chance: 0,

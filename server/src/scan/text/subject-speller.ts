@@ -7,6 +7,8 @@ export interface Spelling {
   /** A known subject or total, or one of the student's subjects, as it is properly written. */
   readonly name: string;
   readonly sure: boolean;
+  /** The student takes it. */
+  readonly own: boolean;
   /** 0 when it was read exactly so. */
   readonly cost: number;
 }
@@ -43,11 +45,12 @@ export function subjectSpeller(subjects: readonly string[]): SubjectSpeller {
 
     const meant = meaningOfLabel(asRead);
     if (asRead.length > 2 && meanings.has(meant) && (!best || best.cost > (best.meaning === meant ? 0 : 0.6)))
-      return { name: asRead, sure: true, cost: 0 };
+      return { name: asRead, sure: true, own: own.has(meant), cost: 0 };
     if (!best) return undefined;
     const contested = fits.some(
       ({ cost, meaning }) => meaning !== best.meaning && cost < best.cost + (own.has(meaning) ? 0.2 : -0.05),
     );
-    return { name: best.name, cost: best.cost, sure: !contested && best.cost <= 0.75 * toleranceFor(best.shape) };
+    const sure = !contested && best.cost <= 0.75 * toleranceFor(best.shape);
+    return { name: best.name, cost: best.cost, own: own.has(best.meaning), sure };
   };
 }

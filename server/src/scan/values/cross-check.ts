@@ -8,7 +8,7 @@ import type { Verdict } from './vote';
 
 /** Uses what a card tells twice to confirm a value, to swap it for a rival reading, or to doubt it. */
 export function crossCheck(lines: readonly Values[]): Values[] {
-  return checkGrades(checkTotal(lines.map(checkRanges).map(checkPercent)));
+  return checkGrades(checkTotal(checkZeros(lines).map(checkRanges).map(checkPercent)));
 }
 
 /** Keeps a value that passes, else takes a rival that does. Either way a failed value is no longer sure. */
@@ -17,7 +17,20 @@ function mustPass<T>(verdict: Verdict<T> | undefined, passes: (value: T) => bool
   return { ...verdict, value: verdict.rivals.find(passes) ?? verdict.value, sure: false, firm: false };
 }
 
-const confirmed = <T>(value: T): Verdict<T> => ({ value, sure: true, firm: true, rivals: [] });
+const confirmed = <T>(value: T): Verdict<T> => ({ value, sure: true, firm: true, confirmed: true, rivals: [] });
+
+/** Some typefaces slash their zeros, which blur into eights. Full marks of 108 give that away for the whole card. */
+function checkZeros(lines: readonly Values[]): readonly Values[] {
+  if (!lines.some(({ full }) => full && full.value % 10 === 8)) return lines;
+  const doubted = (verdict?: Verdict<number>): Verdict<number> | undefined =>
+    mustPass(verdict && { ...verdict, rivals: [] }, (value) => !String(value).includes('8'));
+  return lines.map(({ full, ...line }) => ({
+    ...line,
+    raw: doubted(line.raw),
+    deviation: doubted(line.deviation),
+    full: full && { ...full, ...doubted(full), value: Number(String(full.value).replace(/(?<=.)8/g, '0')) },
+  }));
+}
 
 function checkRanges(line: Values): Values {
   const full = mustPass(line.full, isFullMarks);

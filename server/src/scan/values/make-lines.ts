@@ -29,11 +29,9 @@ export function makeLines(all: readonly Values[], subjects: readonly string[]): 
     const { subject = null, sure = false } = matches[ranked.indexOf(line)] ?? {};
     if (!sat(line) || (label.total && subject === null)) return [];
     const shaky = REPORTED.some((field) => {
-      const source = sources[field];
-      if (!source) return false;
-      return line[field]
-        ? source.doubtful || !line[field].sure
-        : !isNotSat(source) && (field === 'raw' || source.figure !== undefined || isFilledElsewhere(field, all));
+      const [source, verdict] = [sources[field], line[field]];
+      if (verdict) return !verdict.sure || source?.doubt === 'contested' || (source?.doubt && !verdict.confirmed);
+      return !isNotSat(source) && (source?.figure || (source && field === 'raw') || isFilledElsewhere(field, all));
     });
     const twice = all.some((other) => other !== line && sat(other) && meaningOf(other) === meaningOf(line));
     return [

@@ -14,6 +14,8 @@ export interface Verdict<T> {
   readonly rivals: readonly T[];
   /** Every look agreed, and clearly. */
   readonly firm: boolean;
+  /** Another figure on the card bears it out. */
+  readonly confirmed?: boolean;
 }
 
 /** A value needs about one clear look and one fair one, and far more support than any other. */
