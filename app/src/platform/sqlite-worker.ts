@@ -13,6 +13,17 @@ const POOL = {
 };
 const ATTEMPTS = 30;
 
+// Each read, write and flush is a slow call into the browser, so pages are large and a commit is one flushed append to
+// the log. The pool has no shared memory, which the log does without only under an exclusive lock. A page is closed
+// without warning and the log is read again at each start, so it is kept short.
+const SETTINGS = `
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA page_size = 16384;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA wal_autocheckpoint = 100;
+  PRAGMA journal_size_limit = 2000000;`;
+
 async function installPool(): Promise<SAHPoolUtil> {
   const sqlite = await initSqlite();
   for (let attempt = 1; ; attempt++) {
@@ -32,9 +43,15 @@ const opened = new Map<string, Database>();
 const worker = {
   async open(name: string): Promise<void> {
     installed ??= await installPool();
-    // Room for this database, its journal and temporary files.
+    // Room for this database, its log and temporary files.
     await installed.reserveMinimumCapacity(installed.getFileCount() + 4);
-    opened.set(name, new installed.OpfsSAHPoolDb(`/${name}`));
+    const database = new installed.OpfsSAHPoolDb(`/${name}`);
+    try {
+      opened.set(name, database.exec(SETTINGS));
+    } catch (error) {
+      database.close();
+      throw error;
+    }
   },
   execute(name: string, sql: string, values: readonly SqlValue[]): Record<string, unknown>[] {
     const database = opened.get(name);

@@ -46,8 +46,6 @@ export async function migrate(driver: SqlDriver): Promise<void> {
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   if (version === MIGRATIONS.length) return;
 
-  // In a browser each page is a separate read from storage.
-  await driver.execute('PRAGMA page_size = 16384');
   await inTransaction(driver, async () => {
     for (const statement of MIGRATIONS.slice(version).flat()) await driver.execute(statement);
     await driver.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
