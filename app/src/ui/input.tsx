@@ -17,7 +17,7 @@ export interface InputProps extends TextInputProps {
   readonly ref?: Ref<TextInput>;
 }
 
-const NUMERIC: TextInputProps = { ...SELECT_ON_FOCUS, inputMode: 'decimal', autoComplete: 'off' };
+const NUMERIC: TextInputProps = { ...SELECT_ON_FOCUS, inputMode: 'decimal', autoComplete: 'off', autoCorrect: false };
 
 /** A bare box, for a row that shows the label itself. Otherwise use TextField. */
 export function Input({ label, invalid, numeric, onNext, style, ...rest }: InputProps): ReactElement {

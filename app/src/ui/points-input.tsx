@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useRef } from 'react';
+import { type ReactElement, type Ref, useCallback, useRef } from 'react';
 import { type TextInput, useWindowDimensions } from 'react-native';
 import { scaled } from '../platform/typeface';
 import { Input, type InputProps } from './input';
@@ -12,14 +12,17 @@ export function PointsInput(props: InputProps): ReactElement {
 /** Gives each box of a column the props that make Next move to the one below. */
 export function useNextDown(): (index: number) => { readonly ref: Ref<TextInput>; readonly onNext: () => void } {
   const inputs = useRef<(TextInput | null)[]>([]);
-  return (index) => ({
-    ref: (input) => {
-      inputs.current[index] = input;
-    },
-    onNext: () => {
-      const below = inputs.current.slice(index + 1).find(Boolean);
-      if (below) below.focus();
-      else inputs.current[index]?.blur();
-    },
-  });
+  return useCallback(
+    (index) => ({
+      ref: (input) => {
+        inputs.current[index] = input;
+      },
+      onNext: () => {
+        const below = inputs.current.slice(index + 1).find(Boolean);
+        if (below) below.focus();
+        else inputs.current[index]?.blur();
+      },
+    }),
+    [],
+  );
 }

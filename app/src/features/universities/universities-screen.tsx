@@ -1,11 +1,11 @@
 import { putPreference } from '@grade/domain/records/change';
 import { allUniversities, type University } from '@grade/domain/records/select';
-import { blankSheet, sheetOf } from '@grade/domain/scoring/sheet';
+import { blankSheet, type Sheet, sheetOf } from '@grade/domain/scoring/sheet';
 import { defaultBaseResult, standingOf } from '@grade/domain/scoring/standing';
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useLibrary, useWorkspace } from '../../data/use-workspace';
@@ -35,12 +35,11 @@ export function UniversitiesScreen(): ReactElement {
   const [menuFor, setMenuFor] = useState<University>();
 
   const universities = allUniversities(library);
-  const ids = universities.map(({ id }) => id);
   const base = defaultBaseResult(library);
   const sheet = base ? sheetOf(library, base) : blankSheet(library);
   const add = (
     <Button
-      grow={ids.length > 0}
+      grow={universities.length > 0}
       kind="primary"
       icon={Plus}
       label={t('add')}
@@ -59,28 +58,16 @@ export function UniversitiesScreen(): ReactElement {
   const reorder = (order: readonly string[]): void =>
     void save(() => workspace.write([putPreference('universityOrder', order)]));
 
-  const row = ({ item, index }: { readonly item: University; readonly index: number }): ReactElement => {
-    const name = universityTitle(item.data);
-    const standing = standingOf(library, item, sheet);
-    const controls = reordering ? (
-      <ReorderButtons name={name} ids={ids} index={index} onReorder={reorder} />
-    ) : (
-      <IconButton label={t('actionsFor', { name })} icon={Ellipsis} onPress={() => setMenuFor(item)} />
-    );
-    return (
-      <Row
-        controls={controls}
-        onPress={reordering ? undefined : () => navigation.navigate('UniversityEditor', { id: item.id })}
-      >
-        <Priority position={index} />
-        {base && !reordering ? (
-          <StandingLine standing={standing} library={library} />
-        ) : (
-          <UnscoredLine standing={standing} />
-        )}
-      </Row>
-    );
-  };
+  const row = ({ item, index }: { readonly item: University; readonly index: number }): ReactElement => (
+    <UniversityRow
+      university={item}
+      index={index}
+      sheet={sheet}
+      scored={Boolean(base)}
+      onReorder={reordering ? reorder : undefined}
+      onMenu={setMenuFor}
+    />
+  );
 
   const header = base ? (
     <Stack>
@@ -93,7 +80,7 @@ export function UniversitiesScreen(): ReactElement {
   ) : (
     <Caption>{t('noResult')}</Caption>
   );
-  const reorderToggle = (reordering || ids.length > 1) && (
+  const reorderToggle = (reordering || universities.length > 1) && (
     <Button
       kind="plain"
       label={t(reordering ? 'common:done' : 'common:reorder')}
@@ -103,8 +90,59 @@ export function UniversitiesScreen(): ReactElement {
 
   return (
     <Screen list title={t('title')} actions={reorderToggle} footer={add}>
-      <FlatList {...scrollProps} data={universities} renderItem={row} ListHeaderComponent={header} windowSize={7} />
+      <FlatList
+        {...scrollProps}
+        data={universities}
+        renderItem={row}
+        ListHeaderComponent={header}
+        initialNumToRender={7}
+        maxToRenderPerBatch={4}
+        windowSize={3}
+      />
       {menuFor && <UniversityMenu university={menuFor} onClose={() => setMenuFor(undefined)} />}
     </Screen>
   );
 }
+
+interface UniversityRowProps {
+  readonly university: University;
+  readonly index: number;
+  readonly sheet: Sheet;
+  /** Whether the sheet is a result's and not a blank one. */
+  readonly scored: boolean;
+  /** Given while the list is being reordered. */
+  readonly onReorder: ((order: readonly string[]) => void) | undefined;
+  readonly onMenu: (university: University) => void;
+}
+
+const UniversityRow = memo(function UniversityRow(props: UniversityRowProps): ReactElement {
+  const { university, index, sheet, scored, onReorder, onMenu } = props;
+  const { t } = useTranslation('universities');
+  const navigation = useNavigation();
+  const library = useLibrary();
+  const name = universityTitle(university.data);
+  const standing = standingOf(library, university, sheet);
+  const controls = onReorder ? (
+    <ReorderButtons
+      name={name}
+      ids={allUniversities(library).map(({ id }) => id)}
+      index={index}
+      onReorder={onReorder}
+    />
+  ) : (
+    <IconButton label={t('actionsFor', { name })} icon={Ellipsis} onPress={() => onMenu(university)} />
+  );
+  return (
+    <Row
+      controls={controls}
+      onPress={onReorder ? undefined : () => navigation.navigate('UniversityEditor', { id: university.id })}
+    >
+      <Priority position={index} />
+      {scored && !onReorder ? (
+        <StandingLine standing={standing} library={library} />
+      ) : (
+        <UnscoredLine standing={standing} />
+      )}
+    </Row>
+  );
+});

@@ -4,9 +4,10 @@ import { editLine, englishPairOf, type Line, subjectsOfLine } from '@grade/domai
 import { lineProblems } from '@grade/domain/scoring/form/line-problems';
 import type { SubjectGuide } from '@grade/domain/scoring/subject-guide';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useLibrary } from '../../../data/use-workspace';
 import { Box } from '../../../platform/elements';
 import { Button, IconButton } from '../../../ui/button';
@@ -17,23 +18,24 @@ import { Rule } from '../../../ui/row';
 import { SubjectTab } from '../../../ui/subject-tab';
 import { Caption, Text } from '../../../ui/text';
 import { space } from '../../../ui/tokens';
-import type { LineWords } from '../use-line-words';
+import { useLineWords } from '../use-line-words';
 import { Adjustment, EnglishRatio, HowCounted, PaperPicks } from './line-rules';
 
-interface LineEditorProps {
+export interface LineEditorProps {
   readonly line: Line;
   readonly stage: Stage;
   readonly guide: SubjectGuide;
-  readonly words: LineWords;
-  readonly input: ReturnType<ReturnType<typeof useNextDown>>;
-  readonly onChange: (line: Line) => void;
-  readonly onRemove: () => void;
+  readonly index: number;
+  readonly nextDown: ReturnType<typeof useNextDown>;
+  readonly changeLines: (edit: (lines: readonly Line[]) => readonly Line[]) => void;
 }
 
 /** One line of a table: its points, the choices that most guides vary, and every other rule one tap away. */
-export function LineEditor({ line, stage, guide, words, input, onChange, onRemove }: LineEditorProps): ReactElement {
+export const LineEditor = memo(function LineEditor(props: LineEditorProps): ReactElement {
+  const { line, stage, guide, index, nextDown, changeLines } = props;
   const { t } = useTranslation('universities');
   const subjects = useLibrary(subjectsById);
+  const words = useLineWords(guide);
   const problems = lineProblems(line);
   const [open, setOpen] = useState(line.options.length === 0);
   if (!open && (problems.options || problems.base || problems.factor || problems.atLeast)) setOpen(true);
@@ -43,6 +45,9 @@ export function LineEditor({ line, stage, guide, words, input, onChange, onRemov
   const lead = subjectsOfLine(line)
     .map(guide.of)
     .find((facts) => facts.taken);
+  const onChange = (next: Line): void =>
+    changeLines((lines) => lines.map((each) => (each.key === line.key ? next : each)));
+  const onRemove = (): void => changeLines((lines) => lines.filter((each) => each.key !== line.key));
   const rules = { line, guide, words, problems, onChange };
 
   return (
@@ -53,7 +58,7 @@ export function LineEditor({ line, stage, guide, words, input, onChange, onRemov
           <Text>{name}</Text>
         </Stack>
         <PointsInput
-          {...input}
+          {...nextDown(index)}
           label={t(`line.${stage}`, { name })}
           invalid={Boolean(problems.points)}
           value={line.points}
@@ -79,6 +84,12 @@ export function LineEditor({ line, stage, guide, words, input, onChange, onRemov
       <Rule />
     </Box>
   );
+}, sameProps);
+
+/** The form copies the whole table at each keystroke, so a line is compared by what it holds. */
+function sameProps({ line: before, ...a }: LineEditorProps, { line: after, ...b }: LineEditorProps): boolean {
+  // By its JSON, since the order of a blend's papers shows on the screen.
+  return shallow(a, b) && JSON.stringify(before) === JSON.stringify(after);
 }
 
 const styles = StyleSheet.create({

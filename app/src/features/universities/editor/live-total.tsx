@@ -1,9 +1,13 @@
 import { numberIn } from '@grade/domain/scoring/form/line';
+import { rulesOf } from '@grade/domain/scoring/form/table-form';
+import type { UniversityForm } from '@grade/domain/scoring/form/university-form';
 import { sheetOf } from '@grade/domain/scoring/sheet';
 import { defaultBaseResult } from '@grade/domain/scoring/standing';
-import { fullTotalOf, type TableRules } from '@grade/domain/scoring/table-rules';
+import type { SubjectGuide } from '@grade/domain/scoring/subject-guide';
+import { fullTotalOf } from '@grade/domain/scoring/table-rules';
 import { verdictOf } from '@grade/domain/scoring/verdict';
 import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLibrary } from '../../../data/use-workspace';
 import { formatPlain, formatPoints } from '../../../i18n/format';
@@ -12,15 +16,16 @@ import { Text } from '../../../ui/text';
 import { VerdictText } from '../../../ui/verdict';
 
 interface LiveTotalProps {
-  readonly rules: TableRules;
-  /** As typed. */
-  readonly target: string;
+  readonly control: Control<UniversityForm>;
+  readonly guide: SubjectGuide;
 }
 
 /** The full total, and the student's latest result through the table as it stands. */
-export function LiveTotal({ rules, target }: LiveTotalProps): ReactElement {
+export function LiveTotal({ control, guide }: LiveTotalProps): ReactElement {
   const { t } = useTranslation('universities');
   const library = useLibrary();
+  const [table, target] = useWatch({ control, name: ['commonTest', 'targetScore'] });
+  const rules = rulesOf(table, guide);
   const base = defaultBaseResult(library);
   const verdict = base && verdictOf(rules, sheetOf(library, base), numberIn(target) || null);
   return (

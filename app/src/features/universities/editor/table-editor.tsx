@@ -1,5 +1,5 @@
 import { SLOTS_MAX, type Stage } from '@grade/domain/records/university';
-import { editLine, type Line } from '@grade/domain/scoring/form/line';
+import { editLine } from '@grade/domain/scoring/form/line';
 import {
   emptyLine,
   hasTooManySlots,
@@ -12,7 +12,7 @@ import {
 import type { SubjectGuide } from '@grade/domain/scoring/subject-guide';
 import { sumOfPoints } from '@grade/domain/scoring/table-rules';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPlain } from '../../../i18n/format';
 import { Box } from '../../../platform/elements';
@@ -25,29 +25,32 @@ import { Inline, Stack } from '../../../ui/layout';
 import { useNextDown } from '../../../ui/points-input';
 import { Caption } from '../../../ui/text';
 import { useLineWords } from '../use-line-words';
-import { LineEditor } from './line-editor';
+import { LineEditor, type LineEditorProps } from './line-editor';
 import { UnmetRequirements } from './unmet-requirements';
 
 interface TableEditorProps {
   readonly stage: Stage;
   readonly guide: SubjectGuide;
-  readonly value: TableForm;
-  readonly onChange: (table: TableForm) => void;
+  readonly table: TableForm;
+  readonly change: (edit: (table: TableForm) => TableForm) => void;
 }
 
 const LAYOUTS = ['subject', 'category'] as const;
 
-export function TableEditor({ stage, guide, value: table, onChange }: TableEditorProps): ReactElement {
+export function TableEditor({ stage, guide, table, change }: TableEditorProps): ReactElement {
   const { t } = useTranslation('universities');
   const words = useLineWords(guide);
   const nextDown = useNextDown();
   const rules = rulesOf(table, guide);
   const rescaleError = words.problem(rescaleProblem(table) ?? undefined);
-  const setLines = (lines: readonly Line[]): void => onChange({ ...table, lines });
+  const changeLines = useCallback<LineEditorProps['changeLines']>(
+    (edit) => change((now) => ({ ...now, lines: edit(now.lines) })),
+    [change],
+  );
   const addLine = (): void =>
-    setLines([
-      ...table.lines,
-      editLine(emptyLine({ options: [], count: 1 }, nextKey(table.lines), guide), { method: 'best' }),
+    changeLines((lines) => [
+      ...lines,
+      editLine(emptyLine({ options: [], count: 1 }, nextKey(lines), guide), { method: 'best' }),
     ]);
 
   return (
@@ -59,7 +62,7 @@ export function TableEditor({ stage, guide, value: table, onChange }: TableEdito
             label={t('table.layout')}
             options={LAYOUTS.map((value) => ({ value, label: t(`table.${value}`) }))}
             value={table.layout}
-            onChange={(layout) => onChange(withLayout(table, layout, stage, guide))}
+            onChange={(layout) => change((now) => withLayout(now, layout, stage, guide))}
           />
           <Caption>{t(table.lines.length > 0 ? 'table.hint' : 'table.noSubjects')}</Caption>
         </>
@@ -71,10 +74,9 @@ export function TableEditor({ stage, guide, value: table, onChange }: TableEdito
             line={line}
             stage={stage}
             guide={guide}
-            words={words}
-            input={nextDown(index)}
-            onChange={(next) => setLines(table.lines.map((each) => (each === line ? next : each)))}
-            onRemove={() => setLines(table.lines.filter((each) => each !== line))}
+            index={index}
+            nextDown={nextDown}
+            changeLines={changeLines}
           />
         ))}
       </Box>
@@ -94,7 +96,7 @@ export function TableEditor({ stage, guide, value: table, onChange }: TableEdito
             hint={t('table.rescaleHint', { sum: formatPlain(sumOfPoints(rules.slots)) })}
             error={rescaleError}
             value={table.rescaleTo}
-            onChangeText={(rescaleTo) => onChange({ ...table, rescaleTo })}
+            onChangeText={(rescaleTo) => change((now) => ({ ...now, rescaleTo }))}
           />
         </Disclosure>
       </Box>

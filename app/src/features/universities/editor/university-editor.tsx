@@ -1,31 +1,25 @@
 import type { Library } from '@grade/domain/records/library';
 import type { University } from '@grade/domain/records/select';
 import type { Stage } from '@grade/domain/records/university';
-import { percentOf, tidy } from '@grade/domain/scoring/exact';
-import { numberIn } from '@grade/domain/scoring/form/line';
 import { isLocked } from '@grade/domain/scoring/form/save-university';
-import { rulesOf } from '@grade/domain/scoring/form/table-form';
 import { guideFor, type UniversityForm } from '@grade/domain/scoring/form/university-form';
-import { fullTotalOf } from '@grade/domain/scoring/table-rules';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLibrary } from '../../../data/use-workspace';
-import { formatPlain } from '../../../i18n/format';
 import { Button } from '../../../ui/button';
 import { Disclosure } from '../../../ui/disclosure';
 import { focusField } from '../../../ui/focus-field';
-import { DraftNotice, FormChoice, FormText } from '../../../ui/form';
+import { DraftNotice, FormText } from '../../../ui/form';
 import { Columns, Inline, Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
-import { Caption } from '../../../ui/text';
 import { useDeleteUniversity } from '../use-delete-university';
-import { AddPaper } from './add-paper';
+import { GoalFields } from './goal-fields';
 import { LiveTotal } from './live-total';
-import { TableEditor } from './table-editor';
+import { StageTable } from './stage-table';
 import { useUniversityForm } from './use-university-form';
 
 interface UniversityEditorProps {
@@ -44,32 +38,13 @@ export function UniversityEditor({ draftKey, university, open, notice, onBack }:
   const library = useLibrary();
   const deleteUniversity = useDeleteUniversity();
   const { form, id, opened, restored, discard, submit } = useUniversityForm(draftKey, university?.id, open);
-  const { control, formState } = form;
-  const { errors } = formState;
-  const values = useWatch({ control }) as UniversityForm;
-  const guide = useMemo(() => guideFor(library, values.newSubjects), [library, values.newSubjects]);
-
-  const locked = (stage: Stage): boolean => Boolean(values.locked[stage]) || isLocked(library, id, stage);
-  const full = (stage: Stage): number => fullTotalOf(rulesOf(values[stage], guide));
-  const started = (stage: Stage): boolean => locked(stage) || full(stage) > 0;
-  const outOf = (key: 'passingHint' | 'cutOffHint', points: number): string | undefined =>
-    points > 0 ? t(`editor.${key}`, { full: formatPlain(points) }) : undefined;
-  const table = (stage: Stage): ReactElement =>
-    locked(stage) ? (
-      <Notice kind="warning" message={t('editor.locked')} />
-    ) : (
-      <TableEditor
-        stage={stage}
-        guide={guide}
-        value={values[stage]}
-        onChange={(next) => {
-          form.setValue(stage, next);
-          // A table decides whether the target fits, so an error shown there may have come or gone.
-          if (formState.isSubmitted) void form.trigger();
-        }}
-      />
-    );
-  const targetPercent = percentOf(numberIn(values.targetScore), full('commonTest'));
+  const { control } = form;
+  const { errors } = form.formState;
+  // The parts below watch what is typed, so that a keystroke never redraws the whole form.
+  const newSubjects = useWatch({ control, name: 'newSubjects' });
+  const lockedAtStart = useWatch({ control, name: 'locked' });
+  const guide = useMemo(() => guideFor(library, newSubjects), [library, newSubjects]);
+  const locked = (stage: Stage): boolean => Boolean(lockedAtStart[stage]) || isLocked(library, id, stage);
 
   const first = (
     <>
@@ -97,77 +72,14 @@ export function UniversityEditor({ draftKey, university, open, notice, onBack }:
         </Disclosure>
       </Stack>
       <Section padded title={t('editor.weights')}>
-        {table('commonTest')}
+        <StageTable form={form} stage="commonTest" guide={guide} locked={locked('commonTest')} />
       </Section>
     </>
   );
 
   const second = (
     <>
-      <Section padded title={t('editor.goal')}>
-        <Inline align="top">
-          <FormText
-            grow
-            numeric
-            control={control}
-            name="targetScore"
-            label={t('editor.target')}
-            hint={targetPercent > 0 ? t('editor.targetHint', { percent: targetPercent.toFixed(1) }) : undefined}
-          />
-          <FormText
-            grow
-            numeric
-            control={control}
-            name="priority"
-            label={t('editor.priority')}
-            hint={t('editor.priorityHint')}
-          />
-        </Inline>
-        <Disclosure
-          label={t('editor.secondStage')}
-          startsOpen={started('secondStage') || values.passingValue !== ''}
-          forceOpen={Boolean(errors.secondStage ?? errors.passingValue)}
-        >
-          <Caption>{t('editor.secondStageHint')}</Caption>
-          {table('secondStage')}
-          {!locked('secondStage') && <AddPaper form={form} guide={guide} />}
-          <FormText
-            numeric
-            control={control}
-            name="passingValue"
-            label={t('editor.passing')}
-            hint={outOf('passingHint', tidy(full('commonTest') + full('secondStage')))}
-          />
-          <FormChoice
-            hideLabel
-            control={control}
-            name="passingUnit"
-            label={t('editor.passingUnit')}
-            options={(['points', 'percent'] as const).map((value) => ({ value, label: t(`editor.${value}`) }))}
-          />
-        </Disclosure>
-        <Disclosure
-          label={t('editor.cutOff')}
-          startsOpen={started('cutOff') || values.cutOffScore !== ''}
-          forceOpen={Boolean(errors.cutOff ?? errors.cutOffScore)}
-        >
-          <FormText
-            numeric
-            control={control}
-            name="cutOffScore"
-            label={t('editor.cutOffScore')}
-            hint={outOf('cutOffHint', full('cutOff') || full('commonTest'))}
-          />
-          <Disclosure
-            label={t('editor.cutOffOwnTable')}
-            startsOpen={started('cutOff')}
-            forceOpen={Boolean(errors.cutOff)}
-          >
-            <Caption>{t('editor.cutOffOwnTableHint')}</Caption>
-            {table('cutOff')}
-          </Disclosure>
-        </Disclosure>
-      </Section>
+      <GoalFields form={form} guide={guide} locked={locked} />
       {university && (
         <Button
           kind="danger"
@@ -185,9 +97,7 @@ export function UniversityEditor({ draftKey, university, open, notice, onBack }:
       wide
       title={t(university ? 'editor.editTitle' : 'editor.newTitle')}
       onBack={onBack}
-      pinned={
-        !locked('commonTest') && <LiveTotal rules={rulesOf(values.commonTest, guide)} target={values.targetScore} />
-      }
+      pinned={!locked('commonTest') && <LiveTotal control={control} guide={guide} />}
       footer={<Button grow kind="primary" label={t('common:save')} onPress={submit} />}
     >
       <Columns longFirst first={first} second={second} />
