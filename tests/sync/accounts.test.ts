@@ -40,6 +40,7 @@ describe('opening', () => {
     phone.device.databases.failWhen = () => true;
     await phone.restart();
     await expect(phone.session()).rejects.toThrow('full');
+    expect(phone.state()).not.toHaveProperty('repair');
     phone.device.databases.failWhen = null;
     await Object(phone.state()).retry();
     expect(await phone.resultNames()).toEqual(['模試']);

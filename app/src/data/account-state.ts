@@ -35,9 +35,13 @@ export interface Ready {
   deleteAccount(password?: string): Promise<void>;
 }
 
-export type AccountState =
-  | SignedOut
-  | { readonly phase: 'opening' }
-  /** The database would not open. Nothing in it has been touched. */
-  | { readonly phase: 'failed'; readonly error: unknown; retry(): Promise<void> }
-  | Ready;
+/** The database would not open. Nothing in it has been touched. */
+export interface Failed {
+  readonly phase: 'failed';
+  readonly error: unknown;
+  retry(): Promise<void>;
+  /** Set when it is damaged. `wouldLose`, with nothing done, when what the server lacks cannot all be read. */
+  readonly repair?: (acceptLoss: boolean) => Promise<'wouldLose' | undefined>;
+}
+
+export type AccountState = SignedOut | { readonly phase: 'opening' } | Failed | Ready;

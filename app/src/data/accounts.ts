@@ -1,7 +1,7 @@
 import type { AuthOptions, Session } from '@grade/domain/protocol/auth';
 import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { AccountState, Ready, SignedOutReason } from './account-state';
+import type { AccountState, Failed, Ready, SignedOutReason } from './account-state';
 import { createSend, hasCode } from './api';
 import type { Credentials, PlatformProof } from './auth/auth-provider';
 import { createLocalCopies } from './auth/local-copies';
@@ -9,6 +9,7 @@ import { createRemoteAuthProvider } from './auth/remote-auth-provider';
 import { forgetSignIn, readSignIn, saveSignIn } from './auth/saved-sign-in';
 import type { Device } from './device';
 import { type OpenSession, openSession } from './open-session';
+import { isDamage, repairCopy } from './repair-copy';
 import { createSerialQueue } from './serial-queue';
 
 const SERVER_URL = 'account.serverUrl';
@@ -100,8 +101,25 @@ export function createAccounts(device: Device): Accounts {
       }
       show({ phase: 'ready', user: signIn.user, ...signedIn(session, end) });
     } catch (error) {
-      show({ phase: 'failed', error, retry: () => inTurn(() => open(signIn)) });
+      fail(signIn, error);
     }
+  }
+
+  function fail(signIn: Session, error: unknown): void {
+    const repair: Failed['repair'] = (acceptLoss) =>
+      inTurn(async () => {
+        if (state.getState() !== failed) return undefined;
+        try {
+          if (!(await repairCopy(device.databases, copies, signIn.user, acceptLoss))) return 'wouldLose';
+          await open(signIn);
+        } catch (cause) {
+          fail(signIn, cause);
+        }
+        return undefined;
+      });
+    const retry = (): Promise<void> => inTurn(() => open(signIn));
+    const failed: Failed = { phase: 'failed', error, retry, ...(isDamage(error) && { repair }) };
+    show(failed);
   }
 
   function signedIn(

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type Accounts, createAccounts } from '../data/accounts';
 import { AccountsContext, useAccountState } from '../data/use-accounts';
 import { WorkspaceContext } from '../data/use-workspace';
@@ -8,7 +7,8 @@ import { SignInScreen } from '../features/account/sign-in-screen';
 import { leaveResetLink, useResetToken } from '../platform/reset-link';
 import { device } from './device';
 import { Navigator } from './navigator';
-import { OpeningScreen, StoppedScreen } from './start-screens';
+import { OpenFailedScreen } from './open-failed-screen';
+import { OpeningScreen } from './start-screens';
 
 // One for the life of the app: a second would open the same database and use the same refresh token.
 let accounts: Accounts | undefined;
@@ -23,7 +23,6 @@ export function AccountGate(): ReactElement {
 }
 
 function ScreenForPhase(): ReactElement {
-  const { t } = useTranslation();
   const state = useAccountState();
   const resetToken = useResetToken();
   if (resetToken !== null) return <ResetPasswordScreen key={resetToken} token={resetToken} onDone={leaveResetLink} />;
@@ -33,7 +32,7 @@ function ScreenForPhase(): ReactElement {
     case 'opening':
       return <OpeningScreen />;
     case 'failed':
-      return <StoppedScreen why="openFailed" action={{ label: t('retry'), onPress: state.retry }} />;
+      return <OpenFailedScreen {...state} />;
     case 'ready':
       return (
         <WorkspaceContext key={state.user.id} value={state.workspace}>

@@ -15,7 +15,7 @@ export function OpeningScreen(): ReactElement {
 }
 
 interface StoppedProps {
-  readonly why: 'otherTab' | 'insecure' | 'denied' | 'openFailed' | 'crashed';
+  readonly why: 'otherTab' | 'insecure' | 'denied' | 'openFailed' | 'newerData' | 'damaged' | 'crashed';
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 

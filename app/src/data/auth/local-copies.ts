@@ -19,6 +19,8 @@ export interface LocalCopies {
   leftBehindFor(user: User): string | undefined;
   handOver(database: string, user: User): void;
   abandon(database: string): void;
+  /** Moves the user to a new database once `fill` has made it ready. Cut short, it leaves them the old one. */
+  renew(user: User, fill: (database: string) => Promise<void>): Promise<void>;
   /** Deletes abandoned databases. One that cannot be deleted now is tried again at the next start. */
   sweep(): Promise<void>;
 }
@@ -32,28 +34,51 @@ export function createLocalCopies({ settings, databases }: Pick<Device, 'setting
   }
   const handOver = (database: string, user: User): void =>
     replace(database, { database, owner: user.id, email: user.email });
+  const abandon = (database: string): void => replace(database, { database, owner: null, email: null });
+
+  async function sweep(): Promise<void> {
+    for (const { database } of read().filter(({ owner }) => owner === null)) {
+      await databases
+        .remove(database)
+        .then(() => replace(database))
+        .catch(() => undefined);
+    }
+  }
+
+  /** The usual name is taken while a copy is renewed, and when an earlier one was handed to another account. */
+  function freeName(user: User, taken: Copies): string {
+    let database = `account-${user.id.replace(/[^\w-]/g, '')}`;
+    while (taken.some((copy) => copy.database === database)) database += '-next';
+    return database;
+  }
 
   return {
     handOver,
+    abandon,
+    sweep,
     claim(user) {
       const owned = ownedBy(user);
       if (owned) return owned;
-      let database = `account-${user.id.replace(/[^\w-]/g, '')}`;
-      // The name is taken when this account's earlier copy was handed to another.
-      while (read().some((copy) => copy.database === database && copy.owner !== null)) database += '-next';
+      const database = freeName(
+        user,
+        read().filter(({ owner }) => owner !== null),
+      );
       handOver(database, user);
       return database;
     },
     leftBehindFor: (user) =>
       user.email === null || ownedBy(user) ? undefined : read().find(({ email }) => email === user.email)?.database,
-    abandon: (database) => replace(database, { database, owner: null, email: null }),
-    async sweep() {
-      for (const { database } of read().filter(({ owner }) => owner === null)) {
-        await databases
-          .remove(database)
-          .then(() => replace(database))
-          .catch(() => undefined);
-      }
+    async renew(user, fill) {
+      const database = freeName(user, read());
+      abandon(database);
+      await fill(database);
+      // One write, so that the user never has two copies or none.
+      const swapped = read().map((copy) => {
+        if (copy.database === database) return { database, owner: user.id, email: user.email };
+        return copy.owner === user.id ? { ...copy, owner: null, email: null } : copy;
+      });
+      settings.set(KEY, JSON.stringify(swapped));
+      await sweep();
     },
   };
 }

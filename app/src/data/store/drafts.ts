@@ -1,3 +1,4 @@
+import type { SqlDriver } from '../sql-driver';
 import type { Drafts } from '../workspace';
 import type { Replica, Transaction } from './replica';
 
@@ -7,9 +8,20 @@ export interface StoredDrafts extends Drafts {
 
 const DELETE = 'DELETE FROM drafts WHERE key = ?';
 
+/** Each draft's JSON by its key. */
+export type DraftBodies = Map<string, string>;
+
+export async function readDrafts(driver: SqlDriver): Promise<DraftBodies> {
+  const rows = await driver.execute('SELECT key, body FROM drafts');
+  return new Map(rows.map(({ key, body }) => [key as string, body as string]));
+}
+
+export async function storeDraft(driver: SqlDriver, key: string, body: string): Promise<void> {
+  await driver.execute('INSERT OR REPLACE INTO drafts VALUES (?, ?)', [key, body]);
+}
+
 export async function openDrafts(replica: Replica): Promise<StoredDrafts> {
-  const rows = await replica.use((driver) => driver.execute('SELECT key, body FROM drafts'));
-  const bodies = new Map(rows.map(({ key, body }) => [key as string, body as string]));
+  const bodies = await replica.use(readDrafts);
   const flushes = new Map<string, Promise<void>>();
 
   /** Keystrokes that come while the database is busy share one write, of the last value. */
@@ -20,7 +32,7 @@ export async function openDrafts(replica: Replica): Promise<StoredDrafts> {
         flushes.delete(key);
         const body = bodies.get(key);
         if (body === undefined) await driver.execute(DELETE, [key]);
-        else await driver.execute('INSERT OR REPLACE INTO drafts VALUES (?, ?)', [key, body]);
+        else await storeDraft(driver, key, body);
       });
     flushes.set(key, flushing);
     return flushing;
