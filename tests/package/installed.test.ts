@@ -17,10 +17,10 @@ const prefix = join(home, 'prefix');
 const command = join(prefix, 'bin/grade-management');
 const installedFiles = () => readdirSync(join(prefix, 'lib/node_modules/grade-management'), { recursive: true });
 
-/** A shell as an operator has it: `npm run` hands this checkout's .npmrc down, and that would hide a download. */
+/** A shell as an operator has it, without what `npm run` hands down about this checkout. */
 async function shell(line, cwd) {
   const handedDown = Object.keys(process.env).filter((name) =>
-    /^npm_(config_(onnx|local_prefix|global_prefix)|package_|lifecycle_)/.test(name),
+    /^npm_(config_(local_prefix|global_prefix)|package_|lifecycle_)/.test(name),
   );
   const settings = {
     ...Object.fromEntries(handedDown.map((name) => [name, undefined])),
@@ -85,4 +85,13 @@ test('it backs up one database and restores it into another', async () => {
   expect(await runCommand(command, ['backup', 'saved'], { DATA_DIR: first.dataDir }, home)).toMatchObject({ code: 0 });
   expect(await runCommand(command, ['restore', 'saved'], elsewhere, home)).toMatchObject({ code: 0 });
   expect((await client(await serve(elsewhere), student.session.accessToken).pullAll()).records).toEqual(records);
+});
+
+test('its reset link sets a new password', async () => {
+  const server = await serve();
+  const { email } = await signUp(server);
+  const { stdout } = await runCommand(command, ['reset-link', email], { DATA_DIR: server.dataDir }, home);
+  const token = new URLSearchParams(new URL(stdout).hash.slice(1)).get('token');
+  await client(server).succeed('POST', '/auth/reset/confirm', { token, password: 'a newer password' });
+  expect((await client(server).login(email, 'a newer password')).status).toBe(200);
 });
