@@ -7,7 +7,7 @@ import { createResetMailer } from './accounts/reset-mailer';
 import { storedSigningKey } from './accounts/signing-key';
 import { createTokens } from './accounts/tokens';
 import { type Clock, HOUR_MS } from './clock';
-import type { Database } from './db/database';
+import type { OpenDatabase } from './db/database';
 import { sweepExpired } from './db/sweep';
 import { createApp } from './http/create-app';
 import type { ScanRecognizer } from './scan/scan-recognizer';
@@ -17,7 +17,7 @@ import { createPush } from './sync/push';
 
 export interface ServerParts {
   readonly settings: Settings;
-  readonly database: Database;
+  readonly database: OpenDatabase;
   readonly recognizer: ScanRecognizer;
   readonly log: Logger;
   readonly clock?: Clock;
@@ -42,7 +42,7 @@ export async function createServer(parts: ServerParts): Promise<FastifyInstance>
   app.addHook('onClose', async () => {
     clearInterval(sweeper);
     await Promise.all([mailer?.close(), recognizer.close()]);
-    await database.query.destroy();
+    await database.close();
   });
   await app.ready();
   return app;

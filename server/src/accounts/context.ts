@@ -1,10 +1,10 @@
 import type { Clock } from '../clock';
-import type { Database } from '../db/database';
+import type { OpenDatabase } from '../db/database';
 import type { Passwords } from './passwords';
 import type { Tokens } from './tokens';
 
 /** What the account operations work with. */
-export interface AccountContext extends Database {
+export interface AccountContext extends Omit<OpenDatabase, 'close'> {
   readonly clock: Clock;
   readonly passwords: Passwords;
   readonly tokens: Tokens;

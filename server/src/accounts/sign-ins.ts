@@ -7,7 +7,7 @@ import { type AccountContext, inTransaction } from './context';
 import { digest } from './digest';
 
 /** A sign-in ends after this long without a refresh. */
-export const SIGN_IN_IDLE_MS = 180 * DAY_MS;
+const SIGN_IN_IDLE_MS = 180 * DAY_MS;
 
 /** Who is calling, with the account's newest commit, which lets an empty poll be answered from this one query. */
 export interface Caller {
@@ -91,12 +91,12 @@ export async function signOut(outer: AccountContext, refreshToken: string): Prom
 }
 
 /** Looks up the sign-in on every call, so a sign-out, a new password or a deletion takes effect at once. */
-export async function authenticate({ query, tokens }: AccountContext, accessToken: string): Promise<Caller> {
+export async function authenticate({ reads, tokens }: AccountContext, accessToken: string): Promise<Caller> {
   const ids = await tokens.readAccess(accessToken);
   if (!ids) throw invalidToken();
   const { rows } = await sql<Caller>`
     select id as "accountId", seq, tag from accounts
     where id = (select account_id from sign_ins where id = ${ids.signInId})
-  `.execute(query);
-  return rows[0] ?? refuseToken(query, ids.accountId);
+  `.execute(reads);
+  return rows[0] ?? refuseToken(reads, ids.accountId);
 }

@@ -3,9 +3,9 @@ import { forget, takeOne } from '../db/counters';
 import { Refusal } from '../refusal';
 import type { AccountContext } from './context';
 
-export const GUESSES_MAX = 10;
-export const GUESS_WINDOW_MS = 15 * MINUTE_MS;
-export const RESET_MAILS_PER_HOUR = 3;
+const GUESSES_MAX = 10;
+const GUESS_WINDOW_MS = 15 * MINUTE_MS;
+const RESET_MAILS_PER_HOUR = 3;
 
 // Counted by address whether or not it has an account, so the limits tell nothing. No address is stored.
 const guesses = ({ tokens }: AccountContext, email: string) => `guesses:${tokens.pseudonym(email)}`;

@@ -3,7 +3,7 @@ import { type JWTPayload, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { type Clock, MINUTE_MS } from '../clock';
 
-export const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
 
 export interface SignInIds {
   readonly accountId: string;

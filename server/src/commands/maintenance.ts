@@ -12,8 +12,8 @@ import { localAddress, type Settings } from '../settings';
 const describe = ({ accounts, records }: Totals) => `accounts: ${accounts}, records: ${records}`;
 
 async function withDatabase(settings: Settings, work: (query: Query) => Promise<string>): Promise<string> {
-  const { query } = await openDatabase(settings);
-  return work(query).finally(() => query.destroy());
+  const { query, close } = await openDatabase(settings, 'command');
+  return work(query).finally(close);
 }
 
 /** Opening would create an empty database, and a mistyped DATA_DIR would be backed up without complaint. */

@@ -10,7 +10,7 @@ const SHUTDOWN_MS = 25_000;
 
 export async function serve(settings: Settings): Promise<void> {
   const log = createLogger(settings.LOG_LEVEL);
-  const database = await openDatabase(settings);
+  const database = await openDatabase(settings, 'server');
   const recognizer = createRecognizer({ modelsDir: settings.OCR_MODELS_DIR });
   const app = await createServer({ settings, database, recognizer, log });
 

@@ -2,7 +2,6 @@ import type { SqliteDatabase, SqliteStatement } from 'kysely';
 import type Libsql from 'libsql';
 import { LRUCache } from 'lru-cache';
 
-const TRANSACTION_CONTROL = /^(begin|commit|rollback)\b/;
 const WRITE = /^\s*(insert|update|delete)\b/;
 
 /**
@@ -30,11 +29,7 @@ export function adaptLibsql(connection: Libsql.Database): SqliteDatabase {
       reader: statement.reader,
       all: (parameters) => guard(() => statement.all(parameters)),
       iterate: (parameters) => statement.iterate(parameters),
-      run(parameters) {
-        if (!TRANSACTION_CONTROL.test(text)) return guard(() => statement.run(parameters));
-        connection.exec(text);
-        return { changes: 0, lastInsertRowid: 0 };
-      },
+      run: (parameters) => guard(() => statement.run(parameters)),
     };
   }
 
@@ -47,8 +42,6 @@ export function adaptLibsql(connection: Libsql.Database): SqliteDatabase {
     },
     prepare: (text) => statements.memo(text),
     close() {
-      // Live statements keep the file open, so closing alone would leave the last commits in the log file.
-      connection.exec('pragma busy_timeout = 0; pragma wal_checkpoint(truncate)');
       statements.clear();
       connection.close();
     },

@@ -60,3 +60,12 @@ export interface Database {
   readonly query: Query;
   readonly dialect: Dialect;
 }
+
+export interface OpenDatabase extends Database {
+  /** For lone selects. It sees every finished commit, and waits for none that is under way. */
+  readonly reads: Query;
+  close(): Promise<void>;
+}
+
+/** A command may be running beside a server, and leaves the database's upkeep to it. */
+export type Role = 'server' | 'command';

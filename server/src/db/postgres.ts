@@ -1,8 +1,8 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import type { Database } from './database';
+import type { OpenDatabase, Query } from './database';
 
-export function connectPostgres(url: string, connections: number): Database {
+export function connectPostgres(url: string, connections: number): OpenDatabase {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({ connectionString: url, max: connections, connectionTimeoutMillis: 5000, types });
@@ -11,12 +11,15 @@ export function connectPostgres(url: string, connections: number): Database {
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
+  const query: Query = new Kysely({ dialect: new PostgresDialect({ pool }) });
   return {
-    query: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+    query,
+    reads: query,
     dialect: {
       rows: (rows) => sql`jsonb_array_elements(${JSON.stringify(rows)}::jsonb)`,
       lockRows: sql`for no key update`,
       clustered: sql``,
     },
+    close: () => query.destroy(),
   };
 }

@@ -1,69 +1,57 @@
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
-import {
-  CompiledQuery,
-  type DatabaseConnection,
-  Kysely,
-  SqliteAdapter,
-  type SqliteDatabase,
-  SqliteDialect,
-  SqliteDriver,
-  sql,
-  type TransactionSettings,
-} from 'kysely';
+import { Kysely, sql } from 'kysely';
 import Libsql from 'libsql';
-import { adaptLibsql } from './adapt-libsql';
-import type { Database } from './database';
+import type { OpenDatabase, Query, Role } from './database';
+import { readingDialect, writingDialect } from './sqlite-dialect';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'grades.sqlite');
 
-/** A transaction that reads first and writes later fails at once if another process wrote between. This one waits. */
-class LockingDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
-    await connection.executeQuery(
-      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
-    );
-  }
-}
+const CHECKPOINT_PAGES = 10_000;
+const LAST_CHECKPOINT = 'pragma busy_timeout = 0; pragma wal_checkpoint(truncate)';
 
-/** SQLite can roll back a schema change, so a crash never leaves half a migration. */
-class AtomicMigrationAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl(): boolean {
-    return true;
-  }
-}
-
-function connect(file: string): SqliteDatabase {
+function connect(file: string, pragmas: string): Libsql.Database {
   const connection = new Libsql(file, { timeout: 5000 });
-  connection.exec(`
-    pragma journal_mode = wal;
-    pragma synchronous = full;
-    pragma foreign_keys = on;
-    pragma secure_delete = on;
-    pragma cache_size = -16000;
-    pragma wal_autocheckpoint = 10000;
-    pragma journal_size_limit = 67108864;
-  `);
-  return adaptLibsql(connection);
+  connection.exec(pragmas);
+  return connection;
 }
 
-export function connectSqlite(dataDir: string): Database {
+/**
+ * Only the server checkpoints. Before 3.51.3, which libsql predates, SQLite can lose commits when one process
+ * checkpoints while another writes: https://sqlite.org/wal.html#the_wal_reset_bug
+ */
+export function connectSqlite(dataDir: string, role: Role): OpenDatabase {
   const file = sqliteFile(dataDir);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   // Only a new file is touched: closing a descriptor drops every lock that this process holds on it.
   if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
 
-  const config = { database: connect(file) };
-  const dialect = Object.assign(new SqliteDialect(config), {
-    createDriver: () => new LockingDriver(config),
-    createAdapter: () => new AtomicMigrationAdapter(),
-  });
+  const writer = connect(
+    file,
+    `pragma journal_mode = wal;
+    pragma synchronous = full;
+    pragma foreign_keys = on;
+    pragma secure_delete = on;
+    pragma cache_size = -16000;
+    pragma wal_autocheckpoint = ${role === 'server' ? CHECKPOINT_PAGES : 0};
+    pragma journal_size_limit = 67108864;`,
+  );
+  const query: Query = new Kysely({ dialect: writingDialect(writer) });
+  const reads: Query = new Kysely({ dialect: readingDialect(() => connect(file, 'pragma query_only = on')) });
+
   return {
-    query: new Kysely({ dialect }),
+    query,
+    reads,
     dialect: {
       rows: (rows) => sql`json_each(${JSON.stringify(rows)})`,
       lockRows: sql``,
       clustered: sql`without rowid`,
+    },
+    async close() {
+      await reads.destroy();
+      // Live statements keep the file open, so closing alone would leave the last commits in the log file.
+      if (role === 'server') await query.connection().execute(async () => writer.exec(LAST_CHECKPOINT));
+      await query.destroy();
     },
   };
 }

@@ -66,7 +66,7 @@ export const syncRoutes: Routes = async (app, { context, push }) => {
     },
     ({ caller, query }, reply) => {
       reply.type('application/json');
-      return pull(context.query, caller, query, context.clock());
+      return pull(context.reads, caller, query, context.clock());
     },
   );
 };

@@ -54,7 +54,7 @@ export async function startServer({ env, logTo, ...parts }: TestServerOptions = 
     SIGN_INS_PER_MINUTE: '1000000',
     ...env,
   });
-  const database = await openDatabase(settings);
+  const database = await openDatabase(settings, 'server');
   const app = await createServer({
     settings,
     database,
