@@ -35,6 +35,8 @@ export function paperOfLabel(label: string): Paper | undefined {
   return paperByKey.get(labelKey(label));
 }
 
+export const isKnownLabel = (label: string): boolean => knownKeys.has(labelKey(label));
+
 /** Whether a label names a sum of papers, such as 総合, 英語+L or 数学①②. */
 export function isTotalLabel(label: string): boolean {
   const key = labelKey(label);

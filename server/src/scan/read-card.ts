@@ -2,18 +2,12 @@ import type { ScanResponse } from '@grade/domain/protocol/scan';
 import { type Box, cornersOf } from './geometry';
 import { decodePhoto } from './image/decode-photo';
 import { levelLight } from './image/level-light';
-import { lookAgain } from './look-again';
+import { readLines } from './read-lines';
 import { type Readers, wordReader } from './read-words';
-import { rereadLabels } from './reread-labels';
 import { ScanError } from './scan-recognizer';
 import { straighten } from './straighten';
-import { findEntries } from './tables/find-entries';
 import { findExam } from './text/find-exam';
 import { subjectSpeller } from './text/subject-speller';
-import { tokenize } from './text/tokenize';
-import { crossCheck } from './values/cross-check';
-import { makeLines } from './values/make-lines';
-import { readValues } from './values/read-values';
 
 const noLines = (): ScanError => new ScanError('no_lines', 'No scores were found in the photo.');
 
@@ -23,12 +17,10 @@ export async function readCard(readers: Readers, file: Uint8Array, subjects: rea
   const page = await straighten(readers.paddle, photo);
   if (!page) throw noLines();
 
-  const read = wordReader(readers, photo, page.toPhoto);
   const spell = subjectSpeller(subjects);
+  const read = wordReader(readers, photo, page.toPhoto, spell);
   const words = await read(page.boxes.map((box) => ({ box })));
-  const entries = await rereadLabels(findEntries(tokenize(words, spell)), read, spell);
-  const readings = await lookAgain(entries, read);
-  const lines = makeLines(crossCheck(readValues(entries, readings)), subjects);
+  const lines = await readLines(words, read, spell, subjects);
   if (lines.length === 0) throw noLines();
 
   const share = (place: number, side: number): number => Math.round(1e4 * Math.min(1, Math.max(0, place / side))) / 1e4;

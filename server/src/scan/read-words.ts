@@ -5,6 +5,7 @@ import type { PaddleModels } from './ocr/paddle-models';
 import { type Crop, textReader } from './ocr/read-text';
 import { mergeReadings } from './text/merge-readings';
 import { needsSecondReader, stretchesOf } from './text/second-reading';
+import type { SubjectSpeller } from './text/subject-speller';
 import type { Word } from './text/word';
 
 export interface Readers {
@@ -15,14 +16,20 @@ export interface Readers {
 export type WordReader = (crops: readonly Omit<Crop, 'toImage'>[]) => Promise<Word[]>;
 
 /** Reads crops of the flattened page with PP-OCRv4, and their kana and doubtful letters with Tesseract too. */
-export function wordReader({ paddle, japanese }: Readers, photo: GrayImage, toImage: Mapping): WordReader {
+export function wordReader(
+  { paddle, japanese }: Readers,
+  photo: GrayImage,
+  toImage: Mapping,
+  spell: SubjectSpeller,
+): WordReader {
   const reread = async (stretch: Word): Promise<Word> =>
-    needsSecondReader(stretch) ? mergeReadings(stretch, await japanese(photo, toImage, stretch.box)) : stretch;
+    needsSecondReader(stretch, spell) ? mergeReadings(stretch, await japanese(photo, toImage, stretch.box)) : stretch;
 
-  return async (crops) => {
-    const words = await textReader(paddle, photo)(crops.map((crop) => ({ ...crop, toImage })));
+  return (crops) => {
+    const words = textReader(paddle, photo)(crops.map((crop) => ({ ...crop, toImage })));
     return Promise.all(
-      words.map(async (word, at) => {
+      words.map(async (reading, at) => {
+        const word = await reading;
         if (crops[at]?.only) return word;
         const stretches = await Promise.all(stretchesOf(word).map(reread));
         return { ...word, letters: stretches.flatMap(({ letters }) => letters) };

@@ -2,6 +2,7 @@ import { type Box, boxAt, grow, heightOf, type Mapping, rotate, union, widthOf }
 import type { GrayImage } from './image/gray-image';
 import { flattenPage } from './layout/flatten-page';
 import { mendBoxes } from './layout/mend-boxes';
+import { splitStacks } from './layout/split-stacks';
 import { findText, type Patch } from './ocr/find-text';
 import type { PaddleModels } from './ocr/paddle-models';
 import { type Crop, type TextReader, textReader } from './ocr/read-text';
@@ -23,7 +24,7 @@ const MOST_PATCHES = 1200;
 /** Glances at the photo to learn where its text is and which way is up, then looks closely at that part. */
 export async function straighten(models: PaddleModels, photo: GrayImage): Promise<Page | undefined> {
   const whole = { left: 0, top: 0, right: photo.width, bottom: photo.height };
-  const glance = await findText(models, photo, (point) => point, whole, Math.min(2, zoomToFill(whole, GLANCE_PIXELS)));
+  const glance = await glanceAt(models, photo, whole);
   if (glance.length === 0) return undefined;
 
   const angle = await uprightAngle(textReader(models, photo), glance);
@@ -38,10 +39,22 @@ export async function straighten(models: PaddleModels, photo: GrayImage): Promis
   if (patches.length === 0 || patches.length > MOST_PATCHES) return undefined;
 
   const { boxes, toView } = flattenPage(patches);
-  return { boxes: mendBoxes(boxes), toPhoto: (point) => rotate(toView(point), angle) };
+  const toPhoto: Mapping = (point) => rotate(toView(point), angle);
+  return { boxes: splitStacks(mendBoxes(boxes), photo, toPhoto), toPhoto };
+}
+
+/** A card far from the camera gets a second glance, since at first its columns pass for lines. */
+async function glanceAt(models: PaddleModels, photo: GrayImage, area: Box): Promise<Patch[]> {
+  const zoom = (box: Box): number => Math.min(2, zoomToFill(box, GLANCE_PIXELS));
+  const patches = await findText(models, photo, (point) => point, area, zoom(area));
+  const text = grow(union(patches.map(extentOf)), 40, 40);
+  return patches.length > 0 && zoom(text) > 1.4 * zoom(area) ? glanceAt(models, photo, text) : patches;
 }
 
 const zoomToFill = (area: Box, pixels: number): number => Math.sqrt(pixels / (widthOf(area) * heightOf(area)));
+
+const extentOf = ({ centre, angle, length }: Patch): Box =>
+  boxAt(centre, length * Math.abs(Math.cos(angle)), length * Math.abs(Math.sin(angle)));
 
 const boxOf = (patch: Patch, angle: number): Box => boxAt(rotate(patch.centre, -angle), patch.length, patch.thickness);
 
@@ -62,7 +75,7 @@ async function uprightAngle(read: TextReader, patches: readonly Patch[]): Promis
       const angle = rough + offOf(line) + turn;
       return { box: boxOf(line, angle), toImage: (point) => rotate(point, angle) };
     });
-    return sum((await read(crops)).flatMap(({ letters }) => letters.map(({ chance }) => chance ** 4)));
+    return sum((await Promise.all(read(crops))).flatMap(({ letters }) => letters.map(({ chance }) => chance ** 4)));
   };
   let lead = 0;
   while (samples.length > 0 && Math.abs(lead) <= 8) {

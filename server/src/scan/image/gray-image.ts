@@ -1,4 +1,4 @@
-import { type Box, heightOf, type Mapping, widthOf } from '../geometry';
+import { type Box, heightOf, type Mapping, type Point, widthOf } from '../geometry';
 
 export interface GrayImage {
   readonly width: number;
@@ -18,33 +18,47 @@ function sample({ width, height, pixels }: GrayImage, atX: number, atY: number):
   return upper * (1 - down) + lower * down;
 }
 
+/** A view bends so little that it is taken as straight over this many pixels. */
+const STRAIGHT_RUN = 16;
+
 /** Draws `box` of a straightened view at the given size. Upright lines of the box are taken to stay straight. */
 export function cut(image: GrayImage, toImage: Mapping, box: Box, width: number, height: number): GrayImage {
   const pixels = new Uint8Array(width * height);
   // Shrinking from single samples would drop thin strokes, such as a decimal point.
-  const offsets = heightOf(box) / height > 1.3 ? [0.25, 0.75] : [0.5];
-  const column = new Float32Array(height);
-  for (let x = 0; x < width; x++) {
-    column.fill(0);
-    for (const offset of offsets) {
-      const across = box.left + ((x + offset) * widthOf(box)) / width;
-      const top = toImage({ x: across, y: box.top });
-      const bottom = toImage({ x: across, y: box.bottom });
-      for (let y = 0; y < height; y++) {
-        const share = (y + offset) / height;
-        column[y] =
-          (column[y] ?? 0) + sample(image, top.x + (bottom.x - top.x) * share, top.y + (bottom.y - top.y) * share);
+  const spread = heightOf(box) / height > 1.3 ? 0.25 : 0;
+  const at = (x: number, y: number): Point => toImage({ x: box.left + (x * widthOf(box)) / width, y });
+  for (let from = 0; from < width; from += STRAIGHT_RUN) {
+    const [start, end] = [at(from, box.top), at(from + STRAIGHT_RUN, box.top)];
+    const foot = at(from, box.bottom);
+    const [acrossX, acrossY] = [(end.x - start.x) / STRAIGHT_RUN, (end.y - start.y) / STRAIGHT_RUN];
+    const [downX, downY] = [(foot.x - start.x) / height, (foot.y - start.y) / height];
+    const [offX, offY] = [spread * (acrossX + downX), spread * (acrossY + downY)];
+    const run = Math.min(STRAIGHT_RUN, width - from);
+    for (let row = 0; row < height; row++)
+      for (let step = 0; step < run; step++) {
+        const x = start.x + (step + 0.5) * acrossX + (row + 0.5) * downX;
+        const y = start.y + (step + 0.5) * acrossY + (row + 0.5) * downY;
+        const shade = sample(image, x - offX, y - offY);
+        pixels[row * width + from + step] = 0.5 + (spread ? (shade + sample(image, x + offX, y + offY)) / 2 : shade);
       }
-    }
-    for (let y = 0; y < height; y++) pixels[y * width + x] = (column[y] ?? 0) / offsets.length + 0.5;
   }
   return { width, height, pixels };
+}
+
+function reshaded(image: GrayImage, shadeFor: (shade: number) => number): GrayImage {
+  const shades = new Uint8Array(256).map((_, shade) => Math.min(255, Math.max(0, shadeFor(shade))));
+  const pixels = new Uint8Array(image.pixels.length);
+  for (let at = 0; at < pixels.length; at++) pixels[at] = shades[image.pixels[at] ?? 0] ?? 0;
+  return { width: image.width, height: image.height, pixels };
 }
 
 /** The shades below which the given shares of the pixels lie. */
 export function shadesAt({ pixels }: GrayImage, shares: readonly number[]): number[] {
   const counts = new Uint32Array(256);
-  for (const shade of pixels) counts[shade] = (counts[shade] ?? 0) + 1;
+  for (let at = 0; at < pixels.length; at++) {
+    const shade = pixels[at] ?? 0;
+    counts[shade] = (counts[shade] ?? 0) + 1;
+  }
   return shares.map((share) => {
     let seen = 0;
     return counts.findIndex((count) => {
@@ -63,13 +77,14 @@ export function inkOnWhite(crop: GrayImage): GrayImage {
   const lightInk = light + dark - 2 * ground + 4 * (meanShade(crop, 0.25, 0.75) - edgeShade(crop)) > 0;
   const [paper, sign] = lightInk ? [dark, -1] : [light, 1];
   const range = sign * Math.max(light - dark, LEAST_CONTRAST);
-  const pixels = crop.pixels.map((shade) => Math.min(255, Math.max(0, 235 - (170 * (paper - shade)) / range)));
-  return { ...crop, pixels };
+  return reshaded(crop, (shade) => 235 - (170 * (paper - shade)) / range);
 }
 
 function meanShade({ width, height, pixels }: GrayImage, from: number, to: number): number {
   const band = pixels.subarray(Math.round(from * height) * width, Math.round(to * height) * width);
-  return band.reduce((total, shade) => total + shade, 0) / band.length;
+  let total = 0;
+  for (let at = 0; at < band.length; at++) total += band[at] ?? 0;
+  return total / band.length;
 }
 
 /** Text runs along the middle of a crop, so this is near the shade of its ground. */
@@ -79,5 +94,5 @@ const edgeShade = (crop: GrayImage): number => (meanShade(crop, 0, 0.12) + meanS
 export function bleach(crop: GrayImage): GrayImage {
   const [ink = 0, paper = 0] = shadesAt(crop, [0.01, 0.6]);
   const range = Math.max(1, 0.85 * (paper - ink));
-  return { ...crop, pixels: crop.pixels.map((shade) => Math.min(255, Math.max(0, (255 * (shade - ink)) / range))) };
+  return reshaded(crop, (shade) => (255 * (shade - ink)) / range);
 }

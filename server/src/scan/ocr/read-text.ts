@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { type Box, heightOf, type Mapping, widthOf } from '../geometry';
 import { cut, type GrayImage, inkOnWhite } from '../image/gray-image';
 import { groupBy } from '../statistics';
@@ -21,23 +22,35 @@ export interface Crop {
   readonly only?: string;
 }
 
-export type TextReader = (crops: readonly Crop[]) => Promise<Word[]>;
+/** Gives each crop's word as soon as it is read. */
+export type TextReader = (crops: readonly Crop[]) => Promise<Word>[];
 
 /** Crops of one width are read together. None is padded, so a reading never depends on the rest of its batch. */
 export function textReader(models: PaddleModels, image: GrayImage): TextReader {
-  return async (crops) => {
-    const words = new Map<Crop, Word>();
-    for (const alike of groupBy(crops, widthToRead))
+  const inTurn = pLimit(1);
+  async function readBatch(batch: readonly Crop[]): Promise<Word[]> {
+    const outputs = await models.recognize(
+      batch.map((crop) => inkOnWhite(cut(image, crop.toImage, crop.box, widthToRead(crop), LINE_HEIGHT))),
+    );
+    return batch.map(({ box, only }, at) => ({
+      box,
+      letters: models.decode(outputs[at] ?? new Float32Array(), box, only),
+    }));
+  }
+
+  return (crops) => {
+    const words = new Map<Crop, Promise<Word>>();
+    // Names are wider than figures, and the second reader can start on them meanwhile.
+    const widestFirst = crops.toSorted((a, b) => widthToRead(b) - widthToRead(a));
+    for (const alike of groupBy(widestFirst, widthToRead))
       for (let first = alike[0]; first; first = alike[0]) {
-        const width = widthToRead(first);
-        const batch = alike.splice(0, Math.ceil(BATCH_WIDTH / width));
-        const outputs = await models.recognize(
-          batch.map(({ box, toImage }) => inkOnWhite(cut(image, toImage, box, width, LINE_HEIGHT))),
-        );
-        batch.forEach((crop, at) => {
-          const letters = models.decode(outputs[at] ?? new Float32Array(), crop.box, crop.only);
-          words.set(crop, { box: crop.box, letters });
-        });
+        const batch = alike.splice(0, Math.ceil(BATCH_WIDTH / widthToRead(first)));
+        const read = inTurn(readBatch, batch);
+        for (const [at, crop] of batch.entries())
+          words.set(
+            crop,
+            read.then((all) => all[at] ?? { box: crop.box, letters: [] }),
+          );
       }
     return crops.flatMap((crop) => words.get(crop) ?? []);
   };

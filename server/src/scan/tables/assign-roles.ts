@@ -1,6 +1,7 @@
-import { groupBy } from '../statistics';
-import { FOREIGN, type Role } from '../text/header-words';
-import { describesFigures, isUnderstood } from '../text/token';
+import { overlapY } from '../geometry';
+import { groupBy, sum } from '../statistics';
+import { FOREIGN, LONE_SCORE_WORDS, type Role } from '../text/header-words';
+import { describesFigures, isUnderstood, type Text } from '../text/token';
 import { isFullMarks } from '../values/parse-figure';
 import type { Cell } from './list-cells';
 
@@ -14,8 +15,8 @@ export interface Fact extends Cell {
   readonly guessed: boolean;
 }
 
-const PAIR = /^(\d+(?:\.\d)?|[-欠])点? ?\/ ?(\d+)$|中/;
-const PAIR_WITHOUT_SLASH = /^1?\d\d[12]00$/;
+const PAIR = /^(\d+(?:\.\d)?|[-欠])点? ?\/ ?(\d+(?:\.\d)?)$|中/;
+const PAIR_WITHOUT_SLASH = /^1?\d\d[12]00$|^\d+ (?:[17] )?(?:[12]00|50)$/;
 const LETTER_GRADE = /^[SA-Gsc]/;
 
 export function assignRoles(cells: readonly Cell[]): Fact[] {
@@ -24,13 +25,22 @@ export function assignRoles(cells: readonly Cell[]): Fact[] {
   return cells.map((cell) => {
     const alike = series.get(cell.series) ?? [];
     const told = toldRoles(cell, alike);
-    const headers = cell.heads.map(({ header }) => header);
+    // Over pairs, the 平均点 of 得点/平均点 speaks only of the second figure.
+    const [first, second] = cell.heads;
+    const ofSecond = told?.[1] === 'other' && first && second && overlapY(first.box, second.box) > 0;
+    const headers = cell.heads.filter((head) => !ofSecond || head !== second).map(({ header }) => header);
     const orders = headers.flatMap(({ sitting }) => sitting ?? []);
     const question = cell.heads.slice(0, 1).some((head) => head.header.aside && !describesFigures(head));
+    // A sum may add class work to the exam, so any other score comes first.
+    const summed = cell.heads.some(({ total }) => total);
     return {
       ...cell,
       ...(told ? { roles: told, guessed: false } : guessRoles(cell, alike)),
-      distance: headers.reduce((total, { distance }) => total + distance, question ? FOREIGN : 0),
+      distance:
+        sum(headers.map(({ distance }) => distance)) +
+        (question ? FOREIGN : 0) +
+        (summed ? 0.3 : 0) +
+        (!told && isNamed(cell) ? 0.3 : 0),
       sitting: sittings.size > 1 && orders.length > 0 ? orders.reduce((a, b) => a + b) : undefined,
     };
   });
@@ -43,13 +53,18 @@ function most(cells: readonly Cell[], test: (text: string) => boolean): boolean 
 
 function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefined {
   const { figure, heads } = cell;
-  const [first, ...rest] = heads.flatMap(({ header }) => header.roles).filter((role) => suits(role, cell, alike));
+  // 本人 means a score only if no header over it says more.
+  const vague = ({ text }: Text): number => Number(LONE_SCORE_WORDS.test(text));
+  const [first, ...rest] = heads
+    .toSorted((a, b) => vague(a) - vague(b))
+    .flatMap(({ header }) => header.roles)
+    .filter((role) => suits(role, cell, alike));
   if (figure?.unit && figure.unit !== 'points' && !figure.text.includes('/') && first !== 'other') return [figure.unit];
-  if (figure?.text.startsWith('/')) return [first === 'other' ? 'other' : 'full'];
+  if (figure?.text.startsWith('/')) return [first === 'other' || first === 'deviation' ? first : 'full'];
   if (first === 'raw' || first === 'deviation') {
     // A key also stands before the grade that trails its figure, and a row's head before all of its figures.
     if (figure && LETTER_GRADE.test(figure.text) && most(alike, (text) => LETTER_GRADE.test(text))) return ['grade'];
-    if (figure?.bracketed) return rest.slice(0, 1).concat('other').slice(0, 1);
+    if (figure?.bracketed && !heads[0]?.text.includes('内は')) return [rest[0] ?? 'other'];
   }
   const paired = PAIR.test(figure?.text ?? '') || (!figure?.unit && most(alike, (text) => PAIR.test(text)));
   if (first === 'raw' && (paired || (rest[0] === 'full' && most(alike, (text) => text.length > 3))))
@@ -64,15 +79,19 @@ function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefi
 function suits(role: Role, { figure }: Cell, alike: readonly Cell[]): boolean {
   const belied = (pattern: RegExp): boolean =>
     pattern.test(figure?.text ?? '') || (!figure && most(alike, (text) => pattern.test(text)));
+  if (role === 'deviation') return !endsInFullMarks(figure?.text ?? '') || /\./.test(figure?.text ?? '');
   return role !== 'grade' || !belied(/^\d\d[.,]?\d|\d\d ?\/ ?\d\d/);
 }
 
 const endsInFullMarks = (text: string): boolean => isFullMarks(Number(PAIR.exec(text)?.[2]));
 
-function guessRoles({ figure, heads }: Cell, alike: readonly Cell[]): Pick<Fact, 'roles' | 'guessed'> {
+/** A header that was read well and is not known most likely names something that is not wanted. */
+const isNamed = ({ heads: [head] }: Cell): boolean => head !== undefined && !isUnderstood(head) && head.chance > 0.8;
+
+function guessRoles(cell: Cell, alike: readonly Cell[]): Pick<Fact, 'roles' | 'guessed'> {
+  const { figure, heads } = cell;
   const text = figure?.text ?? '';
-  // A header that was read well and is not known names something that is not wanted.
-  const named = heads.slice(0, 1).some((head) => !isUnderstood(head) && head.chance > 0.8);
+  const named = isNamed(cell);
   if (text.includes('中') || endsInFullMarks(text) || (figure?.unit === undefined && most(alike, endsInFullMarks)))
     return { roles: ['raw', 'full'], guessed: named };
   if (heads.length === 0 && PAIR_WITHOUT_SLASH.test(text)) return { roles: ['raw', 'full'], guessed: true };
@@ -84,10 +103,9 @@ function guessRoles({ figure, heads }: Cell, alike: readonly Cell[]): Pick<Fact,
   if (figure?.unit === 'points') return { roles: ['raw'], guessed: named };
   if (LETTER_GRADE.test(text) || most(alike, (each) => LETTER_GRADE.test(each)))
     return { roles: ['grade'], guessed: named };
-  if (named) return { roles: ['other'], guessed: true };
-  if (alike.length > 2 && most(alike, (each) => /^(50|[12]00)$/.test(each))) return { roles: ['full'], guessed: false };
-  if (most(alike, (each) => /^[2-8]\d\.\d$/.test(each))) return { roles: ['deviation'], guessed: true };
-  // Under the name of an exam, such as 中間, a whole number is its score.
-  const ofExam = heads.length > 0 && heads.every(({ header }) => header.sitting !== undefined);
+  if (alike.length > 2 && most(alike, (each) => /^(50|[12]00)$/.test(each))) return { roles: ['full'], guessed: named };
+  if (!named && most(alike, (each) => /^[2-8]\d\.\d$/.test(each))) return { roles: ['deviation'], guessed: true };
+  // Under the name of an exam, such as 中間, or under 計 after its questions, a whole number is its score.
+  const ofExam = heads.length > 0 && heads.every(({ header, total }) => total || header.sitting !== undefined);
   return { roles: [most(alike, (each) => /^1?\d\d$/.test(each)) ? 'raw' : 'other'], guessed: !ofExam };
 }

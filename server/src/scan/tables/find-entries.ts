@@ -1,5 +1,6 @@
 import { meaningOfLabel } from '@grade/domain/catalog/match-label';
 
+import { FOREIGN } from '../text/header-words';
 import { isText, namesLine, type Token } from '../text/token';
 import { assignRoles } from './assign-roles';
 import { findTables } from './find-tables';
@@ -23,7 +24,11 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
   const labels = tokens.filter(isText).filter(namesLine);
   const parts = findTables(tokens).flatMap((table): Part[] => {
     const cells = listCells(table, labels);
-    const entries = gatherEntries(weighDeviations(assignRoles(cells)));
+    const [scope = 0] = table.above
+      .filter((text) => /成績|結果/.test(text.text) && !cells.some(({ heads }) => heads.includes(text)))
+      .map(({ header }) => (header.distance < FOREIGN ? header.distance : 0));
+    const facts = weighDeviations(assignRoles(cells));
+    const entries = gatherEntries(facts.map((fact) => ({ ...fact, distance: fact.distance + scope })));
     const subjects = entries.filter(({ label }) => label.subject);
     // A caption such as 前回 can also be one header of the main table, and then it is about its own columns only.
     const end = Math.max(...entries.map(({ box }) => box.right));
@@ -97,10 +102,10 @@ function combine([main, ...others]: readonly Part[]): Entry[] {
       continue;
     }
     const known = new Set(entries.map(meaningOf));
-    entries = [
-      ...entries.map((entry) => filledFrom(entry, twinOf(entry))),
-      ...part.entries.filter((entry) => !known.has(meaningOf(entry))),
-    ];
+    const added = part.entries.filter((entry) => !known.has(meaningOf(entry)));
+    // A table that mostly repeats the subjects is about something else, and the rest are names misread in one of them.
+    const carriesOn = added.length >= part.entries.length / 2;
+    entries = [...entries.map((entry) => filledFrom(entry, twinOf(entry))), ...(carriesOn ? added : [])];
   }
   const order = (entry: Entry): number =>
     [main, ...others].findIndex((part) => part.entries.some(({ label }) => label === entry.label));
@@ -118,6 +123,11 @@ function doubted(entry: Entry): Entry {
 
 function filledFrom(entry: Entry, twin: Entry | undefined): Entry {
   const sources = { ...entry.sources };
-  for (const field of FIELDS) if (twin && !twin.sources[field]?.doubt) sources[field] ??= twin.sources[field];
+  for (const field of FIELDS) {
+    const [own, other] = [sources[field], twin?.sources[field]];
+    // The school's deviation values and the nation's may each have a table.
+    const nearer = own && other?.figure && field === 'deviation' && other.distance < own.distance - 0.5;
+    if (!other?.doubt && (!own || nearer)) sources[field] = other;
+  }
   return { ...entry, sources };
 }

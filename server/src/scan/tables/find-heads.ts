@@ -83,13 +83,17 @@ function levelsOf(lowestFirst: readonly Text[], size: number): Text[][] {
 
 /** The heads of each row, nearest first. */
 export function rowHeads({ rows, beside, size }: Table): Text[][] {
+  // A subject that spans rows headed 全国 and 校内 may be level with a figure that spans them too.
+  const describing = rows.flatMap(({ head }) => (head && describesFigures(head) ? [head.box.left] : []));
+  const spans = (text: Text): boolean =>
+    namesLine(text) && describing.length > rows.length / 2 && text.box.right < Math.min(...describing);
   const slots = rows.map(({ box, head }) => ({
     from: box.top / size,
     to: box.bottom / size,
-    heads: head ? [head] : [],
+    heads: head && !spans(head) ? [head] : [],
   }));
-  let outer = beside.filter((text) => !rows.some((row) => row.head === text));
-  const inner = rows.flatMap((row) => row.head ?? []);
+  const inner = slots.flatMap(({ heads }) => heads);
+  let outer = beside.filter((text) => !inner.includes(text));
 
   // A name among the rows' own heads is a row without figures, or half of a name that wraps.
   outer = outer.filter((text) => {

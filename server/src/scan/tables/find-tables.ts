@@ -11,10 +11,13 @@ export interface Table {
   readonly above: readonly Text[];
   /** The texts at the left of the figures. */
   readonly beside: readonly Text[];
+  /** The page's notes on what stands in brackets, or above and below in a cell. */
+  readonly legends: readonly Text[];
   /** The height of a line of its text, in which all distances are measured. */
   readonly size: number;
 }
 
+const LEGEND = /^[上下]段|内は/;
 const WIDEST_ROW_GAP = 7;
 const TALLEST_HEADER = 9;
 
@@ -22,7 +25,8 @@ const TALLEST_HEADER = 9;
 export function findTables(tokens: readonly Token[]): Table[] {
   const rows = findRows(tokens).sort((a, b) => centreY(a.box) - centreY(b.box));
   const used = new Set(rows.flatMap((row) => [row.head, ...row.figures.flatMap(({ keys }) => keys)]));
-  const loose = tokens.filter(isText).filter((text) => !used.has(text));
+  const legends = tokens.filter(isText).filter(({ text }) => LEGEND.test(text));
+  const loose = tokens.filter(isText).filter((text) => !used.has(text) && !legends.includes(text));
 
   const stacks: Row[][] = [];
   for (const row of rows) {
@@ -38,7 +42,14 @@ export function findTables(tokens: readonly Token[]): Table[] {
     const above = textsAbove({ ...area, top: stack[0]?.box.top ?? 0 }, others, loose, size).filter(
       (text) => !beside.includes(text),
     );
-    return { rows: stack, columns: findColumns(stack), above, beside, size };
+    return {
+      rows: stack,
+      columns: findColumns(stack),
+      above: namesUnder(stack, above, loose) ?? above,
+      beside,
+      legends,
+      size,
+    };
   });
 }
 
@@ -71,7 +82,8 @@ function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]):
 
 /** A subject between two rows heads what follows, unless it stands clear to their left and so spans them. */
 function isCaption(text: Text, row: Row, stack: readonly Row[]): boolean {
-  return text.box.right > Math.min(...[row, ...stack].map((each) => extentOf(each).left));
+  const startOf = (each: Row): number => (!row.head && each.head?.subject ? each.box : extentOf(each)).left;
+  return text.box.right > Math.min(...[row, ...stack].map(startOf));
 }
 
 /** A column is a stretch that many rows fill, so one figure that bridges two columns does not join them. */
@@ -119,4 +131,16 @@ function textsAbove(area: Box, others: readonly Row[], loose: readonly Text[], s
     .map(({ box }) => centreY(box) + 0.4 * size);
   const ceiling = Math.max(area.top - TALLEST_HEADER * size, ...ceilings);
   return loose.filter(({ box }) => over(box) && centreY(box) > ceiling).sort((a, b) => centreY(b.box) - centreY(a.box));
+}
+
+/** Tiles may print each subject under its figures. Such names stand nearer to them than any names over them do. */
+function namesUnder(rows: readonly Row[], above: readonly Text[], loose: readonly Text[]): Text[] | undefined {
+  const figures = union(rows.map(({ box }) => box));
+  const gapOver = Math.min(...above.filter(namesLine).map(({ box }) => figures.top - centreY(box)));
+  const names = loose.filter((text) => {
+    const gap = centreY(text.box) - figures.bottom;
+    const near = gap > 0 && gap < Math.min(0.8 * gapOver, 2 * heightOf(text.box));
+    return near && namesLine(text) && overlapX(text.box, figures) > 0;
+  });
+  return names.length > 1 && rows.every(({ head }) => !head) ? names : undefined;
 }

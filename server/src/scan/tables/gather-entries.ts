@@ -12,6 +12,8 @@ export interface Source {
   readonly box: Box;
   readonly figure?: Figure;
   readonly roles: readonly Role[];
+  /** How far it is from the wanted figure, by its headers. */
+  readonly distance: number;
   /** Why this may be the wrong place: no header says that it is the right one, or another place looks as right. */
   readonly doubt?: 'guessed' | 'contested';
 }
@@ -36,7 +38,8 @@ export function gatherEntries(all: readonly Fact[]): Entry[] {
   const told = facts.filter(({ guessed, figure }) => figure && !guessed);
   const usable = facts.filter(
     ({ roles: [role], guessed, distance }) =>
-      !guessed || !told.some((fact) => role && fact.roles.includes(role) && fact.distance <= Math.max(0, distance)),
+      !guessed ||
+      !told.some((fact) => role && fact.roles.includes(role) && fact.distance < Math.max(0, distance) + 0.5),
   );
 
   return groupBy(usable, (fact) => fact.label).flatMap((group) => {
@@ -46,7 +49,7 @@ export function gatherEntries(all: readonly Fact[]): Entry[] {
     for (const field of FIELDS) sources[field] = bestSource(group, field);
     const printedFull =
       label.full ?? group.find(({ roles }) => roles[0] === 'raw')?.heads.find((head) => head.full)?.full;
-    if (printedFull) sources.full ??= { box: printedFull.box, figure: printedFull, roles: ['full'] };
+    if (printedFull) sources.full ??= { box: printedFull.box, figure: printedFull, roles: ['full'], distance: 0 };
     const boxes = FIELDS.flatMap((field) => (field === 'percent' ? [] : (sources[field]?.box ?? [])));
     return boxes.length > 0 ? [{ label, sources, box: union([label.box, ...boxes]) }] : [];
   });
@@ -67,5 +70,5 @@ function bestSource(facts: readonly Fact[], field: Field): Source | undefined {
   // So many scores of one subject are those of its single questions.
   if (rivals.length > 1 && rivals.every(({ series }) => series === best.series)) return undefined;
   const doubt = rivals.length > 0 ? 'contested' : best.guessed ? 'guessed' : undefined;
-  return { box: best.box, figure: best.figure, roles: best.roles, doubt };
+  return { box: best.box, figure: best.figure, roles: best.roles, distance: best.distance, doubt };
 }

@@ -1,15 +1,15 @@
-import { type Box, centreX, centreY, overlapX, union } from '../geometry';
+import { type Box, centreY, overlapX, union } from '../geometry';
 import { cheapest } from '../statistics';
-import { describesFigures, type Figure, isUnderstood, namesLine, type Text } from '../text/token';
+import { describesFigures, isUnderstood, namesLine, type Text } from '../text/token';
 import { columnHeads, rowHeads } from './find-heads';
+import { type Place, placesAlong, placesIn } from './find-places';
 import type { Row } from './find-rows';
 import type { Table } from './find-tables';
+import { findTiers, headsOfTier } from './find-tiers';
+import { withoutNotes, withSubjectSums } from './tidy-heads';
 
 /** One place in a table, with everything that is said about it. */
-export interface Cell {
-  readonly box: Box;
-  /** Absent where nothing was found, which may be a lone digit that was missed. */
-  readonly figure?: Figure;
+export interface Cell extends Pick<Place, 'box' | 'figure'> {
   /** The subject or total that it belongs to. */
   readonly label: Text;
   /** Its keys and headers, the most telling first. */
@@ -20,31 +20,36 @@ export interface Cell {
 
 /** `labels` are all the subjects and totals of the page. */
 export function listCells(table: Table, labels: readonly Text[]): Cell[] {
-  const ofColumns = columnHeads(table);
-  const ofRows = rowHeads(table);
-  const subjectsIn = (heads: readonly Text[][]): number =>
-    heads.filter((each) => each.some((text) => text.subject)).length;
+  const ofColumns = withSubjectSums(columnHeads(table));
+  const tiers = findTiers(table);
+  const ofRows = withSubjectSums(withoutNotes(rowHeads(table)));
+  const subjectsIn = (heads: typeof ofRows): number => heads.filter((each) => each.some((text) => text.subject)).length;
   const across = subjectsIn(ofColumns) > Math.max(1, subjectsIn(ofRows));
   const ruled = across || ofColumns.some((heads) => heads.some(describesFigures)) || isAligned(table);
   const listed = subjectsIn(ofRows) > table.rows.length / 2;
 
   return table.rows.flatMap((row, rowAt) => {
-    const ofRow = ofRows[rowAt] ?? [];
+    const tier = across ? undefined : tiers.get(rowAt);
+    const ofRow = tier ? [tier.label] : (ofRows[rowAt] ?? []);
+    // Among subjects, a head that is only like a header is a badly read name.
+    const misread = listed && row.head?.respelt ? row.head : undefined;
     // In a list of subjects, a row with no head is one whose name was missed.
     const adoptable = ofRow.every(describesFigures) && (ofRow.length > 0 || !listed);
-    const places = ruled
-      ? placesIn(row, table)
-      : row.figures.map((each, column) => ({ ...each, box: each.figure.box, column }));
+    const places = ruled ? placesIn(row, table) : placesAlong(row, table);
     return places.flatMap(({ column, keys, ...place }) => {
-      const ofColumn = ruled ? (ofColumns[column] ?? []) : [];
+      // A figure in brackets shares the header of the figure before it, as in 偏差値(ランク).
+      const shares = place.figure?.bracketed && ofColumns[column]?.length === 0;
+      const over = ruled ? (ofColumns[shares ? column - 1 : column] ?? []) : [];
+      const ofColumn = tier ? headsOfTier(over, tier, table.legends) : over;
       const label = across
         ? labelAmong(ofColumn)
-        : (labelAmong(ofRow) ?? (adoptable ? ownerOf(row, place.box, labels, table) : undefined));
-      const heads = [...keys, ...(across ? [...ofRow, ...ofColumn] : [...ofColumn, ...ofRow])];
+        : (misread ?? labelAmong(ofRow) ?? (adoptable ? ownerOf(row, place.box, labels, table) : undefined));
+      const legends = place.figure?.bracketed ? table.legends.filter(({ text }) => text.includes('内は')) : [];
+      const heads = [...keys, ...legends, ...(across ? [...ofRow, ...ofColumn] : [...ofColumn, ...ofRow])];
       const own = heads.filter(
         (text) => text !== label && !text.subject && (across || isUnderstood(text) || !ofRow.includes(text)),
       );
-      return label ? [{ ...place, label, heads: own, series: across ? rowAt : column }] : [];
+      return label ? [{ ...place, label, heads: own, series: across ? rowAt : column + (tier?.upper ? 0.5 : 0) }] : [];
     });
   });
 }
@@ -77,45 +82,4 @@ function labelAmong(heads: readonly Text[]): Text | undefined {
   return named && subject && !namesLine(named) && /^(?:必修|選択|必須|第.*|マーク|記述)$/.test(named.text)
     ? subject
     : named;
-}
-
-interface Place extends Pick<Cell, 'box' | 'figure'> {
-  readonly column: number;
-  readonly keys: readonly Text[];
-}
-
-function placesIn(row: Row, { columns, size }: Table): Place[] {
-  const places: Place[] = [];
-  for (const { figure, keys } of row.figures) {
-    const nearest = cheapest(
-      columns,
-      (box) => Math.abs(centreX(box) - centreX(figure.box)) / 100 - overlapX(box, figure.box),
-    );
-    const column = nearest && overlapX(nearest, figure.box) > 0 ? columns.indexOf(nearest) : -1;
-    if (column < 0 && keys.length === 0 && !figure.unit) continue;
-    const last = places.at(-1);
-    const before = last?.column === column && keys.length === 0 ? last.figure : undefined;
-    if (last && before && isHalfOf(before, figure)) {
-      const box = union([before.box, figure.box]);
-      const text = `${before.text} ${figure.text}`;
-      places[places.length - 1] = {
-        ...last,
-        box,
-        figure: { ...before, box, text, chance: Math.min(before.chance, figure.chance) },
-      };
-    } else places.push({ box: figure.box, figure, keys, column });
-  }
-  const explained = row.figures.filter(({ keys, figure }) => keys.length > 0 || figure.unit === 'points');
-  if (explained.length >= row.figures.length / 3) return places;
-  const holes = columns.flatMap(({ left, right }, column) =>
-    places.some((place) => place.column === column)
-      ? []
-      : [{ box: { ...row.box, left: left - 0.25 * size, right: right + 0.25 * size }, column, keys: [] }],
-  );
-  return [...places, ...holes].sort((a, b) => a.column - b.column);
-}
-
-/** A pair that lost its slash, or a decimal that lost its point, comes as two figures in one column. */
-function isHalfOf(first: Figure, second: Figure): boolean {
-  return !first.unit && !second.bracketed && /^\d+$/.test(first.text) && /^\/? ?\d/.test(second.text);
 }

@@ -1,6 +1,6 @@
-import { isTotalLabel } from '@grade/domain/catalog/match-label';
+import { isKnownLabel, isTotalLabel } from '@grade/domain/catalog/match-label';
 import { LONE_SCORE_WORDS } from './header-words';
-import { findHeaderWords, type Header, readHeader, respellHeader } from './read-header';
+import { findHeaderWords, type Header, type HeaderWord, readHeader, respellHeader } from './read-header';
 import type { SubjectSpeller } from './subject-speller';
 import type { Text } from './token';
 import { chanceOf, partOf, textOf, type Word } from './word';
@@ -10,7 +10,7 @@ const SIGNIFICANT = /[\p{L}\p{N}]/u;
 /** What may stand before a paper's name: its subject area, and whether it was answered first. */
 const LEAD_IN =
   /^\W*?(?:(?:理科[①②]?|地理?歴史?・?(?:公民)?|地公|公民|社会|外国語|国語|数学[①②]?|情報) ?(?=..))?(?:\(?第 ?[12](?:解答)?(?:科目)?\)? ?)?/u;
-const LEAD_OUT = / ?\(?第 ?[12](?:解答)?(?:科目)?\)?$/;
+const LEAD_OUT = / ?\(?第 ?[12](?:解答)?(?:科目)?\)?$|は$/;
 /** The dots that lead from a name to its figures, as they get read. */
 const LEADER = /(?<=..)(?:[ー一二・.-]{2}|(?<=グ)[ー一二]).*$/;
 const TITLE = /成績[表票]|通知[書表]|実施|\d年\d+月\d+日|(?=.{7}).*(?:模試|模擬|考査|テスト|試験)/;
@@ -37,23 +37,42 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
   const subject = subjectOf(word, spell);
   const respelt = headerWords.length === 0 ? respellHeader(word.letters) : undefined;
   if (respelt && respelt.cost < (subject?.cost ?? Number.POSITIVE_INFINITY))
-    return [{ ...token, header: readHeader(respelt.letters) }];
+    return [{ ...token, header: readHeader(respelt.letters), respelt: true }];
   const headsFigures = headerWords.some(({ meaning }) => meaning.role) && !/^総|^合計/.test(text);
   const total = isTotalLabel(subject?.name ?? text) || (isTotalLabel(text) && !/[歴地国]/.test(subject?.name ?? ''));
   if (total && !headsFigures) return [{ ...token, total }];
-  if (subject && (subject.sure || headerWords.length === 0)) return [{ ...token, subject }];
+  const spellsHeader = headerWords.some(({ from, to }) => to - from >= packed.replace(')', '').length);
+  if (subject && ((subject.sure && !spellsHeader) || headerWords.length === 0)) return [{ ...token, subject }];
 
   const [first] = headerWords;
   if (first && first.from > 1 && subjectOf(partOf(word, 0, first.from), spell)) return split(first.from);
   // Spaces in English part the words of one header; in Japanese they part two.
-  const gap = text.search(/(?<![A-Za-z.]) | (?![A-Za-z])|(?<=.)[/(]/);
-  if (gap > 0) {
+  const gap = [...text.matchAll(/(?<![A-Za-z.]) | (?![A-Za-z])|(?<=.)[/(]/g)].find(
+    ({ index }) => !headerWords.some(({ from, to }) => from < index && index < to),
+  )?.index;
+  if (gap) {
     const parts = split(gap);
     if (parts.some((part) => part.subject || part.total) || headerWords.length > 0) return parts;
   }
+  const seam = seamOfHeaders(text, headerWords) ?? seamOfSubjects(word, spell);
+  if (seam) return split(seam);
   const header = readHeader(word.letters);
-  if (isSmudge(token) && header.roles.length === 0) return [];
+  if (isSmudge(token) && header.roles.length === 0 && !header.aside) return [];
   return [{ ...token, header: LONE_SCORE_WORDS.test(text) ? { ...header, roles: ['raw'] } : header }];
+}
+
+/** In narrow columns the detector joins neighbours, as in 得点満点. The word before 得点 in 平均得点 is part of it. */
+function seamOfHeaders(text: string, [first, second]: readonly HeaderWord[]): number | undefined {
+  const roles = new Set([first, second].map((word) => word?.meaning.role ?? 'other'));
+  return roles.size === 2 && !roles.has('other') && !/[a-z]/i.test(text) ? second?.from : undefined;
+}
+
+function seamOfSubjects({ letters }: Word, spell: SubjectSpeller): number | undefined {
+  for (let at = letters.length - 2; at >= 2; at--) {
+    const halves = [letters.slice(0, at), letters.slice(at)];
+    if (halves.some((half) => isKnownLabel(textOf(half))) && halves.every((half) => spell(half)?.sure)) return at;
+  }
+  return undefined;
 }
 
 /** Dotted leaders, bars and rules come out as a few weak letters, which would pass for an unknown name. */

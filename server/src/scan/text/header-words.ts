@@ -15,15 +15,16 @@ export interface HeaderMeaning {
 export const FOREIGN = 10;
 
 const WORDS: readonly (readonly [HeaderMeaning, string])[] = [
-  [
-    { role: 'raw' },
-    '得点 素点 点数 自己採点 採点結果 スコア 評点 score scores rawscore raw mark marks points result obtained',
-  ],
+  [{ role: 'raw' }, '得点 素点 点数 採点結果 スコア 評点 score scores rawscore raw mark marks points result obtained'],
+  [{ role: 'raw', distance: 1 }, '自己採点'],
   [
     { role: 'full' },
-    '満点 配点 fullmarks fullmark fullscore full max maximum maxscore maxmarks maxpoints outof possible pointspossible',
+    '満点 配点 fullmarks fullmark fullscore totalmarks full max maximum maxscore maxmarks maxpoints outof possible pointspossible',
   ],
-  [{ role: 'deviation' }, '偏差値 偏差 ss deviation deviationvalue deviationscore dev tscore standardscore hensachi'],
+  [
+    { role: 'deviation' },
+    '偏差値 偏差 ss deviation deviationvalue deviationscore dev tscore standardscore stdscore hensachi t得点 標準得点',
+  ],
   [
     { role: 'grade' },
     '評価 評定 判定 段階 レベル ランク ゾーン 到達度 等級 スタナイン gtz grade level band rating stanine',
@@ -32,7 +33,7 @@ const WORDS: readonly (readonly [HeaderMeaning, string])[] = [
   [
     { role: 'other' },
     '順位 席次 人数 者数 標準偏差 単位 欠課 欠席 出席 時数 時間 時限 問題数 正答数 正解数 設問数 番号 コード 増減 前回比 前回差 得点差 点差 ' +
-      'との差 観点 備考 教室 価格 金額 単価 数量 rank ranking position percentile candidates students standarddeviation stddev sd ' +
+      'との差 z得点 観点 備考 教室 価格 金額 単価 数量 rank ranking position percentile candidates students standarddeviation stddev sd ' +
       'credits change diff difference time room price qty no',
   ],
   [

@@ -1,4 +1,5 @@
 import { centreY, heightOf, union } from '../geometry';
+import { median } from '../statistics';
 import type { Letter, Word } from './word';
 
 const NARROW = /[!-~]/;
@@ -31,13 +32,21 @@ function follows({ box: a }: Word, { box: b }: Word): boolean {
 const space = (x: number): Letter => ({ text: ' ', x, chance: 1 });
 
 function spaced({ letters, box }: Word): Letter[] {
-  const halfWidth = (letter: Letter): number => (NARROW.test(letter.text) ? 0.3 : 0.5) * heightOf(box);
+  // Wide digits in a tight box would otherwise fall apart, and 37 be read as 7.
+  const advances = letters.flatMap(({ text, x }, at) => {
+    const before = letters[at - 1];
+    return before && /\d\d/.test(before.text + text) ? [x - before.x] : [];
+  });
+  const size = Math.max(heightOf(box), advances.length > 2 ? 1.55 * median(advances) : 0);
+  const halfWidth = (letter: Letter): number => (NARROW.test(letter.text) ? 0.3 : 0.5) * size;
   return letters.flatMap((letter, at) => {
     const before = letters[at - 1];
     if (!before || before.text === ' ' || letter.text === ' ') return [letter];
     // The place of a doubtful letter is doubtful too.
     if (Math.min(before.chance, letter.chance) <= 0.5) return [letter];
     const gap = letter.x - before.x - halfWidth(letter) - halfWidth(before);
-    return gap > 0.42 * heightOf(box) ? [space((letter.x + before.x) / 2), letter] : [letter];
+    return gap > (/\d\d/.test(before.text + letter.text) ? 0.5 : 0.42) * size
+      ? [space((letter.x + before.x) / 2), letter]
+      : [letter];
   });
 }

@@ -44,9 +44,10 @@ export function findHeaderWords(letters: readonly Letter[]): HeaderWord[] {
 function endOfMatch(letters: readonly Letter[], from: number, word: string): number | undefined {
   const latin = LATIN.test(word);
   let slips = word.length >= (latin ? 6 : 3) ? 1 : 0;
+  const spacedOut = letters[from + 1]?.text === ' ';
   let at = from;
   for (const wanted of word) {
-    while (latin && at > from && /[ .-]/.test(letters[at]?.text ?? '')) at++;
+    while ((latin || spacedOut) && at > from && /[ .-]/.test(letters[at]?.text ?? '')) at++;
     const letter = letters[at++];
     if (!letter) return undefined;
     if (letter.text.toLowerCase() === wanted || (letter.others?.[wanted] ?? 0) > 0.05) continue;

@@ -1,8 +1,12 @@
 import { heightOf, widthOf } from '../geometry';
+import { findHeaderWords } from './read-header';
+import type { SubjectSpeller } from './subject-speller';
 import { chanceOf, textOf, type Word } from './word';
 
 const NUMBER = /\d[\d./]*\d/g;
 const FIGURES = /^[\d./ ()%+-]*$|^[SA-F][1-3]?$/;
+/** Names of people, schools and universities, which no later step uses. */
+const UNWANTED = /^氏名|高等学校|..大学.*学部$/;
 
 export const isFigures = (word: Word): boolean => FIGURES.test(textOf(word.letters));
 
@@ -26,15 +30,19 @@ export function stretchesOf({ box, letters }: Word): Word[] {
 }
 
 /** Whether Tesseract can add anything: it knows more Japanese than PP-OCRv4, and reads figures worse. */
-export function needsSecondReader(word: Word): boolean {
+export function needsSecondReader(word: Word, spell: SubjectSpeller): boolean {
   const { letters, box } = word;
   const height = heightOf(box);
-  if (widthOf(box) < 1.2 * height) return false;
+  if (widthOf(box) < 1.2 * height || UNWANTED.test(textOf(letters))) return false;
   // PP-OCRv4 passes over what it cannot write, which shows only as a gap.
   const places = [box.left - 0.3 * height, ...letters.map(({ x }) => x), box.right + 0.3 * height];
   const gap = Math.max(...places.map((x, at) => x - (places[at - 1] ?? x))) / height;
   if (isFigures(word))
     return gap > 2.2 || (letters.length < 6 && chanceOf(letters) < 0.6 && widthOf(box) > 1.8 * height);
   if (/^[ -~]{5,}$/.test(textOf(letters))) return chanceOf(letters) < 0.7;
-  return chanceOf(letters) < 0.9 || gap > 1.25;
+  if (gap > 2.3) return true;
+  const subject = spell(letters);
+  if (subject?.sure && subject.own && subject.cost <= 0.5 && subject.name.length > 3) return false;
+  const [header] = findHeaderWords(letters);
+  return gap > 1.25 || (chanceOf(letters) < 0.9 && !(header?.from === 0 && header.to === letters.length));
 }

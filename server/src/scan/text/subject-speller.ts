@@ -38,7 +38,10 @@ export function subjectSpeller(subjects: readonly string[]): SubjectSpeller {
     // A lone letter is a grade, however near A comes to ⅠA.
     if (/^[A-Za-z]$/.test(asRead)) return undefined;
     const seen = shapeOf(letters);
+    // Stray strokes come near to any short Latin name, such as IA.
+    const japanese = /[^ -~Ⅰ-Ⅲ]/.test(textOf(seen));
     const fits = entries
+      .filter(({ name }) => !japanese || !/^[ -~Ⅰ-Ⅲ]{1,3}$/.test(name))
       .map((entry) => ({ ...entry, cost: costOfMisreading(seen, entry.shape) }))
       .filter(({ shape, cost }) => cost <= toleranceFor(shape));
     const best = cheapest(fits, ({ cost, meaning }) => cost - (own.has(meaning) ? OWN_SUBJECT_LEAD : 0));

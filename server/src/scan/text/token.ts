@@ -24,6 +24,8 @@ export interface Text extends Printed {
   readonly header: Header;
   /** The name or date of an exam, or of the sheet. It heads no figures, whatever words it holds. */
   readonly title?: boolean;
+  /** It is only like a header, and may be a badly read name. */
+  readonly respelt?: boolean;
   readonly subject?: Spelling;
   readonly total?: boolean;
   /** Full marks printed as part of it, as in 国語(200). */
@@ -44,3 +46,10 @@ export function describesFigures({ header }: Text): boolean {
 
 export const isUnderstood = (text: Text): boolean =>
   namesLine(text) || describesFigures(text) || text.header.aside || text.header.stub;
+
+/** Whether a figure that comes right after a text is its full marks, as in 国語(200). */
+export const isFullMarksOf = ({ text }: Text, figure: Figure): boolean =>
+  figure.bracketed === true &&
+  figure.unit !== 'percent' &&
+  /^\d+0$|^[1-9]5$/.test(figure.text) &&
+  !/偏差|平均|順位/.test(text);

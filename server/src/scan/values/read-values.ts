@@ -37,8 +37,7 @@ export function gradeScaleOf(entries: readonly Entry[]): GradeScale {
 
 export function readValues(entries: readonly Entry[], readingsOf: ReadingsOf): Values[] {
   const scale = gradeScaleOf(entries);
-  const decimals =
-    entries.filter(({ sources }) => sources.deviation?.figure?.text.includes('.')).length > entries.length / 4;
+  const decimals = entries.some(({ sources }) => /\d\.\d/.test(sources.deviation?.figure?.text ?? ''));
 
   return entries.map((entry) => {
     function read<T>(
@@ -62,7 +61,7 @@ export function readValues(entries: readonly Entry[], readingsOf: ReadingsOf): V
       raw: number('raw'),
       full: number('full'),
       percent: number('percent'),
-      deviation: read('deviation', (text) => parseDeviation(text.split('/')[0] ?? '', decimals)),
+      deviation: read('deviation', (text) => parseDeviation(text.split('/').find(Boolean) ?? '', decimals)),
       grade: read('grade', (text) => parseGrade(text, scale)),
     };
   });
