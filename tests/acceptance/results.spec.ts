@@ -27,6 +27,21 @@ test.describe('results', { tag: '@core' }, () => {
     await expect(text(page, 'No results yet.')).toBeVisible();
   });
 
+  test('a long list draws only the rows near the view, after a save too', async ({ page, server }) => {
+    await signInWith(page, server.url, studentYear({ seed: 1, today: '2026-01-06', results: 300 }));
+    await openTab(page, 'Results');
+    await addResult(page, { name: 'On top', scores: { 物理: 60 } });
+    await button(page, 'Back').click();
+    await openTab(page, 'Results');
+    await expect(button(page, /^On top/)).toBeVisible();
+    // A list that has lost its place adds rows several times a second.
+    await page.waitForTimeout(3000);
+    expect(await button(page, /\(\d+\)/).count()).toBeLessThan(30);
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 1000);
+    await expect(button(page, /\(280\)/)).toBeInViewport();
+  });
+
   test('nine scores take nine numbers, and the totals follow each key', async ({ page, server }) => {
     await signInWith(page, server.url, studentYear({ seed: 1, today: '2027-01-06', results: 0, universities: 1 }));
     await button(page, 'Add result').click();

@@ -2,7 +2,6 @@ import type { Language } from '@grade/domain/catalog/papers';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { useSyncExternalStore } from 'react';
-import { initReactI18next } from 'react-i18next';
 import { NAMESPACES } from './namespaces';
 
 /** The first of the device's languages that the app speaks, else Japanese. */
@@ -17,7 +16,7 @@ const texts = (language: Language): Record<string, object> =>
 export function speak(choice: Language | 'system'): Language {
   const language = choice === 'system' ? systemLanguage() : choice;
   if (!i18next.isInitialized) {
-    void i18next.use(initReactI18next).init({
+    void i18next.init({
       lng: language,
       resources: { ja: texts('ja'), en: texts('en') },
       defaultNS: 'common',
@@ -34,7 +33,6 @@ function onLanguageChange(notify: () => void): () => void {
   return () => i18next.off('languageChanged', notify);
 }
 
-/** Rows of long lists call this, and `useTranslation` copies the whole of i18next for each caller. */
 export function useLanguage(): Language {
   return useSyncExternalStore(onLanguageChange, () => (i18next.language === 'en' ? 'en' : 'ja'));
 }

@@ -31,6 +31,8 @@ function titleOnView(): HTMLElement | undefined {
 export function recoverFocus(): void {
   requestAnimationFrame(() => {
     if (visited.size === 0 || (document.activeElement && isOnView(document.activeElement))) return;
+    // A caret left behind by a field has the browser search the hidden pages for its place at every later tap.
+    getSelection()?.removeAllRanges();
     for (const element of visited) if (!element.isConnected) visited.delete(element);
     ([...visited].reverse().find(isOnView) ?? titleOnView())?.focus({ preventScroll: true });
   });

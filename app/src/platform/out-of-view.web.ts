@@ -1,9 +1,13 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ViewStyle } from 'react-native';
 
-/** A tab behind another, out of the keyboard's way. Unlike `display: none` this keeps its layout for the way back. */
+/** A page behind another, out of the keyboard's way. Unlike `display: none` this keeps its layout for the way back. */
 export const BEHIND = (
   CSS.supports('content-visibility', 'hidden') ? { contentVisibility: 'hidden' } : { display: 'none' }
 ) as ViewStyle;
+
+/** Stops the stack from setting `display: none` on the pages under the top one, which `BEHIND` hides instead. */
+export const STACKED: NativeStackNavigationOptions = { presentation: 'transparentModal' };
 
 /** Laid out once it is scrolled near. The margin keeps focus rings whole. */
 export const BELOW_FOLD = {

@@ -2,18 +2,18 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useSession } from '../data/use-accounts';
+import { STACKED } from '../platform/out-of-view';
 import { forgetAddress } from '../platform/page';
 import { useColors } from '../ui/theme';
 import { hideToast } from '../ui/toast';
+import { Page, pages } from './page';
 import { LINKING, ROUTES } from './routes';
-import { ScreenFrame } from './screen-frame';
+import { framed } from './screen-frame';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator();
 
-const framed = ({ children }: { readonly children: ReactElement }): ReactElement => (
-  <ScreenFrame>{children}</ScreenFrame>
-);
+const paged = ({ children }: { readonly children: ReactElement }): ReactElement => <Page>{children}</Page>;
 
 export function Navigator(): ReactElement {
   const { workspace, firstPullDone } = useSession();
@@ -45,8 +45,8 @@ export function Navigator(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Navigator layout={pages} screenOptions={{ headerShown: false, ...STACKED }}>
+        <Stack.Screen name="Tabs" component={Tabs} layout={paged} />
         {ROUTES.map(({ name, screen }) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} layout={framed} />
         ))}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Failed } from '../data/account-state';
 import { NewerDatabaseError } from '../data/store/migrate';
+import { useTranslation } from '../i18n/use-translation';
 import { Confirm } from '../ui/dialog';
 import { StoppedScreen } from './start-screens';
 

@@ -2,10 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, Suspense, useCallback } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { type Pace, PaceContext } from '../data/use-paced-store';
+import { Page } from './page';
 import { CrashedScreen, OpeningScreen } from './start-screens';
 
+/** A screen's `layout`. */
+export const framed = ({ children }: { readonly children: ReactElement }): ReactElement => (
+  <Page>
+    <ScreenFrame>{children}</ScreenFrame>
+  </Page>
+);
+
 /** Wraps every screen: a crash stays inside it, and it hears of changed records only while it is in front. */
-export function ScreenFrame({ children }: { readonly children: ReactNode }): ReactElement {
+function ScreenFrame({ children }: { readonly children: ReactNode }): ReactElement {
   const navigation = useNavigation();
 
   // Otherwise each save would redraw every screen ever opened, and take longer the more there are.

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/use-translation';
 import { Button } from '../ui/button';
 import { EmptyState, Waiting } from '../ui/notice';
 import { Screen } from '../ui/screen';

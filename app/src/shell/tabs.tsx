@@ -1,33 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useRoute } from '@react-navigation/native';
-import {
-  type ComponentType,
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  startTransition,
-  useContext,
-  useEffect,
-  useState,
-} from 'react';
-import { StyleSheet } from 'react-native';
+import { type ComponentType, type ReactElement, startTransition, useEffect, useState } from 'react';
 import { AnalysisScreen } from '../features/analysis/analysis-screen';
 import { CountdownCard } from '../features/countdowns/countdown-card';
 import { HomeScreen } from '../features/home/home-screen';
 import { ResultsScreen } from '../features/results/results-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
 import { UniversitiesScreen } from '../features/universities/universities-screen';
-import { Box } from '../platform/elements';
-import { BEHIND } from '../platform/out-of-view';
 import { useIsWide } from '../ui/layout';
 import type { TabName } from '../ui/route';
 import { InTabContext } from '../ui/screen';
-import { ScreenFrame } from './screen-frame';
+import { pages } from './page';
+import { framed } from './screen-frame';
 import { TabBar } from './tab-bar';
 
 const Tab = createBottomTabNavigator();
-// Not `useNavigationState`, which misses a tab chosen from another screen and would leave its page hidden.
-const ChosenKey = createContext<string | undefined>(undefined);
 
 const SCREENS = Object.entries({
   Home: () => <HomeScreen countdown={<CountdownCard />} />,
@@ -51,7 +37,7 @@ export function Tabs(): ReactElement {
       <Tab.Navigator
         backBehavior="fullHistory"
         tabBar={(props) => <TabBar {...props} />}
-        layout={({ state, children }) => <ChosenKey value={state.routes[state.index]?.key}>{children}</ChosenKey>}
+        layout={pages}
         screenLayout={framed}
         screenOptions={{ headerShown: false, tabBarPosition }}
       >
@@ -62,21 +48,3 @@ export function Tabs(): ReactElement {
     </InTabContext>
   );
 }
-
-const framed = ({ children }: { readonly children: ReactElement }): ReactElement => (
-  <TabPage>
-    <ScreenFrame>{children}</ScreenFrame>
-  </TabPage>
-);
-
-function TabPage({ children }: { readonly children: ReactNode }): ReactElement {
-  const { key } = useRoute();
-  const chosen = useContext(ChosenKey) === key;
-  return <Box style={[styles.page, !chosen && styles.behind]}>{children}</Box>;
-}
-
-const styles = StyleSheet.create({
-  // The navigator switches `pointerEvents`, and a browser would restyle every element that inherits it.
-  page: { flex: 1, pointerEvents: 'auto' },
-  behind: BEHIND,
-});

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, type ModalProps, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../i18n/use-translation';
 import { recoverFocus } from '../platform/move-focus';
 import { Button, IconButton } from './button';
 import { Text } from './text';

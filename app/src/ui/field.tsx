@@ -1,6 +1,6 @@
 import { problemOf } from '@grade/domain/records/form-fields';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/use-translation';
 import { Stack } from './layout';
 import { Caption, Text } from './text';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/use-translation';
 import { Button } from './button';
 import { Choice, type ChoiceProps } from './chips';
 import { DateField, type DateFieldProps } from './date-field';

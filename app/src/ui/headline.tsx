@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../platform/elements';
 import { Text } from './text';
 import { themedStyles } from './theme';
 
@@ -13,13 +13,13 @@ interface HeadlineProps {
 export function Headline({ value, suffix }: HeadlineProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.box}>
-      <View style={styles.stroke} />
+    <Box style={styles.box}>
+      <Box style={styles.stroke} />
       <Text size="headline" bold maxFontSizeMultiplier={1.5}>
         {value}
         {suffix ? <Text size="title">{` ${suffix}`}</Text> : null}
       </Text>
-    </View>
+    </Box>
   );
 }
 

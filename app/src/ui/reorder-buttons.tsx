@@ -1,8 +1,8 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
+import { useTranslation } from '../i18n/use-translation';
 import { moveFocus } from '../platform/move-focus';
 import { IconButton } from './button';
 

@@ -2,9 +2,9 @@ import { known } from '@grade/domain/records/fields';
 import { EXAM_TYPES } from '@grade/domain/records/result';
 import type { Result } from '@grade/domain/records/select';
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatDate } from '../i18n/format';
 import { useLanguage } from '../i18n/language';
+import { useTranslation } from '../i18n/use-translation';
 import { Select } from './select';
 
 interface ResultSelectProps {

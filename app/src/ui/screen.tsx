@@ -1,9 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, type ReactElement, type ReactNode, type Ref, useContext, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../i18n/use-translation';
 import { Box } from '../platform/elements';
 import { announcePage } from '../platform/page';
 import { scaled } from '../platform/typeface';

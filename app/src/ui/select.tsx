@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../i18n/use-translation';
 import type { ChoiceProps } from './chips';
 import { Dialog } from './dialog';
 import { Field } from './field';

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { create } from 'zustand';
+import { useTranslation } from '../i18n/use-translation';
 import { Button, IconButton } from './button';
 import { Text } from './text';
 import { themedStyles } from './theme';

@@ -1,5 +1,5 @@
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/use-translation';
 import { hideErrorToast, showToast } from './toast';
 
 type Undo = () => Promise<void>;

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ja } from '../i18n/account';
+import { useTranslation } from '../i18n/use-translation';
 
 type Wording = keyof typeof ja.error;
 

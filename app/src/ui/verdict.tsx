@@ -3,9 +3,9 @@ import type { SlotScore } from '@grade/domain/scoring/breakdown';
 import { subjectName } from '@grade/domain/scoring/subject-name';
 import type { Verdict } from '@grade/domain/scoring/verdict';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPlain, formatPoints, formatSigned } from '../i18n/format';
 import { useLanguage } from '../i18n/language';
+import { useTranslation } from '../i18n/use-translation';
 import { Caption, Text, type TextProps, type Tone } from './text';
 
 const TONES: Partial<Record<Verdict['status'], Tone>> = { reached: 'over', short: 'under' };

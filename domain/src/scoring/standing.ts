@@ -47,11 +47,13 @@ export function bestAndWorst(all: readonly Standing[]): { readonly best: Standin
 export const converts = (examType: string): boolean =>
   examType === 'commonTest' || examType === 'choiceMock' || examType === 'pastPaper';
 
-/** The latest common test or, until there is one, the latest multiple-choice mock. */
-export function defaultBaseResult(library: Library): Result | undefined {
-  const latest = (examType: string) => allResults(library).find((result) => result.data.examType === examType);
+const latestBase = memoizeByObject((results: readonly Result[]): Result | undefined => {
+  const latest = (examType: string) => results.find((result) => result.data.examType === examType);
   return latest('commonTest') ?? latest('choiceMock');
-}
+});
+
+/** The latest common test or, until there is one, the latest multiple-choice mock. */
+export const defaultBaseResult = (library: Library): Result | undefined => latestBase(allResults(library));
 
 /** The result asked for if it converts, or else the default, or else any that converts. */
 export function baseResultOf(library: Library, resultId: string | undefined): Result | undefined {

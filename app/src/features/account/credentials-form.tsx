@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import * as z from 'zod/mini';
 import { typedEmail, typedNewPassword, typedPassword } from '../../data/auth/form-fields';
 import { parseServerAddress } from '../../data/auth/server-address';
 import { useAccounts } from '../../data/use-accounts';
+import { useTranslation } from '../../i18n/use-translation';
 import { Button } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
 import { focusField } from '../../ui/focus-field';

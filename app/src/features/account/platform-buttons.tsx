@@ -1,8 +1,8 @@
 import { type AuthOptions, IDENTITY_PROVIDERS } from '@grade/domain/protocol/auth';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PlatformProof } from '../../data/auth/auth-provider';
 import { useAccounts } from '../../data/use-accounts';
+import { useTranslation } from '../../i18n/use-translation';
 import { AppleButton } from '../../platform/apple-button';
 import { askProvider, clientIdOf, type IdentityOffer, takeReturnedProof } from '../../platform/identity';
 import { Button } from '../../ui/button';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SignedOut } from '../../data/account-state';
 import { useAccountState, useAccounts } from '../../data/use-accounts';
+import { useTranslation } from '../../i18n/use-translation';
 import { Notice } from '../../ui/notice';
 import { Panel } from '../../ui/section';
 import { Text } from '../../ui/text';

@@ -4,7 +4,7 @@ import { allResults } from '@grade/domain/records/select';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLibrary } from '../../data/use-workspace';
 import { Button } from '../../ui/button';
@@ -12,13 +12,11 @@ import { Stack, useIsWide } from '../../ui/layout';
 import { EmptyState, Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { space } from '../../ui/tokens';
-import { Comments } from './comments';
 import { Figure } from './figure';
-import { ResultsTable } from './results-table';
+import { UnderGraph } from './under-graph';
 import { useWording } from './use-wording';
 import { Filters, SubjectChips, ViewChoice } from './view-controls';
 import { paramsOfView } from './view-params';
-import { WeightedList } from './weighted-list';
 
 export function AnalysisScreen(): ReactElement {
   const { t } = useWording();
@@ -27,8 +25,6 @@ export function AnalysisScreen(): ReactElement {
   const wide = useIsWide();
   const [view, setView] = useState<AnalysisView>({ kind: 'total', measure: 'percent' });
   const analysis = useMemo(() => analyse(library, view), [library, view]);
-  // The graph is drawn first. The table and comments, which start below a phone's screen, follow it.
-  const listed = useDeferredValue<typeof analysis | null>(analysis, null);
   const change = (part: Partial<AnalysisView>): void => setView({ ...view, ...part });
 
   if (allResults(library).length === 0) {
@@ -77,18 +73,11 @@ export function AnalysisScreen(): ReactElement {
       )}
     </Stack>
   );
-  const table =
-    listed?.figure.kind === 'university' ? (
-      <WeightedList progress={listed.figure.progress} />
-    ) : (
-      listed && <ResultsTable analysis={listed} />
-    );
 
   return (
     <Screen wide title={t('title')} actions={share}>
       {graph}
-      {table}
-      {listed && <Comments results={listed.results} />}
+      <UnderGraph library={library} analysis={analysis} />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { commentsBySubject } from '@grade/domain/progress/comments';
+import type { Library } from '@grade/domain/records/library';
 import type { Result } from '@grade/domain/records/select';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
-import { useLibrary } from '../../data/use-workspace';
+import type { ReactElement } from 'react';
 import { formatDate } from '../../i18n/format';
 import { Inline, Stack } from '../../ui/layout';
 import { TextRow } from '../../ui/row';
@@ -12,10 +12,15 @@ import { SubjectTab } from '../../ui/subject-tab';
 import { Text } from '../../ui/text';
 import { useWording } from './use-wording';
 
-export const Comments = memo(function Comments({ results }: { readonly results: readonly Result[] }) {
+interface CommentsProps {
+  readonly library: Library;
+  readonly results: readonly Result[];
+}
+
+export function Comments({ library, results }: CommentsProps): ReactElement | null {
   const { t, language } = useWording();
   const navigation = useNavigation();
-  const groups = commentsBySubject(useLibrary(), results);
+  const groups = commentsBySubject(library, results);
   if (results.length === 0) return null;
   return (
     <Section padded belowFold title={t('comments')}>
@@ -42,4 +47,4 @@ export const Comments = memo(function Comments({ results }: { readonly results: 
       ))}
     </Section>
   );
-});
+}

@@ -2,12 +2,13 @@ import type { Analysis } from '@grade/domain/progress/analysis';
 import type { Measure } from '@grade/domain/progress/analysis-filter';
 import { isMarked, resultTotal } from '@grade/domain/progress/result-total';
 import { subjectValue, totalValue } from '@grade/domain/progress/series';
+import type { Library } from '@grade/domain/records/library';
 import { type Result, type Subject, scoresOf } from '@grade/domain/records/select';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode, useState } from 'react';
-import { Animated, useWindowDimensions, View } from 'react-native';
-import { useLibrary } from '../../data/use-workspace';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Animated, useWindowDimensions } from 'react-native';
 import { formatDate, formatPlain } from '../../i18n/format';
+import { Box } from '../../platform/elements';
 import { type StickyColumn, useStickyColumn } from '../../platform/sticky-column';
 import { scaled } from '../../platform/typeface';
 import { Button } from '../../ui/button';
@@ -31,13 +32,17 @@ function columnsOf({ figure, subjects }: Analysis): readonly Subject[] {
   return [...new Set([...drawn, ...subjects])];
 }
 
-export const ResultsTable = memo(function ResultsTable({ analysis }: { readonly analysis: Analysis }) {
+interface ResultsTableProps {
+  readonly library: Library;
+  readonly analysis: Analysis;
+}
+
+export function ResultsTable({ library, analysis }: ResultsTableProps): ReactElement | null {
   const { t, scheme, language } = useWording();
   const styles = useStyles();
   const sticky = useStickyColumn();
   const [shown, setShown] = useState(FIRST_ROWS);
   const cell = [styles.cell, { width: scaled(CELL_WIDTH[language] * useWindowDimensions().fontScale) }];
-  const library = useLibrary();
   const { measure } = analysis;
   const subjects = columnsOf(analysis);
   const hasDeviation = (result: Result): boolean =>
@@ -49,8 +54,8 @@ export const ResultsTable = memo(function ResultsTable({ analysis }: { readonly 
   return (
     <Section belowFold title={t('table')}>
       <Animated.ScrollView horizontal onScroll={sticky.onScroll} scrollEventThrottle={16} bounces={false}>
-        <View role="table" aria-label={t('table')}>
-          <View role="row" style={styles.row}>
+        <Box role="table" aria-label={t('table')}>
+          <Box role="row" style={styles.row}>
             <Animated.View role="columnheader" style={[styles.exam, sticky.style]}>
               <Caption bold>{t('exam')}</Caption>
             </Animated.View>
@@ -67,11 +72,11 @@ export const ResultsTable = memo(function ResultsTable({ analysis }: { readonly 
                 {subject.data.name}
               </Caption>
             ))}
-          </View>
+          </Box>
           {results.slice(0, shown).map((result) => (
-            <ResultRow key={result.id} {...{ result, subjects, measure, sticky, cell }} />
+            <ResultRow key={result.id} {...{ library, result, subjects, measure, sticky, cell }} />
           ))}
-        </View>
+        </Box>
       </Animated.ScrollView>
       {results.length > shown && (
         <Button
@@ -82,9 +87,10 @@ export const ResultsTable = memo(function ResultsTable({ analysis }: { readonly 
       )}
     </Section>
   );
-});
+}
 
 interface ResultRowProps {
+  readonly library: Library;
   readonly result: Result;
   readonly subjects: readonly Subject[];
   readonly measure: Measure;
@@ -92,11 +98,10 @@ interface ResultRowProps {
   readonly cell: object;
 }
 
-function ResultRow({ result, subjects, measure, sticky, cell }: ResultRowProps): ReactElement {
+function ResultRow({ library, result, subjects, measure, sticky, cell }: ResultRowProps): ReactElement {
   const { t, language } = useWording();
   const styles = useStyles();
   const navigation = useNavigation();
-  const library = useLibrary();
 
   const figures = (value: number | null, marks: { raw: number; fullMarks: number } | null): ReactNode =>
     value === null
@@ -109,7 +114,7 @@ function ResultRow({ result, subjects, measure, sticky, cell }: ResultRowProps):
         ];
 
   return (
-    <View role="row" style={styles.row}>
+    <Box role="row" style={styles.row}>
       <Animated.View role="rowheader" style={[styles.exam, sticky.style]}>
         <Touchable onPress={() => navigation.navigate('ResultDetail', { id: result.id })}>
           <Text size="caption" tone="accent" bold numberOfLines={3}>
@@ -131,7 +136,7 @@ function ResultRow({ result, subjects, measure, sticky, cell }: ResultRowProps):
           </Text>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

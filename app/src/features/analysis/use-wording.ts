@@ -1,8 +1,8 @@
 import { hiddenNames, TYPED_NAMES } from '@grade/domain/progress/share-names';
 import type { Library } from '@grade/domain/records/library';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language';
+import { useTranslation } from '../../i18n/use-translation';
 import { useScheme } from '../../ui/theme';
 import { NAMESPACES, standIns, type Wording } from './wording';
 

@@ -1,7 +1,7 @@
 import type { UniversityProgress } from '@grade/domain/progress/university-progress';
+import type { Library } from '@grade/domain/records/library';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
-import { useLibrary } from '../../data/use-workspace';
+import type { ReactElement } from 'react';
 import { formatDate } from '../../i18n/format';
 import { Inline, Stack } from '../../ui/layout';
 import { Row } from '../../ui/row';
@@ -11,11 +11,15 @@ import { Caption, Text } from '../../ui/text';
 import { totalText, VerdictReason, VerdictText } from '../../ui/verdict';
 import { useWording } from './use-wording';
 
+interface WeightedListProps {
+  readonly library: Library;
+  readonly progress: UniversityProgress | null;
+}
+
 /** The figures of a university's graph, with the reason for each result that is left off it. */
-export const WeightedList = memo(function WeightedList({ progress }: { readonly progress: UniversityProgress | null }) {
+export function WeightedList({ library, progress }: WeightedListProps): ReactElement | null {
   const { t, language } = useWording();
   const navigation = useNavigation();
-  const library = useLibrary();
   if (!progress?.rows.length) return null;
   return (
     <Section title={t('table')}>
@@ -38,4 +42,4 @@ export const WeightedList = memo(function WeightedList({ progress }: { readonly 
       </ShowMore>
     </Section>
   );
-});
+}

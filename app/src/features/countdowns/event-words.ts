@@ -1,8 +1,8 @@
 import { isWholeDay, timeLeft } from '@grade/domain/progress/countdown';
 import { calendarDate, clockTime } from '@grade/domain/records/calendar';
-import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
+import { useTranslation } from '../../i18n/use-translation';
 
 export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 

@@ -2,7 +2,7 @@ import { isUnusualDeviation } from '@grade/domain/records/check-result-form';
 import type { ResultForm } from '@grade/domain/records/result-form';
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/use-translation';
 import { Toggle } from '../../ui/toggle';
 
 /** Once a deviation outside the usual range has blocked the save, lets the student vouch for it. */

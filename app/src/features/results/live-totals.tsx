@@ -4,11 +4,12 @@ import { allUniversities, subjectsById, type University } from '@grade/domain/re
 import { converts, standingOf } from '@grade/domain/scoring/standing';
 import { createContext, memo, type ReactElement, type ReactNode, useContext } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useLibrary } from '../../data/use-workspace';
 import { formatPlain } from '../../i18n/format';
+import { useTranslation } from '../../i18n/use-translation';
 import { Box } from '../../platform/elements';
+import { ListCell } from '../../platform/list-cell';
 import { scaled } from '../../platform/typeface';
 import { universityTitle } from '../../ui/standing';
 import { Caption, Text } from '../../ui/text';
@@ -45,6 +46,7 @@ const Strip = memo(function Strip({ weighted }: { readonly weighted: boolean }):
       aria-label={t('editor.liveTotals')}
       tabIndex={0}
       keyboardShouldPersistTaps="always"
+      CellRendererComponent={ListCell}
       data={weighted ? universities : []}
       initialNumToRender={3}
       windowSize={2}

@@ -5,9 +5,10 @@ import { allResults, type Result } from '@grade/domain/records/select';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useLibrary } from '../../data/use-workspace';
+import { useTranslation } from '../../i18n/use-translation';
+import { ListCell } from '../../platform/list-cell';
 import { Button } from '../../ui/button';
 import { Choice } from '../../ui/chips';
 import { EmptyState } from '../../ui/notice';
@@ -52,6 +53,7 @@ export function ResultsScreen(): ReactElement {
     <Screen list title={t('title')} actions={results.length > 0 && <Button kind="plain" {...add} />}>
       <FlatList
         {...useScrollProps()}
+        CellRendererComponent={ListCell}
         data={shown}
         keyExtractor={(result) => result.id}
         renderItem={({ item }) => <ResultRow result={item} />}

@@ -1,8 +1,8 @@
 import type { ReviewLine } from '@grade/domain/review/review-line';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useTranslation } from '../../i18n/use-translation';
 import type { Photo } from '../../platform/photos';
 import { COLORS } from '../../ui/tokens';
 

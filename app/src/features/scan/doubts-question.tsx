@@ -1,6 +1,6 @@
 import type { ReviewedLine } from '@grade/domain/review/confirm-review';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/use-translation';
 import { Confirm } from '../../ui/dialog';
 
 interface DoubtsQuestionProps {

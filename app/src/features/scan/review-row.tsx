@@ -9,9 +9,9 @@ import {
   valueProblems,
 } from '@grade/domain/review/review-line';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLibrary } from '../../data/use-workspace';
+import { useTranslation } from '../../i18n/use-translation';
 import { moveFocus } from '../../platform/move-focus';
 import { Button } from '../../ui/button';
 import { Facts } from '../../ui/facts';

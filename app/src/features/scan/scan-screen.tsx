@@ -7,9 +7,9 @@ import { type ReviewLine, reviewLines, withoutPage } from '@grade/domain/review/
 import { suggestedExamType } from '@grade/domain/transfer/sheet/exam-type';
 import { type NavigationAction, StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/use-workspace';
 import { useLanguage } from '../../i18n/language';
+import { useTranslation } from '../../i18n/use-translation';
 import { newId } from '../../platform/new-id';
 import type { Photo } from '../../platform/photos';
 import { Button } from '../../ui/button';

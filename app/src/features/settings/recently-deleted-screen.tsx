@@ -1,7 +1,6 @@
 import type { AnyRecord } from '@grade/domain/records/record';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { recentlyDeleted, restoreDeleted, restoreReplaced } from '../../data/restore';
 import { keyOf } from '../../data/store/rows';
 import type { ReplacedEdit } from '../../data/sync/history';
@@ -9,6 +8,7 @@ import { useSession, useSyncStatus } from '../../data/use-accounts';
 import { useLibrary } from '../../data/use-workspace';
 import type { Undo } from '../../data/workspace';
 import { useLanguage } from '../../i18n/language';
+import { useTranslation } from '../../i18n/use-translation';
 import { Button, IconButton } from '../../ui/button';
 import { Stack } from '../../ui/layout';
 import { EmptyState, Notice } from '../../ui/notice';

@@ -1,9 +1,9 @@
 import { known } from '@grade/domain/records/fields';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { keyOf } from '../../data/store/rows';
 import { useSyncStatus } from '../../data/use-accounts';
 import { useWorkspace } from '../../data/use-workspace';
+import { useTranslation } from '../../i18n/use-translation';
 import { Stack } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';

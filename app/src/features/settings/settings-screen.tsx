@@ -5,7 +5,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/use-translation';
 import { setAppearance, useAppearance } from '../../ui/appearance';
 import { Choice } from '../../ui/chips';
 import { Columns } from '../../ui/layout';

@@ -4,9 +4,9 @@ import { secondStageNeed } from '@grade/domain/scoring/planning/second-stage';
 import { sheetOf } from '@grade/domain/scoring/sheet';
 import type { Standing } from '@grade/domain/scoring/standing';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLibrary } from '../../data/use-workspace';
 import { formatPlain, formatPoints, formatSigned } from '../../i18n/format';
+import { useTranslation } from '../../i18n/use-translation';
 import { Headline } from '../../ui/headline';
 import { Screen } from '../../ui/screen';
 import { Panel } from '../../ui/section';
@@ -75,7 +75,7 @@ export function CommonTestPlan({ standing, result, choices }: CommonTestPlanProp
       sheet={sheet}
       target={margin === null ? null : target}
       summary={summary}
-      effects={(planned) => <OtherUniversities exceptId={university.id} before={sheet} after={planned} />}
+      effects={<OtherUniversities exceptId={university.id} before={sheet} />}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { Standing } from '@grade/domain/scoring/standing';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/use-translation';
 import { Caption } from '../../ui/text';
 import { totalText, VerdictText } from '../../ui/verdict';
 

@@ -1,7 +1,7 @@
 import type { Status } from '@grade/domain/scoring/verdict';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/use-translation';
 import { Button } from '../../ui/button';
 import { Inline } from '../../ui/layout';
 

@@ -1,4 +1,3 @@
-import { withGains } from '@grade/domain/scoring/planning/gains';
 import { planRows, sharesOf, simulate } from '@grade/domain/scoring/planning/simulation';
 import { suggestSplit } from '@grade/domain/scoring/planning/suggest-split';
 import type { TableScore } from '@grade/domain/scoring/score-table';
@@ -7,20 +6,20 @@ import type { TableRules } from '@grade/domain/scoring/table-rules';
 import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { formatPoints, formatSigned } from '../../i18n/format';
+import { useWatch } from 'react-hook-form';
+import { formatPoints } from '../../i18n/format';
+import { useTranslation } from '../../i18n/use-translation';
 import { Button, IconButton } from '../../ui/button';
 import { DraftNotice } from '../../ui/form';
 import { Columns, Inline } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { PinnedLine } from '../../ui/pinned-line';
-import { useNextDown } from '../../ui/points-input';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
-import { Caption, Text } from '../../ui/text';
-import { GainRow } from './gain-row';
-import { type PlanKey, usePlan } from './use-plan';
+import { Caption } from '../../ui/text';
+import { GainRows } from './gain-rows';
+import { PlannedProvider } from './planned';
+import { RemainingGap } from './remaining-gap';
+import { gainsOf, hasGains, type Plan, type PlanKey, usePlan } from './use-plan';
 
 interface PlanPageProps extends PlanKey {
   readonly table: TableRules;
@@ -33,7 +32,8 @@ interface PlanPageProps extends PlanKey {
   /** In the second stage, the common-test result that `carried` comes from. */
   readonly commonId?: string;
   readonly summary: ReactNode;
-  readonly effects?: (planned: Sheet) => ReactNode;
+  /** Follows the gains, and can read them with `usePlanned`. */
+  readonly effects?: ReactNode;
 }
 
 /** The gains by subject, for either stage, with the remaining gap kept in view. */
@@ -49,10 +49,15 @@ export function PlanPage({
   ...key
 }: PlanPageProps): ReactElement {
   const { t } = useTranslation('simulation');
-  const nextDown = useNextDown();
-  const { goal, rows, now, split } = useMemo(() => {
+  const { goal, rows, shares, split } = useMemo(() => {
     const goal = { table, target: target ?? 0, carried };
-    return { goal, rows: planRows(table, sheet), now: simulate(goal, sheet), split: suggestSplit(goal, sheet) };
+    const now = simulate(goal, sheet);
+    return {
+      goal,
+      rows: planRows(table, sheet),
+      shares: now ? sharesOf(now.score) : undefined,
+      split: suggestSplit(goal, sheet),
+    };
   }, [table, sheet, target, carried]);
   const plan = usePlan(key, rows);
   const navigation = useNavigation();
@@ -61,36 +66,15 @@ export function PlanPage({
     if (await plan.save()) navigation.navigate('Share', { ...params, ...(commonId && { commonId }) });
   };
 
-  const plannedSheet = withGains(sheet, plan.gains);
-  const planned = simulate(goal, plannedSheet);
-  const [sharesNow, sharesPlanned] = [now, planned].map((each) => each && sharesOf(each.score));
   const suggested = split?.reachable ? split.gains : {};
-  const hasGains = Object.values(plan.gains).some((gain) => gain > 0);
-
-  const pinned = planned && (
-    <PinnedLine>
-      {target !== null && (
-        <Text bold size="title" aria-live="polite">
-          {t('remaining', { gap: formatPoints(planned.gap) })}
-        </Text>
-      )}
-      {hasGains && (
-        <Text bold={target !== null && planned.gap === 0} tone={target !== null && planned.gap === 0 ? 'over' : 'ink'}>
-          {t('planned', { total: formatPoints(planned.total) })}
-          {target !== null && planned.gap === 0 ? ` (${formatSigned(planned.margin)})` : ''}
-        </Text>
-      )}
-    </PinnedLine>
-  );
-
   const hasSplit = Object.keys(suggested).length > 0;
-  const clear = (
-    <Button
-      label={t('clear')}
-      disabled={Object.values(plan.typed).every((text) => !text)}
-      onPress={() => plan.replace({})}
-    />
-  );
+  // With a target the line is always there, and a keystroke need not reach the page at all.
+  const pinnedForGains = useWatch({
+    control: plan.control,
+    name: 'typed',
+    compute: (typed) => target === null && hasGains(gainsOf(typed, rows)),
+  });
+  const clear = <ClearButton plan={plan} />;
   const gains = (
     <>
       <Section padded title={t('bySubject')} action={<Caption>{t(fromZero ? 'markColumn' : 'gainColumn')}</Caption>}>
@@ -104,35 +88,34 @@ export function PlanPage({
             {clear}
           </Inline>
         )}
-        <View>
-          {rows.map((row, index) => (
-            <GainRow
-              key={row.subjectId}
-              row={row}
-              plan={plan}
-              input={nextDown(index)}
-              fromZero={fromZero}
-              now={sharesNow?.get(row.subjectId)}
-              planned={sharesPlanned?.get(row.subjectId)}
-              needed={suggested[row.subjectId]}
-            />
-          ))}
-        </View>
+        <GainRows rows={rows} onType={plan.type} fromZero={fromZero} shares={shares} suggested={suggested} />
         {!hasSplit && <Inline>{clear}</Inline>}
       </Section>
-      {effects?.(plannedSheet)}
+      {effects}
     </>
   );
 
   return (
-    <Screen
-      wide
-      title={t('title')}
-      pinned={(target !== null || hasGains) && pinned}
-      actions={<IconButton icon={Share} label={t('saveAndShare')} onPress={() => void saveAndShare()} />}
-      footer={<Button grow kind="primary" label={t('save')} onPress={() => void plan.save()} />}
-    >
-      <Columns first={summary} second={gains} />
-    </Screen>
+    <PlannedProvider plan={plan} rows={rows} goal={goal} sheet={sheet}>
+      <Screen
+        wide
+        title={t('title')}
+        pinned={(target !== null || pinnedForGains) && <RemainingGap hasTarget={target !== null} />}
+        actions={<IconButton icon={Share} label={t('saveAndShare')} onPress={() => void saveAndShare()} />}
+        footer={<Button grow kind="primary" label={t('save')} onPress={() => void plan.save()} />}
+      >
+        <Columns first={summary} second={gains} />
+      </Screen>
+    </PlannedProvider>
   );
+}
+
+function ClearButton({ plan }: { readonly plan: Plan }): ReactElement {
+  const { t } = useTranslation('simulation');
+  const blank = useWatch({
+    control: plan.control,
+    name: 'typed',
+    compute: (typed) => !Object.values(typed).some(Boolean),
+  });
+  return <Button label={t('clear')} disabled={blank} onPress={() => plan.replace({})} />;
 }

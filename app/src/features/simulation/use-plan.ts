@@ -1,15 +1,16 @@
-import { numberProblem, problemMessage } from '@grade/domain/records/form-fields';
+import { type FieldProblem, numberProblem } from '@grade/domain/records/form-fields';
 import { numberIn } from '@grade/domain/scoring/form/line';
 import { type Gains, savedGains, savePlan } from '@grade/domain/scoring/planning/gains';
 import type { PlanRow } from '@grade/domain/scoring/planning/simulation';
-import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useCallback } from 'react';
+import type { Control } from 'react-hook-form';
 import { useDraftForm } from '../../data/use-draft-form';
 import { useWorkspace } from '../../data/use-workspace';
+import { useTranslation } from '../../i18n/use-translation';
 import { showToast } from '../../ui/toast';
 import { useSave } from '../../ui/use-save';
 
-type Typed = Readonly<Record<string, string>>;
+export type Typed = Readonly<Record<string, string>>;
 
 export interface PlanKey {
   readonly universityId: string;
@@ -18,11 +19,8 @@ export interface PlanKey {
 }
 
 export interface Plan {
-  readonly typed: Typed;
-  /** What was typed, capped, with a 0 for each paper that has no readable gain. */
-  readonly gains: Gains;
+  readonly control: Control<{ typed: Typed }>;
   readonly restored: boolean;
-  errorOf(row: PlanRow): string | undefined;
   type(subjectId: string, text: string): void;
   replace(gains: Gains): void;
   discard(): void;
@@ -32,6 +30,22 @@ export interface Plan {
 
 const asTyped = (gains: Gains): Typed =>
   Object.fromEntries(Object.entries(gains).map(([id, gain]) => [id, String(gain)]));
+
+/** A gain above the cap is capped and not refused. */
+export const gainProblem = (text: string, { cap }: PlanRow): FieldProblem | null =>
+  numberIn(text) > cap ? null : numberProblem(text, { min: 0, max: cap });
+
+/** What was typed, capped, with a 0 for each paper that has no readable gain. */
+export function gainsOf(typed: Typed, rows: readonly PlanRow[]): Gains {
+  return Object.fromEntries(
+    rows.map((row) => {
+      const text = typed[row.subjectId] ?? '';
+      return [row.subjectId, gainProblem(text, row) ? 0 : Math.min(row.cap, numberIn(text))];
+    }),
+  );
+}
+
+export const hasGains = (gains: Gains): boolean => Object.values(gains).some((gain) => gain > 0);
 
 /** The gains being typed. They start from the saved plan and survive Back and a reload. */
 export function usePlan({ universityId, resultId, stage }: PlanKey, rows: readonly PlanRow[]): Plan {
@@ -44,32 +58,25 @@ export function usePlan({ universityId, resultId, stage }: PlanKey, rows: readon
     () => ({ typed: asTyped(savedGains(workspace.library.getState(), universityId, resultId)) }),
     (values) => ({ values, errors: {} }),
   );
-  const typed = useWatch({ control: form.control, name: 'typed' });
-
-  const errorOf = ({ subjectId, cap }: PlanRow): string | undefined => {
-    const text = typed[subjectId] ?? '';
-    // A gain above the cap is capped and not refused.
-    const problem = numberIn(text) > cap ? null : numberProblem(text, { min: 0, max: cap });
-    return problem ? problemMessage(problem) : undefined;
-  };
-  const gains = Object.fromEntries(
-    rows.map((row) => [row.subjectId, errorOf(row) ? 0 : Math.min(row.cap, numberIn(typed[row.subjectId] ?? ''))]),
+  const { control, getValues, setValue } = form;
+  const type = useCallback<Plan['type']>(
+    (subjectId, text) => setValue('typed', { ...getValues('typed'), [subjectId]: text }),
+    [getValues, setValue],
   );
 
   return {
-    typed,
-    gains,
+    control,
     restored,
-    errorOf,
     discard,
-    type: (subjectId, text) => form.setValue('typed', { ...form.getValues('typed'), [subjectId]: text }),
-    replace: (next) => form.setValue('typed', asTyped(next)),
+    type,
+    replace: (next) => setValue('typed', asTyped(next)),
     async save() {
-      if (rows.some(errorOf)) {
+      const typed = getValues('typed');
+      if (rows.some((row) => gainProblem(typed[row.subjectId] ?? '', row))) {
         showToast({ message: t('common:fixFields'), error: true });
         return false;
       }
-      const changes = savePlan(workspace.library.getState(), universityId, resultId, gains);
+      const changes = savePlan(workspace.library.getState(), universityId, resultId, gainsOf(typed, rows));
       if (!(await save(() => workspace.write(changes, { discardDraft: draftKey })))) return false;
       discard();
       showToast({ message: t('saved') });

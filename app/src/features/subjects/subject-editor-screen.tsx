@@ -7,10 +7,10 @@ import { linkablePaper, subjectDataOf, subjectFormOf, subjectFormSchema } from '
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDraftForm } from '../../data/use-draft-form';
 import { useLibrary, useWorkspace } from '../../data/use-workspace';
 import { useLanguage } from '../../i18n/language';
+import { useTranslation } from '../../i18n/use-translation';
 import { newId } from '../../platform/new-id';
 import { Button } from '../../ui/button';
 import { focusField } from '../../ui/focus-field';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n/use-translation';
 import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { space } from '../../ui/tokens';

@@ -4,9 +4,9 @@ import { secondStageNeed } from '@grade/domain/scoring/planning/second-stage';
 import type { Sheet } from '@grade/domain/scoring/sheet';
 import type { Standing } from '@grade/domain/scoring/standing';
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPlain, formatPoints, formatSigned } from '../../i18n/format';
+import { useTranslation } from '../../i18n/use-translation';
 import { Inline } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 

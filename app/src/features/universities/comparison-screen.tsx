@@ -3,9 +3,10 @@ import { sheetOf } from '@grade/domain/scoring/sheet';
 import { baseResultOf, marginShare, type Standing, standings } from '@grade/domain/scoring/standing';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useLibrary } from '../../data/use-workspace';
+import { useTranslation } from '../../i18n/use-translation';
+import { ListCell } from '../../platform/list-cell';
 import { Button } from '../../ui/button';
 import { Choice } from '../../ui/chips';
 import { Headline } from '../../ui/headline';
@@ -89,6 +90,7 @@ export function ComparisonScreen({ route }: RouteProps<'Comparison'>): ReactElem
     <Screen list title={t('compare')}>
       <FlatList
         {...scrollProps}
+        CellRendererComponent={ListCell}
         data={rows}
         keyExtractor={({ standing }) => standing.university.id}
         windowSize={7}

@@ -1,16 +1,17 @@
 import { putPreference } from '@grade/domain/records/change';
 import { allUniversities, type University } from '@grade/domain/records/select';
-import { blankSheet, type Sheet, sheetOf } from '@grade/domain/scoring/sheet';
+import { blankSheet, sheetOf } from '@grade/domain/scoring/sheet';
 import { defaultBaseResult, standingOf } from '@grade/domain/scoring/standing';
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useLibrary, useWorkspace } from '../../data/use-workspace';
 import { formatDate } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
+import { useTranslation } from '../../i18n/use-translation';
+import { ListCell } from '../../platform/list-cell';
 import { Button, IconButton } from '../../ui/button';
 import { Inline, Stack } from '../../ui/layout';
 import { EmptyState } from '../../ui/notice';
@@ -36,7 +37,6 @@ export function UniversitiesScreen(): ReactElement {
 
   const universities = allUniversities(library);
   const base = defaultBaseResult(library);
-  const sheet = base ? sheetOf(library, base) : blankSheet(library);
   const add = (
     <Button
       grow={universities.length > 0}
@@ -59,14 +59,7 @@ export function UniversitiesScreen(): ReactElement {
     void save(() => workspace.write([putPreference('universityOrder', order)]));
 
   const row = ({ item, index }: { readonly item: University; readonly index: number }): ReactElement => (
-    <UniversityRow
-      university={item}
-      index={index}
-      sheet={sheet}
-      scored={Boolean(base)}
-      onReorder={reordering ? reorder : undefined}
-      onMenu={setMenuFor}
-    />
+    <UniversityRow university={item} index={index} onReorder={reordering ? reorder : undefined} onMenu={setMenuFor} />
   );
 
   const header = base ? (
@@ -92,6 +85,7 @@ export function UniversitiesScreen(): ReactElement {
     <Screen list title={t('title')} actions={reorderToggle} footer={add}>
       <FlatList
         {...scrollProps}
+        CellRendererComponent={ListCell}
         data={universities}
         renderItem={row}
         ListHeaderComponent={header}
@@ -107,28 +101,19 @@ export function UniversitiesScreen(): ReactElement {
 interface UniversityRowProps {
   readonly university: University;
   readonly index: number;
-  readonly sheet: Sheet;
-  /** Whether the sheet is a result's and not a blank one. */
-  readonly scored: boolean;
   /** Given while the list is being reordered. */
   readonly onReorder: ((order: readonly string[]) => void) | undefined;
   readonly onMenu: (university: University) => void;
 }
 
 const UniversityRow = memo(function UniversityRow(props: UniversityRowProps): ReactElement {
-  const { university, index, sheet, scored, onReorder, onMenu } = props;
+  const { university, index, onReorder, onMenu } = props;
   const { t } = useTranslation('universities');
   const navigation = useNavigation();
-  const library = useLibrary();
+  const universities = useLibrary(allUniversities);
   const name = universityTitle(university.data);
-  const standing = standingOf(library, university, sheet);
   const controls = onReorder ? (
-    <ReorderButtons
-      name={name}
-      ids={allUniversities(library).map(({ id }) => id)}
-      index={index}
-      onReorder={onReorder}
-    />
+    <ReorderButtons name={name} ids={universities.map(({ id }) => id)} index={index} onReorder={onReorder} />
   ) : (
     <IconButton label={t('actionsFor', { name })} icon={Ellipsis} onPress={() => onMenu(university)} />
   );
@@ -138,11 +123,21 @@ const UniversityRow = memo(function UniversityRow(props: UniversityRowProps): Re
       onPress={onReorder ? undefined : () => navigation.navigate('UniversityEditor', { id: university.id })}
     >
       <Priority position={index} />
-      {scored && !onReorder ? (
-        <StandingLine standing={standing} library={library} />
-      ) : (
-        <UnscoredLine standing={standing} />
-      )}
+      <RowStanding university={university} brief={Boolean(onReorder)} />
     </Row>
   );
 });
+
+/** The only part of a row that a new score redraws. */
+function RowStanding({
+  university,
+  brief,
+}: {
+  readonly university: University;
+  readonly brief: boolean;
+}): ReactElement {
+  const library = useLibrary();
+  const base = defaultBaseResult(library);
+  const standing = standingOf(library, university, base ? sheetOf(library, base) : blankSheet(library));
+  return base && !brief ? <StandingLine standing={standing} library={library} /> : <UnscoredLine standing={standing} />;
+}

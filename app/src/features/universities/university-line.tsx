@@ -1,8 +1,8 @@
 import type { Standing } from '@grade/domain/scoring/standing';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatPlain } from '../../i18n/format';
+import { useTranslation } from '../../i18n/use-translation';
 import { Stack } from '../../ui/layout';
 import { universityTitle } from '../../ui/standing';
 import { Caption, Text } from '../../ui/text';

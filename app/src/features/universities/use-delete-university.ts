@@ -1,7 +1,7 @@
 import { remove } from '@grade/domain/records/change';
 import type { University } from '@grade/domain/records/select';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../data/use-workspace';
+import { useTranslation } from '../../i18n/use-translation';
 import { universityTitle } from '../../ui/standing';
 import { useSave } from '../../ui/use-save';
 

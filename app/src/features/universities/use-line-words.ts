@@ -11,8 +11,8 @@ import {
 import { type LinePick, picksOf } from '@grade/domain/scoring/form/line-picks';
 import type { LineProblems } from '@grade/domain/scoring/form/line-problems';
 import type { SubjectGuide } from '@grade/domain/scoring/subject-guide';
-import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language';
+import { useTranslation } from '../../i18n/use-translation';
 
 export interface LineWords {
   title(line: Line): string;

@@ -1,7 +1,7 @@
 import { type CellProblem, cellName } from '@grade/domain/transfer/sheet/cell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/use-translation';
 import { Button } from '../../../ui/button';
 import { Dialog } from '../../../ui/dialog';
 import { Icon } from '../../../ui/icon';

@@ -1,8 +1,8 @@
 import type { DateAnswers, DateQuestion } from '@grade/domain/transfer/sheet/settle-dates';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../i18n/format';
 import { useLanguage } from '../../../i18n/language';
+import { useTranslation } from '../../../i18n/use-translation';
 import { Choice } from '../../../ui/chips';
 import { Section } from '../../../ui/section';
 import { Select } from '../../../ui/select';

@@ -1,7 +1,7 @@
 import { type CellText, cellName } from '@grade/domain/transfer/sheet/cell';
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/use-translation';
 import { Button } from '../../../ui/button';
 import { Confirm } from '../../../ui/dialog';
 import { Headline } from '../../../ui/headline';

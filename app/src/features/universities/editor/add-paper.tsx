@@ -8,7 +8,7 @@ import type { SubjectGuide } from '@grade/domain/scoring/subject-guide';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/use-translation';
 import { newId } from '../../../platform/new-id';
 import { Button } from '../../../ui/button';
 import { Field } from '../../../ui/field';

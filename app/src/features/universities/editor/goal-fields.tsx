@@ -5,10 +5,10 @@ import { rulesOf } from '@grade/domain/scoring/form/table-form';
 import type { UniversityForm } from '@grade/domain/scoring/form/university-form';
 import type { SubjectGuide } from '@grade/domain/scoring/subject-guide';
 import { fullTotalOf } from '@grade/domain/scoring/table-rules';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { formatPlain } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/use-translation';
 import { Disclosure } from '../../../ui/disclosure';
 import { FormChoice, FormText } from '../../../ui/form';
 import { Inline } from '../../../ui/layout';
@@ -24,11 +24,17 @@ interface GoalFieldsProps {
 }
 
 /** The target, the second stage and the cut-off. */
-export function GoalFields({ form, guide, locked }: GoalFieldsProps): ReactElement {
+export function GoalFields(props: GoalFieldsProps): ReactElement {
+  // Only the hints need these, and they can follow a keystroke. Each box watches its own value.
+  const values = useDeferredValue(useWatch({ control: props.form.control }) as UniversityForm);
+  return <Fields {...props} values={values} />;
+}
+
+const Fields = memo(function Fields(props: GoalFieldsProps & { readonly values: UniversityForm }): ReactElement {
+  const { form, guide, locked, values } = props;
   const { t } = useTranslation('universities');
   const { control } = form;
   const { errors } = useFormState({ control });
-  const values = useWatch({ control }) as UniversityForm;
 
   const full = (stage: Stage): number => fullTotalOf(rulesOf(values[stage], guide));
   const started = (stage: Stage): boolean => locked(stage) || full(stage) > 0;
@@ -102,4 +108,4 @@ export function GoalFields({ form, guide, locked }: GoalFieldsProps): ReactEleme
       </Disclosure>
     </Section>
   );
-}
+});

@@ -3,7 +3,7 @@ import { type LinePick, picksOf, togglePick, withMethod } from '@grade/domain/sc
 import type { LineProblems } from '@grade/domain/scoring/form/line-problems';
 import type { SubjectGuide } from '@grade/domain/scoring/subject-guide';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/use-translation';
 import { Chip, Choice } from '../../../ui/chips';
 import { Disclosure } from '../../../ui/disclosure';
 import { Field } from '../../../ui/field';

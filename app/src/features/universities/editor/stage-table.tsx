@@ -4,7 +4,7 @@ import type { UniversityForm } from '@grade/domain/scoring/form/university-form'
 import type { SubjectGuide } from '@grade/domain/scoring/subject-guide';
 import { memo, type ReactElement, useCallback } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/use-translation';
 import { Notice } from '../../../ui/notice';
 import { TableEditor } from './table-editor';
 

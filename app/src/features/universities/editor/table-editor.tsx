@@ -12,9 +12,9 @@ import {
 import type { SubjectGuide } from '@grade/domain/scoring/subject-guide';
 import { sumOfPoints } from '@grade/domain/scoring/table-rules';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement, useCallback, useDeferredValue } from 'react';
 import { formatPlain } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/use-translation';
 import { Box } from '../../../platform/elements';
 import { Button } from '../../../ui/button';
 import { Choice } from '../../../ui/chips';
@@ -37,49 +37,65 @@ interface TableEditorProps {
 
 const LAYOUTS = ['subject', 'category'] as const;
 
-export function TableEditor({ stage, guide, table, change }: TableEditorProps): ReactElement {
-  const { t } = useTranslation('universities');
-  const words = useLineWords(guide);
+export function TableEditor({ table, ...shared }: TableEditorProps): ReactElement {
+  const { stage, guide, change } = shared;
   const nextDown = useNextDown();
-  const rules = rulesOf(table, guide);
-  const rescaleError = words.problem(rescaleProblem(table) ?? undefined);
+  // What stands under the lines can follow a keystroke in one of them.
+  const settled = useDeferredValue(table);
   const changeLines = useCallback<LineEditorProps['changeLines']>(
     (edit) => change((now) => ({ ...now, lines: edit(now.lines) })),
     [change],
   );
-  const addLine = (): void =>
-    changeLines((lines) => [
-      ...lines,
-      editLine(emptyLine({ options: [], count: 1 }, nextKey(lines), guide), { method: 'best' }),
-    ]);
 
   return (
     <Stack gap="s">
-      {stage !== 'secondStage' && (
-        <>
-          <Choice
-            hideLabel
-            label={t('table.layout')}
-            options={LAYOUTS.map((value) => ({ value, label: t(`table.${value}`) }))}
-            value={table.layout}
-            onChange={(layout) => change((now) => withLayout(now, layout, stage, guide))}
-          />
-          <Caption>{t(table.lines.length > 0 ? 'table.hint' : 'table.noSubjects')}</Caption>
-        </>
-      )}
+      {stage !== 'secondStage' && <LayoutChoice {...shared} layout={table.layout} empty={table.lines.length === 0} />}
       <Box>
         {table.lines.map((line, index) => (
-          <LineEditor
-            key={line.key}
-            line={line}
-            stage={stage}
-            guide={guide}
-            index={index}
-            nextDown={nextDown}
-            changeLines={changeLines}
-          />
+          <LineEditor key={line.key} {...{ line, stage, guide, index, nextDown, changeLines }} />
         ))}
       </Box>
+      <UnderLines {...shared} table={settled} rescaleTo={table.rescaleTo} />
+    </Stack>
+  );
+}
+
+interface LayoutChoiceProps extends Omit<TableEditorProps, 'table'> {
+  readonly layout: TableForm['layout'];
+  readonly empty: boolean;
+}
+
+const LayoutChoice = memo(function LayoutChoice(props: LayoutChoiceProps): ReactElement {
+  const { stage, guide, change, layout, empty } = props;
+  const { t } = useTranslation('universities');
+  return (
+    <>
+      <Choice
+        hideLabel
+        label={t('table.layout')}
+        options={LAYOUTS.map((value) => ({ value, label: t(`table.${value}`) }))}
+        value={layout}
+        onChange={(next) => change((now) => withLayout(now, next, stage, guide))}
+      />
+      <Caption>{t(empty ? 'table.noSubjects' : 'table.hint')}</Caption>
+    </>
+  );
+});
+
+const UnderLines = memo(function UnderLines(props: TableEditorProps & { readonly rescaleTo: string }): ReactElement {
+  const { guide, table, change, rescaleTo } = props;
+  const { t } = useTranslation('universities');
+  const words = useLineWords(guide);
+  const rules = rulesOf(table, guide);
+  const rescaleError = words.problem(rescaleProblem(table) ?? undefined);
+  const addLine = (): void =>
+    change((now) => {
+      const line = editLine(emptyLine({ options: [], count: 1 }, nextKey(now.lines), guide), { method: 'best' });
+      return { ...now, lines: [...now.lines, line] };
+    });
+
+  return (
+    <>
       {hasTooManySlots(table, guide) ? (
         <FieldError error={t('table.tooManySlots', { max: SLOTS_MAX })} />
       ) : (
@@ -89,17 +105,17 @@ export function TableEditor({ stage, guide, table, change }: TableEditorProps): 
         <Inline>
           <Button kind="plain" icon={Plus} label={t('table.addLine')} onPress={addLine} />
         </Inline>
-        <Disclosure label={t('table.rescale')} startsOpen={table.rescaleTo !== ''} forceOpen={Boolean(rescaleError)}>
+        <Disclosure label={t('table.rescale')} startsOpen={rescaleTo !== ''} forceOpen={Boolean(rescaleError)}>
           <TextField
             numeric
             label={t('table.rescaleTo')}
             hint={t('table.rescaleHint', { sum: formatPlain(sumOfPoints(rules.slots)) })}
             error={rescaleError}
-            value={table.rescaleTo}
-            onChangeText={(rescaleTo) => change((now) => ({ ...now, rescaleTo }))}
+            value={rescaleTo}
+            onChangeText={(typed) => change((now) => ({ ...now, rescaleTo: typed }))}
           />
         </Disclosure>
       </Box>
-    </Stack>
+    </>
   );
-}
+});

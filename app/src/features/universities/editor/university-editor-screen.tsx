@@ -6,9 +6,9 @@ import { openForm, type Start, startFrom } from '@grade/domain/scoring/form/univ
 import { matchSubjects, withMatches } from '@grade/domain/scoring/sharing/match-subjects';
 import { guideOf } from '@grade/domain/scoring/subject-name';
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLibrary } from '../../../data/use-workspace';
 import { useLanguage } from '../../../i18n/language';
+import { useTranslation } from '../../../i18n/use-translation';
 import { NotFound } from '../../../ui/not-found';
 import type { RouteProps } from '../../../ui/route';
 import { UniversityEditor } from './university-editor';

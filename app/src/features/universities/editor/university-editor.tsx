@@ -6,8 +6,8 @@ import { guideFor, type UniversityForm } from '@grade/domain/scoring/form/univer
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useLibrary } from '../../../data/use-workspace';
+import { useTranslation } from '../../../i18n/use-translation';
 import { Button } from '../../../ui/button';
 import { Disclosure } from '../../../ui/disclosure';
 import { focusField } from '../../../ui/focus-field';

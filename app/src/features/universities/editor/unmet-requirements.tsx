@@ -4,9 +4,9 @@ import type { SubjectFacts, SubjectGuide } from '@grade/domain/scoring/subject-g
 import type { TableRules } from '@grade/domain/scoring/table-rules';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLibrary, useWorkspace } from '../../../data/use-workspace';
 import { useLanguage } from '../../../i18n/language';
+import { useTranslation } from '../../../i18n/use-translation';
 import { Button } from '../../../ui/button';
 import { Inline } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';

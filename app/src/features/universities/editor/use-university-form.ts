@@ -5,10 +5,10 @@ import { formProblems, type UniversityForm } from '@grade/domain/scoring/form/un
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Resolver } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { type DraftForm, useDraftForm } from '../../../data/use-draft-form';
 import { useWorkspace } from '../../../data/use-workspace';
 import { useLanguage } from '../../../i18n/language';
+import { useTranslation } from '../../../i18n/use-translation';
 import { newId } from '../../../platform/new-id';
 import { showToast } from '../../../ui/toast';
 import { useSave } from '../../../ui/use-save';

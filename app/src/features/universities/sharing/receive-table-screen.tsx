@@ -6,9 +6,9 @@ import { readSharedTable, type SharedTable } from '@grade/domain/scoring/sharing
 import { guideOf } from '@grade/domain/scoring/subject-name';
 import { getLinkingURL } from 'expo-linking';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLibrary } from '../../../data/use-workspace';
 import { useLanguage } from '../../../i18n/language';
+import { useTranslation } from '../../../i18n/use-translation';
 import { Button } from '../../../ui/button';
 import { TextField } from '../../../ui/input';
 import { Screen } from '../../../ui/screen';
