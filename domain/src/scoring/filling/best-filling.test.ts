@@ -38,9 +38,25 @@ test.each([
     fc.property(fc.array(choices, { minLength: 4, maxLength: 13, size: 'max' }), (drawn) => {
       const slots = drawn.map((each) => each.map(([papers, value]) => choice(papers, value * papers.length)));
       const filling = bestFilling(slots, 1e-10);
+      expect(filling.filter((each, slot) => each && !slots[slot]?.includes(each))).toEqual([]);
       const used = filling.flatMap((each) => each?.option.covers ?? []);
       expect(new Set(used).size).toBe(used.length);
       expect(valueOfFilling(filling)).toBe(overAllSubsets(slots));
+    }),
+    { ...RUNS, numRuns: 120 },
+  );
+});
+
+test('as many slots as possible are seated when the papers only just go round', () => {
+  const covers = fc.oneof(
+    { weight: 1, arbitrary: fc.uniqueArray(fc.nat(11), { minLength: 1, maxLength: 1 }) },
+    { weight: 9, arbitrary: fc.uniqueArray(fc.nat(11), { minLength: 2, maxLength: 2 }) },
+  );
+  const slot = fc.array(covers, { minLength: 10, maxLength: 20 });
+  fc.assert(
+    fc.property(fc.array(slot, { minLength: 9, maxLength: 11 }), (drawn) => {
+      const slots = drawn.map((each) => each.map((papers) => choice(papers, 1)));
+      expect(valueOfFilling(bestFilling(slots, 0.999))).toBe(overAllSubsets(slots));
     }),
     { ...RUNS, numRuns: 120 },
   );

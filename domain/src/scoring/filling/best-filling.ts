@@ -32,6 +32,29 @@ function plainSearch<C extends Choice>(slots: readonly (readonly C[])[], toleran
   return best;
 }
 
+const mostPerPaper = (choices: readonly Choice[]): number =>
+  choices.reduce((most, { value, option }) => Math.max(most, value / option.covers.length), 0);
+
+function pricedSearch<C extends Choice>(
+  slots: readonly (readonly C[])[],
+  start: Filling<C>,
+  tolerance: number,
+): Filling<C> {
+  // The slots that make most of a paper go first: they have the fewest good choices, so a dead end shows early.
+  const order = slots
+    .map((choices, slot) => ({ choices, slot, rank: mostPerPaper(choices) }))
+    .sort((a, b) => b.rank - a.rank);
+  const ordered = order.map(({ choices }) => choices);
+  let filling = order.map(({ slot }) => start[slot]);
+  // The first prices mostly serve to find a good filling, which in turn gives better prices.
+  for (const steps of [QUICK_STEPS * 5, MOST_STEPS]) {
+    const found = search(ordered, filling, pricePapers(ordered, valueOfFilling(filling)), { tolerance, steps });
+    filling = found.filling;
+    if (found.proven) return slots.map((_, slot) => filling[order.findIndex((each) => each.slot === slot)]);
+  }
+  throw new TooComplexError();
+}
+
 /**
  * The choices, at most one a slot and no paper twice, with the highest sum. Sums within `tolerance` are a tie.
  * Throws TooComplexError, and never guesses, when the best cannot be proven in a bounded number of steps.
@@ -42,12 +65,6 @@ export function bestFilling<C extends Choice>(slots: readonly (readonly C[])[], 
   if (fillings <= FEW_FILLINGS) return plainSearch(slots, tolerance);
   if (isAssignment(slots)) return assign(slots);
 
-  let found = search(slots, [], [], { tolerance, steps: QUICK_STEPS });
-  // The first prices mostly serve to find a good filling, which in turn gives better prices.
-  for (const steps of [QUICK_STEPS * 5, MOST_STEPS]) {
-    if (found.proven) break;
-    found = search(slots, found.filling, pricePapers(slots, valueOfFilling(found.filling)), { tolerance, steps });
-  }
-  if (!found.proven) throw new TooComplexError();
-  return found.filling;
+  const quick = search(slots, [], [], { tolerance, steps: QUICK_STEPS });
+  return quick.proven ? quick.filling : pricedSearch(slots, quick.filling, tolerance);
 }
