@@ -30,10 +30,15 @@ export async function submitSignIn(page: Page, { email, password }: Student) {
 /** Whether any file or stored value of the app in this browser holds these words. */
 export function deviceHolds(page: Page, words: string): Promise<boolean> {
   return page.evaluate(async (sought) => {
+    // A read fails when the app changes the file under it.
+    async function read(file: FileSystemFileHandle, tries = 5): Promise<string> {
+      return (await file.getFile())
+        .text()
+        .catch((error) => (tries > 1 ? read(file, tries - 1) : Promise.reject(error)));
+    }
     async function search(folder: FileSystemDirectoryHandle): Promise<boolean> {
       for await (const entry of folder.values()) {
-        const found =
-          entry.kind === 'file' ? (await (await entry.getFile()).text()).includes(sought) : await search(entry);
+        const found = entry.kind === 'file' ? (await read(entry)).includes(sought) : await search(entry);
         if (found) return true;
       }
       return false;
