@@ -121,6 +121,25 @@ describe('one result in many layouts', () => {
       UNGRADED,
     ],
     [
+      'plain lines whose spaces were not read',
+      '国語142/20058.4B\n数学ⅠA76/10063.2A\n物理55/10048.9D',
+      WHOLE.map((line) => `${line} ?`),
+    ],
+    [
+      "a university's converted scores before the papers' own",
+      `北西大学 換算得点
+       科目 | 得点
+       国語 | 71
+       数学ⅠA | 38
+       物理 | 28
+
+       科目 | 得点
+       国語 | 142
+       数学ⅠA | 76
+       物理 | 55`,
+      RAW_ONLY,
+    ],
+    [
       'a legend for two tiers',
       `上段：前回　下段：今回
        科目 | 得点

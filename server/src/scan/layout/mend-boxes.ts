@@ -5,8 +5,11 @@ import { median } from '../statistics';
 export function mendBoxes(boxes: readonly Box[]): Box[] {
   const size = median(boxes.map(heightOf));
   const isSplinter = (box: Box): boolean => widthOf(box) < size && heightOf(box) < 0.8 * size;
+  const isFragment = (a: Box, b: Box): boolean => Math.max(widthOf(a), widthOf(b)) < 1.3 * size;
   const belong = (a: Box, b: Box): boolean =>
-    (isSplinter(a) || isSplinter(b)) && overlapX(a, b) > 0 && overlapY(a, b) > 0.5 * Math.min(heightOf(a), heightOf(b));
+    (isSplinter(a) || isSplinter(b) || isFragment(a, b)) &&
+    overlapX(a, b) > -0.1 * size &&
+    overlapY(a, b) > 0.5 * Math.min(heightOf(a), heightOf(b));
 
   let groups: Box[][] = [];
   for (const box of boxes) {

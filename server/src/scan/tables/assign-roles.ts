@@ -80,7 +80,7 @@ function suits(role: Role, { figure }: Cell, alike: readonly Cell[]): boolean {
   const belied = (pattern: RegExp): boolean =>
     pattern.test(figure?.text ?? '') || (!figure && most(alike, (text) => pattern.test(text)));
   if (role === 'deviation') return !endsInFullMarks(figure?.text ?? '') || /\./.test(figure?.text ?? '');
-  return role !== 'grade' || !belied(/^\d\d[.,]?\d|\d\d ?\/ ?\d\d/);
+  return role !== 'grade' || !belied(/^\/? ?\d\d[.,]?\d|\d\d ?\/ ?\d\d/);
 }
 
 const endsInFullMarks = (text: string): boolean => isFullMarks(Number(PAIR.exec(text)?.[2]));

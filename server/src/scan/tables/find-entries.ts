@@ -24,9 +24,12 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
   const labels = tokens.filter(isText).filter(namesLine);
   const parts = findTables(tokens).flatMap((table): Part[] => {
     const cells = listCells(table, labels);
-    const [scope = 0] = table.above
-      .filter((text) => /成績|結果/.test(text.text) && !cells.some(({ heads }) => heads.includes(text)))
-      .map(({ header }) => (header.distance < FOREIGN ? header.distance : 0));
+    const titles = table.above.filter(
+      (text) => text.box.left < (table.columns[0]?.left ?? 0) && !cells.some(({ heads }) => heads.includes(text)),
+    );
+    const [scope = 0] = titles.flatMap(({ text, header }) =>
+      /成績|結果/.test(text) && header.distance < FOREIGN ? [header.distance] : [],
+    );
     const facts = weighDeviations(assignRoles(cells));
     const entries = gatherEntries(facts.map((fact) => ({ ...fact, distance: fact.distance + scope })));
     const subjects = entries.filter(({ label }) => label.subject);
@@ -51,7 +54,8 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
           {
             entries,
             scored: subjects.filter(({ sources }) => sources.raw?.figure).length,
-            aside: captions.some(({ header }) => header.aside),
+            aside:
+              captions.some(({ header }) => header.aside) || titles.some(({ text }) => /換算|傾斜|目標/.test(text)),
             round: rounds.length > 0 ? Math.max(...rounds) : undefined,
           },
         ];

@@ -16,8 +16,10 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
   const isCaption = (text: Text): boolean =>
     text.title === true &&
     !above.some((other) => other.title && overlapY(text.box, other.box) > 0 && differ(text, other));
+  const isOverFigures = ({ box, subject }: Text): boolean =>
+    centreX(box) > stubEnd || (subject !== undefined && columns.some((column) => overlapX(column, box) > 0));
   const heads = above.filter(
-    (text) => centreX(text.box) > stubEnd && !(text.header.stub && !describesFigures(text)) && !isCaption(text),
+    (text) => isOverFigures(text) && !(text.header.stub && !describesFigures(text)) && !isCaption(text),
   );
   const slots = columns.map((box) => ({ box, heads: [] as Text[] }));
 

@@ -1,6 +1,7 @@
-import { type Box, centreX, centreY, heightOf, overlapX, union, widthOf } from '../geometry';
+import { type Box, centreX, centreY, heightOf, overlapX, union } from '../geometry';
 import { cheapest, median } from '../statistics';
 import { describesFigures, isText, namesLine, type Text, type Token } from '../text/token';
+import { findColumns } from './find-columns';
 import { findRows, type Row } from './find-rows';
 
 export interface Table {
@@ -84,33 +85,6 @@ function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]):
 function isCaption(text: Text, row: Row, stack: readonly Row[]): boolean {
   const startOf = (each: Row): number => (!row.head && each.head?.subject ? each.box : extentOf(each)).left;
   return text.box.right > Math.min(...[row, ...stack].map(startOf));
-}
-
-/** A column is a stretch that many rows fill, so one figure that bridges two columns does not join them. */
-function findColumns(rows: readonly Row[]): Box[] {
-  const boxes = rows.flatMap((row) =>
-    row.figures.map(({ figure, keys }) => union([figure, ...keys].map(({ box }) => box))),
-  );
-  const coreOf = (box: Box): Box => {
-    const margin = Math.min(0.2 * heightOf(box), 0.3 * widthOf(box));
-    return { ...box, left: box.left + margin, right: box.right - margin };
-  };
-  const cores = boxes.map(coreOf);
-  const bridges = (box: Box): boolean => {
-    const under = cores.filter((other) => overlapX(box, other) > 0);
-    const split = under.filter((a) =>
-      under.some((b) => b.left > a.right && Math.abs(centreY(a) - centreY(b)) < heightOf(a) / 2),
-    );
-    return split.length > Math.max(1, rows.length / 2);
-  };
-  const columns: Box[] = [];
-  for (const box of cores.filter((core) => !bridges(core)).sort((a, b) => a.left - b.left)) {
-    const last = columns.at(-1);
-    if (last && overlapX(last, box) > 0) columns[columns.length - 1] = union([last, box]);
-    else columns.push(box);
-  }
-  // Among many rows, a figure alone in its column is a speck or a piece of a name.
-  return columns.filter((column) => rows.length < 6 || cores.filter((core) => overlapX(core, column) > 0).length > 1);
 }
 
 function textsBeside(rows: readonly Row[], others: readonly Row[], loose: readonly Text[], size: number): Text[] {

@@ -1,4 +1,5 @@
 import { centreY } from '../geometry';
+import { cheapest } from '../statistics';
 import { namesLine, type Text } from '../text/token';
 import type { Table } from './find-tables';
 
@@ -8,10 +9,15 @@ export interface Tier {
 }
 
 /** Where each subject has two figures stacked in a cell, says whose each row is. Otherwise it is empty. */
-export function findTiers({ rows, beside, size }: Table): Map<number, Tier> {
+export function findTiers({ rows, beside }: Table): Map<number, Tier> {
   const innermost = Math.max(...beside.filter(namesLine).map(({ box }) => box.left));
   const labels = beside.filter((text) => namesLine(text) && text.box.right > innermost);
-  const uppers = labels.map(({ box }) => rows.findLastIndex((row) => centreY(row.box) < centreY(box) + 0.2 * size));
+  const levels = rows.map(({ box }) => centreY(box));
+  // Every label stands as far under its upper row as the first one does.
+  const drop = Math.min(...labels.map(({ box }) => centreY(box))) - (levels[0] ?? 0);
+  const uppers = labels.map(({ box }) =>
+    cheapest(levels.keys(), (at) => Math.abs(centreY(box) - drop - (levels[at] ?? 0))),
+  );
   const tiers = new Map<number, Tier>();
   for (const [at, label] of labels.entries()) {
     const upper = uppers[at] ?? -1;

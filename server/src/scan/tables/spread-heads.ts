@@ -65,6 +65,8 @@ function costOfSpan(head: Stretch, span: readonly Slot[]): number {
   return Math.min(offMiddle, offStart) + REPEATED * (names.length - new Set(names).size);
 }
 
-function nameOf({ header, text }: Text): string {
-  return header.roles.length > 0 && header.roles[0] !== 'other' ? `${header.roles[0]}${header.distance}` : text;
+/** Equal for two readings of one header. 校内 and 県内 are equally far, so only their text tells them apart. */
+function nameOf({ header: { roles, distance, aside }, text }: Text): string {
+  const known = roles.length > 0 ? roles[0] !== 'other' : distance < 0 || (distance > 0 && aside);
+  return known ? `${roles[0]}${distance}` : text;
 }

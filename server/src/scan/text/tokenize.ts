@@ -17,7 +17,10 @@ const NAME = [
   String.raw`\d(?:-\d)?(?=[文理]系)|\d+ ?(?=[年月日回組番問間型限時]|教科|科目?(?! ?[\d平])|学期|段階評)`,
   String.raw`(?:Test|Mock|Exam|Term|Round|Q|問) ?\d\b`,
 ].join('|');
+/** The readers drop most spaces, but 84/10061.0 and 8461.0 can only be a score and a figure with one decimal. */
+const BEFORE_DECIMAL = String.raw`(?:\d+ ?/ ?(?:1000|[1-9]00|[12]?50)|\d+\.\d|\d{2,3})(?=\d\d\.\d(?!\d{1,2}(?![\d.])))`;
 const FIGURE = [
+  BEFORE_DECIMAL,
   `${NUMBER} ?点? ?(?:.点|点.)? ?中 ?${NUMBER}`,
   `(?:${NUMBER}|[-欠])[点.]? ?/[. ]{0,2}${NUMBER}`,
   String.raw`(?:/ ?|[+▲▼△¥$]|-(?=\d))?${NUMBER}`,
