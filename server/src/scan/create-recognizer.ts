@@ -95,6 +95,8 @@ function startProcess(modelsDir: string | undefined): ChildProcess {
     extension === '.ts' ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href] : [];
   return fork(new URL(`./recognizer-process${extension}`, import.meta.url), modelsDir ? [modelsDir] : [], {
     execArgv: loader,
+    // Left alone, glibc keeps a pool for each thread and holds on to freed images, which costs 100 MB.
+    env: { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: String(2 ** 21), ...process.env },
     serialization: 'advanced',
     // The libraries print what they fail on, and nothing of a photo may reach a log.
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],

@@ -8,8 +8,8 @@ import type { Reading } from './values/vote';
 /** Margins, in heights of the line, and widths that differ enough to make different mistakes. */
 const LOOKS = [
   { x: 0.12, y: 0.08, stretch: 1.35 },
-  { x: 0, y: -0.06, stretch: 1 },
-  { x: 0.05, y: 0, stretch: 1.7 },
+  { x: 0, y: -0.06, stretch: 1, soft: true },
+  { x: 0.05, y: 0, stretch: 1.7, soft: true },
 ];
 const DIGITS = '0123456789./';
 const LETTERS = 'SABCDEFG123Ilsc+-';
@@ -21,7 +21,7 @@ export async function lookAgain(entries: readonly Entry[], read: WordReader): Pr
   for (const source of entries.flatMap(({ sources }) => FIELDS.flatMap((field) => sources[field] ?? [])))
     if (!isNotSat(source)) cells.set(source.box, { source, readings: source.figure ? [source.figure] : [] });
 
-  for (const { x, y, stretch } of LOOKS) {
+  for (const { x, y, stretch, soft } of LOOKS) {
     const open = [...cells.values()].filter(({ readings }) => !settled(readings));
     const words = await read(
       open.map(({ source }) => ({
@@ -29,6 +29,7 @@ export async function lookAgain(entries: readonly Entry[], read: WordReader): Pr
         stretch,
         only: lettersOf(source, lettered),
       })),
+      soft,
     );
     for (const [at, { letters }] of words.entries())
       open[at]?.readings.push({ text: textOf(letters), chance: chanceOf(letters) });

@@ -1,5 +1,5 @@
 import type { Mapping } from './geometry';
-import type { GrayImage } from './image/gray-image';
+import { type GrayImage, soften } from './image/gray-image';
 import type { JapaneseReader } from './ocr/japanese-reader';
 import type { PaddleModels } from './ocr/paddle-models';
 import { type Crop, textReader } from './ocr/read-text';
@@ -13,7 +13,8 @@ export interface Readers {
   readonly japanese: JapaneseReader;
 }
 
-export type WordReader = (crops: readonly Omit<Crop, 'toImage'>[]) => Promise<Word[]>;
+/** A `soft` look is at a softened photo. */
+export type WordReader = (crops: readonly Omit<Crop, 'toImage'>[], soft?: boolean) => Promise<Word[]>;
 
 /** Reads crops of the flattened page with PP-OCRv4, and their kana and doubtful letters with Tesseract too. */
 export function wordReader(
@@ -22,11 +23,11 @@ export function wordReader(
   toImage: Mapping,
   spell: SubjectSpeller,
 ): WordReader {
-  const reread = async (stretch: Word): Promise<Word> =>
-    needsSecondReader(stretch, spell) ? mergeReadings(stretch, await japanese(photo, toImage, stretch.box)) : stretch;
-
-  return (crops) => {
-    const words = textReader(paddle, photo)(crops.map((crop) => ({ ...crop, toImage })));
+  return (crops, soft) => {
+    const image = soft && crops.length > 0 ? soften(photo) : photo;
+    const reread = async (stretch: Word): Promise<Word> =>
+      needsSecondReader(stretch, spell) ? mergeReadings(stretch, await japanese(image, toImage, stretch.box)) : stretch;
+    const words = textReader(paddle, image)(crops.map((crop) => ({ ...crop, toImage })));
     return Promise.all(
       words.map(async (reading, at) => {
         const word = await reading;

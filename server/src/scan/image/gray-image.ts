@@ -45,6 +45,17 @@ export function cut(image: GrayImage, toImage: Mapping, box: Box, width: number,
   return { width, height, pixels };
 }
 
+/** Averages each pixel with those round it, which takes the grain out of a dim photo and some edge off a sharp one. */
+export function soften(image: GrayImage): GrayImage {
+  const along = (from: Uint8Array, step: number): Uint8Array => {
+    const to = from.slice();
+    for (let at = step; at < to.length - step; at++)
+      to[at] = ((from[at - step] ?? 0) + 2 * (from[at] ?? 0) + (from[at + step] ?? 0) + 2) >> 2;
+    return to;
+  };
+  return { ...image, pixels: along(along(image.pixels, 1), image.width) };
+}
+
 function reshaded(image: GrayImage, shadeFor: (shade: number) => number): GrayImage {
   const shades = new Uint8Array(256).map((_, shade) => Math.min(255, Math.max(0, shadeFor(shade))));
   const pixels = new Uint8Array(image.pixels.length);

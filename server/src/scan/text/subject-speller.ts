@@ -29,7 +29,13 @@ const OWN_SUBJECT_LEAD = 0.45;
 export function subjectSpeller(subjects: readonly string[]): SubjectSpeller {
   const own = new Set(subjects.map(meaningOfLabel));
   const entries = [...new Set([...KNOWN_LABELS, ...TOTALS, ...subjects])]
-    .map((name) => ({ name, meaning: meaningOfLabel(name), shape: shapeOfName(name) }))
+    .map((name) => ({
+      name,
+      meaning: meaningOfLabel(name),
+      shape: shapeOfName(name),
+      short: /^[ -~Ⅰ-Ⅲ]{1,3}$/.test(name),
+    }))
+    .map((entry) => ({ ...entry, tolerance: toleranceFor(entry.shape) }))
     .filter(({ shape }) => shape.length > 1 || /[^ -~Ⅰ-Ⅲ]/.test(shape.join()));
   const meanings = new Set(entries.map(({ meaning }) => meaning));
 
@@ -40,10 +46,10 @@ export function subjectSpeller(subjects: readonly string[]): SubjectSpeller {
     const seen = shapeOf(letters);
     // Stray strokes come near to any short Latin name, such as IA.
     const japanese = /[^ -~Ⅰ-Ⅲ]/.test(textOf(seen));
-    const fits = entries
-      .filter(({ name }) => !japanese || !/^[ -~Ⅰ-Ⅲ]{1,3}$/.test(name))
-      .map((entry) => ({ ...entry, cost: costOfMisreading(seen, entry.shape) }))
-      .filter(({ shape, cost }) => cost <= toleranceFor(shape));
+    const fits = entries.flatMap((entry) => {
+      const cost = japanese && entry.short ? Number.POSITIVE_INFINITY : costOfMisreading(seen, entry.shape);
+      return cost <= entry.tolerance ? [{ ...entry, cost }] : [];
+    });
     const best = cheapest(fits, ({ cost, meaning }) => cost - (own.has(meaning) ? OWN_SUBJECT_LEAD : 0));
 
     const meant = meaningOfLabel(asRead);
@@ -53,7 +59,7 @@ export function subjectSpeller(subjects: readonly string[]): SubjectSpeller {
     const contested = fits.some(
       ({ cost, meaning }) => meaning !== best.meaning && cost < best.cost + (own.has(meaning) ? 0.2 : -0.05),
     );
-    const sure = !contested && best.cost <= 0.75 * toleranceFor(best.shape);
+    const sure = !contested && best.cost <= 0.75 * best.tolerance;
     return { name: best.name, cost: best.cost, own: own.has(best.meaning), sure };
   };
 }
