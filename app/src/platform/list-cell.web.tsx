@@ -8,9 +8,14 @@ import { type CellRendererProps, type LayoutChangeEvent, View } from 'react-nati
 export function ListCell<T>({ style, children, onLayout, onFocusCapture }: CellRendererProps<T>): ReactElement {
   const cell = useRef<View>(null);
   useEffect(() => {
-    cell.current?.measure((x, y, width, height) =>
-      onLayout?.({ nativeEvent: { layout: { x, y, width, height } } } as LayoutChangeEvent),
-    );
+    // Not `measure`, which walks up to the root of the page twice for each row.
+    const timer = setTimeout(() => {
+      const element = cell.current as unknown as HTMLElement | null;
+      if (!element?.offsetParent) return;
+      const { offsetLeft: x, offsetTop: y, offsetWidth: width, offsetHeight: height } = element;
+      onLayout?.({ nativeEvent: { layout: { x, y, width, height } } } as LayoutChangeEvent);
+    });
+    return () => clearTimeout(timer);
   });
   return (
     <View ref={cell} style={style} onLayout={onLayout} {...{ onFocusCapture }}>

@@ -8,7 +8,15 @@ export function derivedId(type: string, ...parts: readonly string[]): string {
   return v5(JSON.stringify([type, ...parts]), NAMESPACE);
 }
 
-export const paperSubjectId = (paper: string): string => derivedId('subject', paper);
+const paperIds = new Map<string, string>();
+
+/** Remembered, since the table editor asks for the whole catalog at each keystroke. */
+export function paperSubjectId(paper: string): string {
+  const id = paperIds.get(paper) ?? derivedId('subject', paper);
+  paperIds.set(paper, id);
+  return id;
+}
+
 export const scoreId = (resultId: string, subjectId: string): string => derivedId('score', resultId, subjectId);
 export const weightTableId = (universityId: string, stage: string): string =>
   derivedId('weightTable', universityId, stage);
