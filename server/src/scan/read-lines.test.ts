@@ -126,6 +126,13 @@ describe('one result in many layouts', () => {
       WHOLE.map((line) => `${line} ?`),
     ],
     [
+      'English lines whose spaces were not read',
+      `Japanese:142/200,deviation58.4,gradeB
+       MathIA:76/100,deviation63.2,gradeA
+       Physics:55/100,dev1ation48.9,gradeD`,
+      WHOLE,
+    ],
+    [
       "a university's converted scores before the papers' own",
       `北西大学 換算得点
        科目 | 得点

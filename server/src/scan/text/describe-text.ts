@@ -13,7 +13,8 @@ const LEAD_IN =
 const LEAD_OUT = / ?\(?第 ?[12](?:解答)?(?:科目)?\)?$|は$/;
 /** The dots that lead from a name to its figures, as they get read. */
 const LEADER = /(?<=..)(?:[ー一二・.-]{2}|(?<=グ)[ー一二]).*$/;
-const TITLE = /成績[表票]|通知[書表]|実施|\d年\d+月\d+日|(?=.{7}).*(?:模試|模擬|考査|テスト|試験)/;
+const TITLE =
+  /成績[表票]|通知[書表]|実施|\d年\d+月\d+日|(?=.{7}).*(?:模試|模擬|考査|テスト|試験)|(?=.{12}).*(?:Mock|Exam|Report)(?!.*(?:[Ss]core|[Mm]arks)$)/;
 const LONGEST_LABEL = 40;
 
 /** Says what a stretch of text is: a subject, a total, headers, or several of these in a row. */

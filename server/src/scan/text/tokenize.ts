@@ -12,7 +12,7 @@ const NAME = [
   String.raw`情報1(?=100|(?!00)\d\d)`,
   String.raw`(?:数学?|Math[a-z]*|情報|表現|コミュ(?:ニケーション)?|Information|[史理](?=[AB]))(?:[ ・,.]{0,2}(?:[Ⅰ-ⅢIl|]|[ABC](?![\d判a-z])|数学|(?<![ABC] ?)(?:11?1?|[23])(?![\d/点]|\.\d)))+`,
   String.raw`[Ⅰ-ⅢIl12]+[ ・,]?[AB][ ・,]?C?(?![a-z\d])`,
-  String.raw`第 ?\d`,
+  String.raw`第 ?\d|(?<=[a-z])[01](?=[a-z]{2})`,
   String.raw`\d{4}[/.-]\d\d?[/.-]\d\d?|\d+:\d\d`,
   String.raw`\d(?:-\d)?(?=[文理]系)|\d+ ?(?=[年月日回組番問間型限時]|教科|科目?(?! ?[\d平])|学期|段階評)`,
   String.raw`(?:Test|Mock|Exam|Term|Round|Q|問) ?\d\b`,
@@ -24,7 +24,7 @@ const FIGURE = [
   `${NUMBER} ?点? ?(?:.点|点.)? ?中 ?${NUMBER}`,
   `(?:${NUMBER}|[-欠])[点.]? ?/[. ]{0,2}${NUMBER}`,
   String.raw`(?:/ ?|[+▲▼△¥$]|-(?=\d))?${NUMBER}`,
-  String.raw`(?<![A-Za-z・,+-])[SA-Gsc](?:[1-3Il+-])?(?![A-Za-z\d-]|ス|コ)`,
+  String.raw`(?:(?<![A-Za-z・,+-])[SA-Gsc]|(?<=[a-z]{3}|\d,|GTZ)[SA-G])(?:[1-3Il+-])?(?![A-Za-z\d-]|ス|コ)`,
   String.raw`(?<!\S)(?:[-ー一*]+|欠席?(?! ?[課時日])|未受験?|absent|Absent)(?!\S)`,
 ].join('|');
 const UNITS: readonly (readonly [string, Figure['unit']])[] = [
