@@ -147,6 +147,20 @@ describe('one result in many layouts', () => {
       RAW_ONLY,
     ],
     [
+      'a header missing under the name of an exam',
+      `| 1学期 | < | 2学期 | < | <
+       科目 | 中間 | 期末 | 得点 | 平均 |
+       国語 | 101 | 120 | 142 | 110.5 | 3
+       数学ⅠA | 48 | 61 | 76 | 51.0 | 0
+       物理 | 39 | 70 | 55 | 57.3 | 1`,
+      RAW_ONLY,
+    ],
+    [
+      'ranks under a misread header',
+      '| 国語 | 数学ⅠA | 物理\n得点 | 142 | 76 | 55\n学年組位 | 96/155 | 68/235 | 11/230',
+      RAW_ONLY,
+    ],
+    [
       'a legend for two tiers',
       `上段：前回　下段：今回
        科目 | 得点

@@ -31,16 +31,13 @@ export function assignRoles(cells: readonly Cell[]): Fact[] {
     const headers = cell.heads.filter((head) => !ofSecond || head !== second).map(({ header }) => header);
     const orders = headers.flatMap(({ sitting }) => sitting ?? []);
     const question = cell.heads.slice(0, 1).some((head) => head.header.aside && !describesFigures(head));
-    // A sum may add class work to the exam, so any other score comes first.
-    const summed = cell.heads.some(({ total }) => total);
+    // A sum may add class work to the exam, and 本人 may span anything, so a plainly headed score comes first.
+    const vague =
+      cell.heads.some(({ total }) => total) || (first && LONE_SCORE_WORDS.test(first.text)) || (!told && isNamed(cell));
     return {
       ...cell,
       ...(told ? { roles: told, guessed: false } : guessRoles(cell, alike)),
-      distance:
-        sum(headers.map(({ distance }) => distance)) +
-        (question ? FOREIGN : 0) +
-        (summed ? 0.3 : 0) +
-        (!told && isNamed(cell) ? 0.3 : 0),
+      distance: sum(headers.map(({ distance }) => distance)) + (question ? FOREIGN : 0) + (vague ? 0.3 : 0),
       sitting: sittings.size > 1 && orders.length > 0 ? orders.reduce((a, b) => a + b) : undefined,
     };
   });
@@ -59,6 +56,7 @@ function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefi
     .toSorted((a, b) => vague(a) - vague(b))
     .flatMap(({ header }) => header.roles)
     .filter((role) => suits(role, cell, alike));
+  if (figure?.unit === 'points' && (figure.text.includes('中') || endsInFullMarks(figure.text))) return ['raw', 'full'];
   if (figure?.unit && figure.unit !== 'points' && !figure.text.includes('/') && first !== 'other') return [figure.unit];
   if (figure?.text.startsWith('/')) return [first === 'other' || first === 'deviation' ? first : 'full'];
   if (first === 'raw' || first === 'deviation') {
@@ -69,8 +67,7 @@ function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefi
   const paired = PAIR.test(figure?.text ?? '') || (!figure?.unit && most(alike, (text) => PAIR.test(text)));
   if (first === 'raw' && (paired || (rest[0] === 'full' && most(alike, (text) => text.length > 3))))
     return ['raw', rest[0] === 'other' && !most(alike, endsInFullMarks) ? 'other' : 'full'];
-  if (first === 'full' && paired)
-    return rest[0] === 'raw' && !most(alike, endsInFullMarks) ? ['full', 'raw'] : ['raw', 'full'];
+  if (first === 'full' && paired) return most(alike, startsWithLarger) ? ['full', 'raw'] : ['raw', 'full'];
   if (first === 'deviation' && paired) return ['deviation', 'other'];
   return first && [first];
 }
@@ -83,6 +80,7 @@ function suits(role: Role, { figure }: Cell, alike: readonly Cell[]): boolean {
   return role !== 'grade' || !belied(/^\/? ?\d\d[.,]?\d|\d\d ?\/ ?\d\d/);
 }
 
+const startsWithLarger = (text: string): boolean => Number(PAIR.exec(text)?.[1]) > Number(PAIR.exec(text)?.[2]);
 const endsInFullMarks = (text: string): boolean => isFullMarks(Number(PAIR.exec(text)?.[2]));
 
 /** A header that was read well and is not known most likely names something that is not wanted. */

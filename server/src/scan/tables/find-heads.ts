@@ -30,7 +30,11 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
     const first = open.length === slots.length;
     if (first && !level.some(isUnderstood) && heads.some(isUnderstood) && level.length < 2) continue;
     const { steps } = align(level, open, {
-      pair: (text, slot) => costOfHeading(text.box, slot.box, columns) / size,
+      // Over other headers, 全国 or 2学期 spans columns, even where one of them lacks its own header.
+      pair: (text, slot) =>
+        !first && describesFigures(text) && text.header.roles.length === 0
+          ? Number.POSITIVE_INFINITY
+          : costOfHeading(text.box, slot.box, columns) / size,
       onlyFirst: (text) => (level.some((other) => touches(text, other)) ? 0.2 : first && isUnderstood(text) ? 5 : 2.5),
       onlySecond: () => 0.8,
     });

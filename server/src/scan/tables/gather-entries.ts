@@ -46,7 +46,11 @@ export function gatherEntries(all: readonly Fact[]): Entry[] {
     const label = group[0]?.label;
     if (!label) return [];
     const sources: Partial<Record<Field, Source>> = {};
-    for (const field of FIELDS) sources[field] = bestSource(group, field);
+    for (const field of FIELDS) {
+      // Another pair than the score's, such as a rank under a misread header, says nothing of its full marks.
+      const fits = ({ roles, box }: Fact): boolean => field !== 'full' || roles.length < 2 || box === sources.raw?.box;
+      sources[field] = bestSource(group.filter(fits), field);
+    }
     const printedFull =
       label.full ?? group.find(({ roles }) => roles[0] === 'raw')?.heads.find((head) => head.full)?.full;
     if (printedFull) sources.full ??= { box: printedFull.box, figure: printedFull, roles: ['full'], distance: 0 };

@@ -33,7 +33,7 @@ const WORDS: readonly (readonly [HeaderMeaning, string])[] = [
   [
     { role: 'other' },
     '順位 席次 人数 者数 標準偏差 単位 欠課 欠席 出席 時数 時間 時限 問題数 正答数 正解数 設問数 番号 コード 増減 前回比 前回差 得点差 点差 ' +
-      'との差 z得点 観点 備考 コメント 講評 アドバイス 教室 価格 金額 単価 数量 rank ranking position percentile candidates students standarddeviation stddev sd ' +
+      'との差 z得点 観点 備考 分布 コメント 講評 アドバイス 教室 価格 金額 単価 数量 rank ranking position percentile candidates students standarddeviation stddev sd ' +
       'credits change diff difference time room price qty no',
   ],
   [

@@ -77,11 +77,13 @@ export function respellHeader(letters: readonly Letter[]): { letters: Letter[]; 
 
 /** In a title or a sentence, a word such as レベル or 時間 heads nothing. */
 const LEAST_COVER = 0.35;
+const MOST_UNKNOWN = 7;
 
 export function readHeader(letters: readonly Letter[]): Header {
   const text = textOf(letters);
   const words = findHeaderWords(letters);
-  const covered = sum(words.map(({ from, to }) => to - from)) >= LEAST_COVER * text.length;
+  const covered =
+    sum(words.map(({ from, to }) => to - from)) >= Math.max(LEAST_COVER * text.length, text.length - MOST_UNKNOWN);
   const meanings = words.map((word) => word.meaning).filter((meaning) => covered || meaning.aside);
   const roles = [...new Set(meanings.flatMap((meaning) => meaning.role ?? []))];
   // In 平均得点 and Max Score the word for a score only carries the other word.
