@@ -30,7 +30,9 @@ export function assignRoles(cells: readonly Cell[]): Fact[] {
     const ofSecond = told?.[1] === 'other' && first && second && overlapY(first.box, second.box) > 0;
     const headers = cell.heads.filter((head) => !ofSecond || head !== second).map(({ header }) => header);
     const orders = headers.flatMap(({ sitting }) => sitting ?? []);
-    const question = cell.heads.slice(0, 1).some((head) => head.header.aside && !describesFigures(head));
+    const question = cell.heads.some((head, at) =>
+      at === 0 ? head.header.aside && !describesFigures(head) : /[設大][問間]/.test(head.text),
+    );
     // A sum may add class work to the exam, and 本人 may span anything, so a plainly headed score comes first.
     const vague =
       cell.heads.some(({ total }) => total) || (first && LONE_SCORE_WORDS.test(first.text)) || (!told && isNamed(cell));

@@ -55,7 +55,8 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
             entries,
             scored: subjects.filter(({ sources }) => sources.raw?.figure).length,
             aside:
-              captions.some(({ header }) => header.aside) || titles.some(({ text }) => /換算|傾斜|目標/.test(text)),
+              captions.some(({ header }) => header.aside) ||
+              titles.some(({ text }) => text.length > 4 && /換算|傾斜|目標/.test(text)),
             round: rounds.length > 0 ? Math.max(...rounds) : undefined,
           },
         ];

@@ -25,6 +25,7 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
 
   const touches = (a: Text, b: Text): boolean => a !== b && !namesLine(a) && overlapX(a.box, b.box) > -0.7 * size;
 
+  let lowest: readonly Text[] = [];
   for (const level of levelsOf(heads, size).slice(0, MOST_LEVELS)) {
     const open = slots.filter((slot) => slot.heads.length === 0);
     const first = open.length === slots.length;
@@ -40,6 +41,11 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
     });
     const placed = steps.flatMap(([text, slot]) => (text && slot ? [{ text, slot }] : []));
     for (const { text, slot } of placed) slot.heads.push(text);
+
+    if (first) lowest = placed.map(({ text }) => text);
+    // A header that stands between two rows of headers fills both, so the upper row does not span it.
+    const reachesUp = ([own]: readonly Text[]): boolean =>
+      own !== undefined && !lowest.includes(own) && level.every(({ box }) => centreY(own.box) - centreY(box) < size);
 
     const spanning: Text[] = [];
     for (const text of level.filter((each) => !placed.some((pair) => pair.text === each))) {
@@ -57,7 +63,7 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
           from: left / size,
           to: right / size,
           heads: slot.heads,
-          closed: placed.some((pair) => pair.slot === slot),
+          closed: placed.some((pair) => pair.slot === slot) || reachesUp(slot.heads),
         };
       }),
     );

@@ -76,7 +76,16 @@ function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]):
         ? overlapX(text.box, whole) > 0 && (!namesLine(text) || isCaption(text, row, stack))
         : (namesLine(text) || describesFigures(text)) && overlapX(text.box, partable) > 0),
   );
-  if (parted || gap > WIDEST_ROW_GAP * heightOf(row.box) || (shared <= 0 && !headsAligned))
+  // A table beside this one has its names where this one has figures.
+  const amid = (a?: Row, b?: Row): boolean =>
+    a?.head !== undefined && b?.head !== undefined && a.head.box.left > b.box.left;
+  if (
+    parted ||
+    amid(row, stack[0]) ||
+    amid(stack[0], row) ||
+    gap > WIDEST_ROW_GAP * heightOf(row.box) ||
+    (shared <= 0 && !headsAligned)
+  )
     return Number.POSITIVE_INFINITY;
   return gap - shared / 10;
 }

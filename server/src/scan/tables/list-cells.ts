@@ -24,7 +24,10 @@ export function listCells(table: Table, labels: readonly Text[]): Cell[] {
   const tiers = findTiers(table);
   const ofRows = withSubjectSums(withoutNotes(rowHeads(table)));
   const subjectsIn = (heads: typeof ofRows): number => heads.filter((each) => each.some((text) => text.subject)).length;
-  const across = subjectsIn(ofColumns) > Math.max(1, subjectsIn(ofRows));
+  // Where figures carry their own words, the names over them head blocks and not columns.
+  const figures = table.rows.flatMap((row) => row.figures);
+  const keyed = figures.filter(({ keys }) => keys.length > 0).length > 0.3 * figures.length;
+  const across = !keyed && subjectsIn(ofColumns) > Math.max(1, subjectsIn(ofRows));
   const ruled = across || ofColumns.some((heads) => heads.some(describesFigures)) || isAligned(table);
   const listed = subjectsIn(ofRows) > table.rows.length / 2;
 

@@ -53,7 +53,12 @@ function endOfMatch(letters: readonly Letter[], from: number, word: string): num
     if (letter.text.toLowerCase() === wanted || (letter.others?.[wanted] ?? 0) > 0.05) continue;
     // The last letter of 得点率 and 前回比 is all that tells them from 得点 and 前回.
     const telling = !latin && at - from === word.length && !/[値ルク]$/.test(word);
-    if (slips-- === 0 || telling || (letter.chance > 0.9 && !/[01l]/.test(letter.text)) || /[\s/()]/.test(letter.text))
+    if (
+      slips-- === 0 ||
+      telling ||
+      (letter.chance > 0.9 && (latin ? !/[01l]/.test(letter.text) : word.length < 4)) ||
+      /[\s/()]/.test(letter.text)
+    )
       return undefined;
   }
   return latin && /[a-z]/.test(letters[at]?.text ?? '') ? undefined : at;
