@@ -14,7 +14,7 @@ export const renamed = (option: Option, rename: (subjectId: string) => string): 
   optionOf(Object.entries(option).map(([id, weight]) => [rename(id), weight]));
 
 /** Catalog papers counted together, by weight. */
-export const blend = (weights: Readonly<Record<string, number>>): Option =>
+const blend = (weights: Readonly<Record<string, number>>): Option =>
   Object.fromEntries(Object.entries(weights).map(([paper, weight]) => [paperSubjectId(paper), weight]));
 
 export const oneOf = (...papers: readonly string[]): Option[] => papers.map((paper) => blend({ [paper]: 1 }));

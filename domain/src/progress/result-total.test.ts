@@ -3,8 +3,9 @@ import Fraction from 'fraction.js';
 import { expect, test } from 'vitest';
 import { withRecords } from '../records/library';
 import { allResults } from '../records/select';
-import { percentOf, resultTotal } from './result-total';
-import { exam, libraryOf } from './testing/library-of';
+import { percentOf } from '../scoring/exact';
+import { resultTotal } from './result-total';
+import { exam, libraryOf, subject } from './testing/library-of';
 
 function totalOf(scores: Parameters<typeof exam>[1]) {
   const library = libraryOf(exam('2026-05-01', scores));
@@ -31,6 +32,13 @@ test('国語 and its parts never both count', () => {
   expect(totalOf({ japanese: 150, ...parts })).toEqual(once);
   expect(totalOf({ japanese: {}, ...parts })).toEqual(once);
   expect(totalOf({ modernJapanese: 55 })).toEqual({ raw: 55, fullMarks: 110, percent: 50, papers: 1 });
+});
+
+test('of two subjects linked to one paper, only the better counts', () => {
+  const twin = subject('物理Ⅱ');
+  const linked = { ...twin, data: { ...twin.data, paper: 'physics' } };
+  const library = withRecords(libraryOf(exam('2026-05-01', { physics: 70, 物理Ⅱ: 90 })), [linked]);
+  expect(resultTotal(library, allResults(library)[0]!)).toEqual({ raw: 90, fullMarks: 100, percent: 90, papers: 1 });
 });
 
 test('decimals add exactly', () => {

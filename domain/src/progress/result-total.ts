@@ -3,6 +3,7 @@ import type { Library } from '../records/library';
 import { memoizeByObject } from '../records/memoize';
 import type { ScoreData } from '../records/result';
 import { type Result, type Score, type Subject, scoresOf, subjectsById } from '../records/select';
+import { percentOf } from '../scoring/exact';
 
 type Subjects = ReadonlyMap<string, Subject>;
 
@@ -21,12 +22,6 @@ export type MarkedScore = ScoreData & { readonly raw: number };
 const MILLIONTHS = 1_000_000;
 const inMillionths = (value: number): number => Math.round(value * MILLIONTHS);
 
-/** Rounded half up to one place. */
-export function percentOf(raw: number, fullMarks: number): number {
-  const whole = inMillionths(fullMarks);
-  return Math.floor((inMillionths(raw) * 2000 + whole) / (2 * whole)) / 10;
-}
-
 export const isMarked = (score: ScoreData | undefined): score is MarkedScore =>
   score !== undefined && score.raw !== null && !score.notSat;
 
@@ -34,13 +29,16 @@ export const isMarked = (score: ScoreData | undefined): score is MarkedScore =>
 export function totalOfScores(subjects: Subjects, scores: Iterable<ScoreData>): ResultTotal | null {
   const marked = [...scores]
     .filter((score): score is MarkedScore => isMarked(score) && subjects.has(score.subjectId))
-    .map((score) => ({ score, paper: paperById(subjects.get(score.subjectId)?.data.paper) }));
+    .map((score) => ({ score, paper: paperById(subjects.get(score.subjectId)?.data.paper) }))
+    .sort((a, b) => b.score.raw / b.score.fullMarks - a.score.raw / a.score.fullMarks);
 
   let millionths = 0;
   let fullMarks = 0;
   const papers = new Set<string>();
   for (const { score, paper } of marked) {
     if (paper?.partOf && marked.some((other) => other.paper?.id === paper.partOf)) continue;
+    // Of two subjects linked to one paper the better stands, as it does in a university's total.
+    if (paper && marked.find((other) => other.paper === paper)?.score !== score) continue;
     millionths += inMillionths(score.raw);
     fullMarks += score.fullMarks;
     papers.add(paper?.partOf ?? score.subjectId);

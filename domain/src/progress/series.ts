@@ -1,8 +1,9 @@
 import { PAPERS, paperById } from '../catalog/papers';
 import type { Library } from '../records/library';
 import { allSubjects, type Result, type Subject, scoresOf, subjectsById } from '../records/select';
+import { percentOf } from '../scoring/exact';
 import { cohortOf, examTypeOf, type Measure, type ShownExamType } from './analysis-filter';
-import { isMarked, percentOf, resultTotal, totalOfScores } from './result-total';
+import { isMarked, resultTotal, totalOfScores } from './result-total';
 
 export interface SeriesPoint {
   readonly result: Result;

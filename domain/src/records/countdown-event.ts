@@ -11,4 +11,3 @@ export const countdownEventSchema = z.object({
   at: z.iso.datetime({ offset: true }),
   kind: openEnumField,
 });
-export type CountdownEventData = z.infer<typeof countdownEventSchema>;

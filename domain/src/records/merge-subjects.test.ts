@@ -70,3 +70,14 @@ test('only children of a live parent use a subject', () => {
     false,
   );
 });
+
+test('a deleted result keeps its first-answered paper through a merge, and stays deleted', () => {
+  const { data } = twins.result.get(RESULT);
+  const ordered = written(twins, [put('result', RESULT, { ...data, firstAnswered: [TYPED] })]);
+  const deleted = written(ordered, [remove('result', RESULT)]);
+  const merged = mergeSubjects(deleted, twinSubjects(deleted)[0]).reduce(
+    (now, change) => written(now, [change]),
+    deleted,
+  );
+  expect(merged.result.get(RESULT)).toMatchObject({ deleted: true, data: { firstAnswered: [PHYSICS] } });
+});

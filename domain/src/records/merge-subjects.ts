@@ -2,7 +2,7 @@ import { type Change, put, remove } from './change';
 import { paperSubjectId, scoreId } from './ids';
 import type { Library } from './library';
 import type { ScoreData } from './result';
-import { allSubjects, liveRecord, liveRecords, type Subject, scoresOf, type WeightTable } from './select';
+import { allSubjects, liveRecord, liveRecords, type Subject, scoresOf, tableNames } from './select';
 import { nameKey } from './typed-text';
 
 export interface Twins {
@@ -26,9 +26,6 @@ export function twinSubjects(library: Library): Twins[] {
   return twins;
 }
 
-const names = ({ data }: WeightTable, subjectId: string): boolean =>
-  data.slots.some((slot) => slot.options.some((option) => subjectId in option));
-
 const content = ({ raw, fullMarks, notSat, deviation, grade, comment }: ScoreData): string =>
   JSON.stringify([raw, fullMarks, Boolean(notSat), deviation ?? null, grade || null, comment || null]);
 
@@ -39,7 +36,7 @@ export function mergeObstacle(library: Library, { kept, dropped }: Twins): strin
     return a && b && content(a.data) !== content(b.data);
   });
   const universities = liveRecords(library.weightTable)
-    .filter((table) => names(table, kept.id) && names(table, dropped.id))
+    .filter((table) => tableNames(table, kept.id) && tableNames(table, dropped.id))
     .map((table) => liveRecord(library.university, table.data.universityId));
   return (result ?? universities.find(Boolean))?.data.name;
 }
@@ -60,12 +57,13 @@ export function mergeSubjects(library: Library, { kept, dropped }: Twins): Chang
     // A deleted result that holds both keeps both, in case it is restored.
     if (!score || (deleted && scores.has(kept.id))) continue;
     changes.push(put('score', scoreId(id, kept.id), { ...score.data, subjectId: kept.id }), remove('score', score.id));
-    if (!deleted && data.firstAnswered?.includes(dropped.id)) {
+    if (data.firstAnswered?.includes(dropped.id)) {
       changes.push(put('result', id, { ...data, firstAnswered: data.firstAnswered.map(renamed) }));
+      if (deleted) changes.push(remove('result', id));
     }
   }
   for (const table of liveRecords(library.weightTable)) {
-    if (!names(table, dropped.id) || names(table, kept.id)) continue;
+    if (!tableNames(table, dropped.id) || tableNames(table, kept.id)) continue;
     const slots = table.data.slots.map((slot) => ({ ...slot, options: slot.options.map(rekeyed) }));
     changes.push(put('weightTable', table.id, { ...table.data, slots }));
   }

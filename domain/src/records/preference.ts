@@ -8,7 +8,6 @@ export const preferenceSchema = z.object({
   key: openEnumField,
   ids: z.nullish(z.array(idField)),
 });
-export type PreferenceData = z.infer<typeof preferenceSchema>;
 
 export const LABEL_MAX = 100;
 
@@ -17,4 +16,3 @@ export const labelAliasSchema = z.object({
   label: textField(1, LABEL_MAX),
   subjectId: idField,
 });
-export type LabelAliasData = z.infer<typeof labelAliasSchema>;

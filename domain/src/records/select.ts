@@ -85,17 +85,18 @@ export function tableOf(library: Library, universityId: string, stage: Stage): W
 }
 
 /** Whether a live result holds a score for the subject. */
-export function hasScores(library: Library, subjectId: string): boolean {
+function hasScores(library: Library, subjectId: string): boolean {
   return allResults(library).some((result) => scoresOf(library, result.id).has(subjectId));
 }
+
+export const tableNames = ({ data }: WeightTable, subjectId: string): boolean =>
+  data.slots.some((slot) => slot.options.some((option) => subjectId in option));
 
 /** A subject that a live score or table uses can only be archived. */
 export function isSubjectUsed(library: Library, subjectId: string): boolean {
   return (
     liveRecords(library.weightTable).some(
-      ({ data }) =>
-        liveRecord(library.university, data.universityId) &&
-        data.slots.some((slot) => slot.options.some((option) => subjectId in option)),
+      (table) => liveRecord(library.university, table.data.universityId) && tableNames(table, subjectId),
     ) || hasScores(library, subjectId)
   );
 }

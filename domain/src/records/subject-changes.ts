@@ -28,11 +28,15 @@ export function subjectForPaper(library: Library, paper: Paper, language: Langua
   return { id: paperSubjectId(paper.id), data };
 }
 
+/** Puts new subjects after the student's own, which would otherwise be sorted among them by name. */
+export const listLast = (library: Library, ids: readonly string[]): Change =>
+  putPreference('subjectOrder', [...new Set([...allSubjects(library).map((subject) => subject.id), ...ids])]);
+
 /** Puts the subjects, and lists the new ones last in the student's order. */
 export function addSubjects(library: Library, subjects: readonly NewSubject[]): Change[] {
   if (subjects.length === 0) return [];
-  const order = new Set([...allSubjects(library), ...subjects].map((subject) => subject.id));
-  return [...subjects.map(({ id, data }) => put('subject', id, data)), putPreference('subjectOrder', [...order])];
+  const ids = subjects.map(({ id }) => id);
+  return [...subjects.map(({ id, data }) => put('subject', id, data)), listLast(library, ids)];
 }
 
 export function addPapers(library: Library, paperIds: readonly string[], language: Language): Change[] {

@@ -23,6 +23,12 @@ export function subjectFormOf(subject: Subject | undefined): SubjectForm {
   return { name, category, fullMarks: String(fullMarks), secondStage: Boolean(secondStage), linked: Boolean(paper) };
 }
 
+/** The subject as it stands now, with only what was typed since `opened`, so that another device's edits survive. */
+export function withEdits(subject: Subject | undefined, opened: SubjectForm, typed: SubjectForm): SubjectForm {
+  const edits = Object.entries(typed).filter(([field, value]) => value !== opened[field as keyof SubjectForm]);
+  return { ...subjectFormOf(subject), ...Object.fromEntries(edits) };
+}
+
 export function subjectFormSchema(
   library: Library,
   subject: Subject | undefined,

@@ -58,4 +58,3 @@ export const planSchema = z.object({
   /** Subject id to the raw points that the student plans to add. */
   gains: z.record(idField, numberField(0, FULL_MARKS_MAX)),
 });
-export type PlanData = z.infer<typeof planSchema>;

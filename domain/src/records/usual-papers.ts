@@ -1,6 +1,6 @@
 import { paperById } from '../catalog/papers';
 import type { Library } from './library';
-import { activeSubjects, allResults, type Result, type Subject, scoresOf } from './select';
+import { activeSubjects, allResults, liveRecords, type Result, type Subject, scoresOf, tableNames } from './select';
 
 /** The full marks last used for a subject in this type of exam, else the subject's own. */
 export function usualFullMarks(library: Library, examType: string, subjectId: string): number {
@@ -41,10 +41,7 @@ const wasIn = (library: Library, result: Result, subject: Subject): boolean =>
 /** A typed subject that has only ever been in school tests (論理国語, 数学Ⅲ) is a course, unless a table counts it. */
 function isForCommonTest(library: Library, subject: Subject): boolean {
   if (paperById(subject.data.paper)) return true;
-  const counted = [...library.weightTable.values()].some(
-    (table) => !table.deleted && table.data.slots.some((slot) => slot.options.some((option) => subject.id in option)),
-  );
-  if (counted) return true;
+  if (liveRecords(library.weightTable).some((table) => tableNames(table, subject.id))) return true;
   const sat = allResults(library).filter((result) => wasIn(library, result, subject));
   return sat.length === 0 || sat.some((result) => result.data.examType !== 'schoolTest');
 }

@@ -30,7 +30,7 @@ const ANY_ORDER: readonly Order[] = [{ social: undefined, science: undefined }];
 const NONE: readonly never[] = [];
 
 /** Float sums closer than this are one exact value that was added up in two orders. */
-export const TIE = 1e-10;
+const TIE = 1e-10;
 
 function allows({ social, science }: Order, { needsFirst }: CompiledOption): boolean {
   return (
@@ -84,7 +84,7 @@ function fill({ slots }: SlotGroup, sheet: Sheet, order: Order, fillBlanks: bool
 }
 
 /** Whether the student sits every paper of the option. */
-export function isTaken({ terms }: CompiledOption, { marks }: Sheet): boolean {
+function isTaken({ terms }: CompiledOption, { marks }: Sheet): boolean {
   for (let at = 0; at < terms.length; at++) {
     const state = marks[(terms[at] as (typeof terms)[number]).seat]?.state;
     if (state !== 'scored' && state !== 'blank') return false;

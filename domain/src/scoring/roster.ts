@@ -31,7 +31,7 @@ export interface Roster {
 export const isBasicScience = (paper: Paper): boolean => paper.id.startsWith('basic');
 
 /** The common-test paper that a subject is, whether it was picked from the catalog or typed and linked. */
-export function paperOfSubject(subject: Subject): Paper | undefined {
+function paperOfSubject(subject: Subject): Paper | undefined {
   return subject.data.secondStage ? undefined : (paperById(subject.data.paper) ?? paperOfSubjectId(subject.id));
 }
 

@@ -20,7 +20,7 @@ function lookFrom(control: Element) {
 }
 
 /** Tabs to the control. No stop on the way may be hidden, or a control with no focus ring. */
-export async function tabTo(page: Page, control: Locator) {
+async function tabTo(page: Page, control: Locator) {
   await expect(control).toBeVisible();
   await expect(control).toBeEnabled();
   for (let presses = 0; presses < PRESSES_MAX; presses++) {

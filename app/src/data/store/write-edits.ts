@@ -12,7 +12,7 @@ export const revertTo = ({ type, id, deleted, data }: AnyRecord): Edit => ({ kin
 /** Small enough for the screen to redraw between batches, and large enough that round trips do not count. */
 const BATCH = 2000;
 
-export class InvalidRecordError extends Error {
+class InvalidRecordError extends Error {
   constructor(type: string, problem: string) {
     super(`Invalid ${type}: ${problem}`);
     this.name = 'InvalidRecordError';

@@ -7,7 +7,7 @@ import { createMemoryDatabases, type MemoryDatabases } from './memory-databases'
 
 export const STUDENT = { email: 'student@example.com', password: 'correct horse battery' };
 
-export function createMemoryStore(): KeyValueStore {
+function createMemoryStore(): KeyValueStore {
   const values = new Map<string, string>();
   return {
     get: (key) => values.get(key) ?? null,

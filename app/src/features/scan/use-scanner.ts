@@ -23,7 +23,7 @@ const WAIT_MS = SCAN_TIMEOUT_MS + 25_000;
 const SOURCES: readonly PhotoSource[] = ['camera', 'library'];
 
 function troubleOf(error: unknown): Trouble {
-  if (hasCode(error, 'offline', 'unreachable')) return 'offline';
+  if (hasCode(error, 'offline', 'unreachable', 'timeout')) return 'offline';
   if (hasCode(error, 'scan_limit')) return 'limit';
   return hasCode(error, 'scan_busy', 'unavailable') ? 'busy' : 'unreadable';
 }

@@ -3,7 +3,13 @@ import { paperSubjectId } from '@grade/domain/records/ids';
 import { isSubjectUsed, type Subject, subjectsById } from '@grade/domain/records/select';
 import { CATEGORIES } from '@grade/domain/records/subject';
 import { addSubjects } from '@grade/domain/records/subject-changes';
-import { linkablePaper, subjectDataOf, subjectFormOf, subjectFormSchema } from '@grade/domain/records/subject-form';
+import {
+  linkablePaper,
+  subjectDataOf,
+  subjectFormOf,
+  subjectFormSchema,
+  withEdits,
+} from '@grade/domain/records/subject-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
@@ -41,7 +47,7 @@ function SubjectEditor({ subject }: { readonly subject: Subject | undefined }): 
   const { write } = useWorkspace();
   const save = useSave();
   const discardDraft = `subject:${subject?.id ?? 'new'}`;
-  const { form, restored, discard } = useDraftForm(
+  const { form, opened, restored, discard } = useDraftForm(
     discardDraft,
     () => subjectFormOf(subject),
     zodResolver(subjectFormSchema(library, subject)),
@@ -56,7 +62,7 @@ function SubjectEditor({ subject }: { readonly subject: Subject | undefined }): 
     if (await save(() => write(changes, { discardDraft }), undoMessage)) navigation.goBack();
   }
   const submit = form.handleSubmit((typed) => {
-    const data = subjectDataOf(library, subject, typed);
+    const data = subjectDataOf(library, subject, withEdits(subject, opened, typed));
     const id = subject?.id ?? (data.paper ? paperSubjectId(data.paper) : newId());
     return finish(subject ? [put('subject', id, data)] : addSubjects(library, [{ id, data }]));
   });

@@ -3,8 +3,9 @@ import type { Language } from '../../catalog/papers';
 import { type Change, put, putPreference, remove } from '../../records/change';
 import { weightTableId } from '../../records/ids';
 import type { Library } from '../../records/library';
-import { allSubjects, allUniversities, liveRecord, subjectsById, tableOf } from '../../records/select';
+import { allUniversities, liveRecord, subjectsById, tableOf } from '../../records/select';
 import { FULL_MARKS_MAX, type SubjectData } from '../../records/subject';
+import { listLast } from '../../records/subject-changes';
 import { parseTypedNumber } from '../../records/typed-text';
 import { STAGES, type Stage, type UniversityData } from '../../records/university';
 import type { SubjectFacts } from '../subject-guide';
@@ -40,14 +41,10 @@ function subjectDataOf(
   return { name: name[language], category, fullMarks, archived: false, paper: paper?.id, secondStage };
 }
 
-/** Puts new subjects after the student's own, which would otherwise be sorted among them by name. */
-const appended = (library: Library, ids: readonly string[]): Change =>
-  putPreference('subjectOrder', [...new Set([...allSubjects(library).map((subject) => subject.id), ...ids])]);
-
 /** Adds a paper that a table needs to the student's subjects, or brings it back from the archive. */
 export function takeSubject(library: Library, facts: SubjectFacts, language: Language): Change[] {
   const data = subjectsById(library).get(facts.ownId)?.data ?? subjectDataOf(facts, language);
-  return [put('subject', facts.ownId, { ...data, archived: false }), appended(library, [facts.ownId])];
+  return [put('subject', facts.ownId, { ...data, archived: false }), listLast(library, [facts.ownId])];
 }
 
 function subjectsToCreate(
@@ -72,7 +69,7 @@ function subjectsToCreate(
   return changes.length > 0
     ? [
         ...changes,
-        appended(
+        listLast(
           library,
           changes.map(({ id }) => id),
         ),

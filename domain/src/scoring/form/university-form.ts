@@ -74,7 +74,7 @@ export function openForm(
   };
 }
 
-export function storedTables(library: Library, universityId: string): Tables {
+function storedTables(library: Library, universityId: string): Tables {
   const tables = STAGES.map((stage) => [stage, tableOf(library, universityId, stage)?.data] as const);
   return Object.fromEntries(tables.filter(([, table]) => table));
 }

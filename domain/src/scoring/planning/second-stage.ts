@@ -11,7 +11,7 @@ import { isUnsettled } from '../verdict';
 import type { Goal } from './simulation';
 
 /** The passing total in points, raised to the tenth that a total can show. Null if unset or in an unknown unit. */
-export function passingPoints(passing: UniversityData['passingTotal'], combinedFull: number): number | null {
+function passingPoints(passing: UniversityData['passingTotal'], combinedFull: number): number | null {
   if (passing?.unit !== 'points' && passing?.unit !== 'percent') return null;
   const value = exact(passing.value);
   return (passing.unit === 'points' ? value : value.mul(exact(combinedFull)).div(100)).ceil(1).valueOf();

@@ -4,7 +4,7 @@ import type { TableRules } from '../table-rules';
 import { id } from './students';
 
 /** Few enough that slots compete, with every kind of paper: parts, both sittings, 基礎 and English. */
-export const POOL = [
+const POOL = [
   'japanese',
   'modernJapanese',
   'classicalJapanese',

@@ -1,8 +1,8 @@
-import { type Change, put, putPreference } from '../../records/change';
+import { type Change, put } from '../../records/change';
 import { labelAliasId, scoreId } from '../../records/ids';
 import type { Library } from '../../records/library';
 import { LABEL_MAX } from '../../records/preference';
-import { allSubjects } from '../../records/select';
+import { addSubjects } from '../../records/subject-changes';
 import { nameKey } from '../../records/typed-text';
 import { NEW_SUBJECT } from './match-subjects';
 import type { ImportChoices, ImportPlan } from './plan-import';
@@ -21,10 +21,11 @@ function subjectChanges({ labels }: ImportPlan, library: Library, choices: Impor
       ? [put('labelAlias', labelAliasId(nameKey(label)), { label, subjectId: subject.id })]
       : [];
   });
-  const order = [...allSubjects(library).map(({ id }) => id), ...created.keys()];
   return [
-    ...[...created].map(([id, data]) => put('subject', id, data)),
-    ...(created.size > 0 ? [putPreference('subjectOrder', order)] : []),
+    ...addSubjects(
+      library,
+      Array.from(created, ([id, data]) => ({ id, data })),
+    ),
     ...aliases,
   ];
 }
