@@ -40,7 +40,9 @@ export function findTables(tokens: readonly Token[]): Table[] {
     const others = rows.filter((row) => !stack.includes(row));
     const beside = textsBeside(stack, others, loose, size);
     const area = union([...stack, ...beside].map(({ box }) => box));
-    const above = textsAbove({ ...area, top: stack[0]?.box.top ?? 0 }, others, loose, size).filter(
+    // Where a few rows run on into a table beside this one, that table is no ceiling to its headers.
+    const inLine = others.filter(({ box }) => box.left < median(stack.map((row) => row.box.right)));
+    const above = textsAbove({ ...area, top: stack[0]?.box.top ?? 0 }, inLine, loose, size).filter(
       (text) => !beside.includes(text),
     );
     return {

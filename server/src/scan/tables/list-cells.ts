@@ -33,11 +33,15 @@ export function listCells(table: Table, labels: readonly Text[]): Cell[] {
 
   return table.rows.flatMap((row, rowAt) => {
     const tier = across ? undefined : tiers.get(rowAt);
-    const ofRow = tier ? [tier.label] : (ofRows[rowAt] ?? []);
+    // A name over the figures is not beside them: each figure finds its own block.
+    const ofRow = tier
+      ? [tier.label]
+      : (ofRows[rowAt] ?? []).filter(({ box }) => row.head || overlapX(box, row.box) <= 0);
     // Among subjects, a head that is only like a header is a badly read name.
     const misread = listed && row.head?.respelt ? row.head : undefined;
     // In a list of subjects, a row with no head is one whose name was missed.
-    const adoptable = ofRow.every(describesFigures) && (ofRow.length > 0 || !listed);
+    const adoptable =
+      ofRow.every(describesFigures) && (ofRow.length > 0 || !listed || ofRow.length < (ofRows[rowAt]?.length ?? 0));
     const places = ruled ? placesIn(row, table) : placesAlong(row, table);
     return places.flatMap(({ column, keys, ...place }) => {
       // A figure in brackets shares the header of the figure before it, as in 偏差値(ランク).

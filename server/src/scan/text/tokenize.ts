@@ -10,7 +10,7 @@ const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 /** Digits and capitals that are part of a name or a date. */
 const NAME = [
   String.raw`情報1(?=100|(?!00)\d\d)`,
-  String.raw`(?:数学?|Math[a-z]*|情報|表現|コミュ(?:ニケーション)?|Information|[史理](?=[AB]))(?:[ ・,.]{0,3}(?:[Ⅰ-ⅢIl|]|[ABC](?![\d判a-z])|数学|(?<![ABC] ?)(?:11?1?|[23])(?![\d/点]|\.\d)))+`,
+  String.raw`(?:数学?|Math[a-z]*|情報|表現|コミュ(?:ニケーション)?|Information|[史理](?=[AB]))(?:[ ・,.:]{0,3}(?:[Ⅰ-ⅢIl|]|[ABC](?![\d判a-z])|数学|(?<![ABC] ?)(?:11?1?|[23])(?![\d/点]|\.\d)))+`,
   String.raw`[Ⅰ-ⅢIl12]+[ ・,]?[AB][ ・,]?C?(?![a-z\d])`,
   String.raw`第 ?\d|(?<=[a-z])[01](?=[a-z]{2})`,
   String.raw`\d{4}[/.-]\d\d?[/.-]\d\d?|\d+:\d\d`,
