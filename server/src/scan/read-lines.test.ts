@@ -161,6 +161,11 @@ describe('one result in many layouts', () => {
       RAW_ONLY,
     ],
     [
+      'scores out of full marks, in words',
+      'Japanese: 142 out of 200\nMath IA: 76 out of 100\nPhysics: 55 out of 100',
+      ['国語 142 200 - -', '数ⅠA 76 100 - -', '物理 55 100 - -'],
+    ],
+    [
       'a legend for two tiers',
       `上段：前回　下段：今回
        科目 | 得点
@@ -249,6 +254,11 @@ describe('labels', () => {
   test('tiles may print each name under its score', async () => {
     const page = '142/200 | 76/100\n国語 | 数学ⅠA\n\n55/100 | 60/100\n物理 | 化学';
     expect(await read(page)).toEqual(['国語 142 200 - -', '数ⅠA 76 100 - -', '物理 55 100 - -', '(化学) 60 100 - -']);
+  });
+
+  test('a grade that was lost after ランク is looked for, and its line is doubted', async () => {
+    const page = '国語 142/200 ランクB\n数学ⅠA 76/100 ランクA\n物理 55/100 ランク';
+    expect(await read(page)).toEqual(['国語 142 200 - B', '数ⅠA 76 100 - A', '物理 55 100 - - ?']);
   });
 
   test('two names that were found as one are parted', async () => {

@@ -106,6 +106,8 @@ function guessRoles(cell: Cell, alike: readonly Cell[]): Pick<Fact, 'roles' | 'g
   if (alike.length > 2 && most(alike, (each) => /^(50|[12]00)$/.test(each))) return { roles: ['full'], guessed: named };
   if (!named && most(alike, (each) => /^[2-8]\d\.\d$/.test(each))) return { roles: ['deviation'], guessed: true };
   // Under the name of an exam, such as 中間, or under 計 after its questions, a whole number is its score.
-  const ofExam = heads.length > 0 && heads.every(({ header, total }) => total || header.sitting !== undefined);
+  const ofExam =
+    heads.length > 0 &&
+    heads.every((head) => head.total || head.header.sitting !== undefined || head.text.includes('今回'));
   return { roles: [most(alike, (each) => /^1?\d\d$/.test(each)) ? 'raw' : 'other'], guessed: !ofExam };
 }

@@ -2,6 +2,7 @@ import { describeText } from './describe-text';
 import { joinPhrases } from './join-phrases';
 import { joinSpaced } from './join-spaced';
 import { joinFullMarks, joinWrappedHeaders, joinWrappedNames } from './join-wrapped';
+import { restoreGrades } from './restore-grades';
 import type { SubjectSpeller } from './subject-speller';
 import { type Figure, isFullMarksOf, type Token } from './token';
 import { chanceOf, partOf, textOf, type Word } from './word';
@@ -22,7 +23,7 @@ const BEFORE_DECIMAL = String.raw`(?:\d+ ?/ ?(?:1000|[1-9]00|[12]?50)|\d+\.\d|\d
 const FIGURE = [
   BEFORE_DECIMAL,
   `${NUMBER} ?点? ?(?:.点|点.)? ?中 ?${NUMBER}`,
-  `(?:${NUMBER}|[-欠])[点.]? ?/[. ]{0,2}${NUMBER}`,
+  `(?:${NUMBER}|[-欠])[点.]? ?(?:/|out ?of)[. ]{0,2}${NUMBER}`,
   String.raw`(?:/ ?|[+▲▼△¥$]|-(?=\d))?${NUMBER}`,
   String.raw`(?:(?<![A-Za-z・,+-])[SA-Gsc]|(?<=[a-z]{3}|\d,|GTZ)[SA-G])(?:[1-3Il+-])?(?![A-Za-z\d-]|ス|コ)`,
   String.raw`(?<!\S)(?:[-ー一*]+|欠席?(?! ?[課時日])|未受験?|absent|Absent)(?!\S)`,
@@ -54,10 +55,10 @@ export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[]
       // In 61→76 the first is an earlier exam's.
       if (/^ ?[→⇒] ?\w/.test(textOf(phrase.letters.slice(done)))) continue;
       const { box, letters } = partOf(phrase, ...span);
-      const priced = /^[¥$]/.test(textOf(letters));
-      const unit = priced ? 'other' : UNITS.find((_, at) => match[at + 3] !== undefined)?.[1];
+      const unit = /[¥$]/.test(match[0]) ? 'other' : UNITS.find((_, at) => match[at + 3] !== undefined)?.[1];
       const bracketed = match[1] !== undefined;
-      const figure: Figure = { kind: 'figure', box, text: textOf(letters), chance: chanceOf(letters), unit, bracketed };
+      const text = textOf(letters).replace(/out ?of/, '/');
+      const figure: Figure = { kind: 'figure', box, text, chance: chanceOf(letters), unit, bracketed };
       const before = tokens.at(-1);
       if (before?.kind === 'text' && isFullMarksOf(before, figure))
         tokens[tokens.length - 1] = { ...before, full: figure };
@@ -66,7 +67,7 @@ export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[]
     addText(phrase.letters.length);
     return tokens;
   });
-  return joinWrappedHeaders(joinWrappedNames(joinFullMarks(all), spell));
+  return joinWrappedHeaders(joinWrappedNames(joinFullMarks(restoreGrades(all)), spell));
 }
 
 /** A misread name can hold what looks like a figure, as 数学和・B・C does. */

@@ -30,7 +30,7 @@ export const isNotSat = (source: Source | undefined): boolean => NOT_SAT.test(so
 /** The kind of grade that most of a card's grades are, which tells a B from an 8. */
 export function gradeScaleOf(entries: readonly Entry[]): GradeScale {
   const scales = entries.flatMap(({ sources: { grade } }) =>
-    grade?.figure && !isNotSat(grade) ? [scaleOf(grade.figure.text)] : [],
+    grade?.figure && grade.figure.chance > 0 && !isNotSat(grade) ? [scaleOf(grade.figure.text)] : [],
   );
   return cheapest(scales, (scale) => -scales.filter((other) => other === scale).length) ?? 'letter';
 }
