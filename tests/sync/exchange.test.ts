@@ -49,22 +49,30 @@ describe('two edits of one score', () => {
     expect(scoresOf(await tablet.library(), id).get(SUBJECTS[0])?.data.raw).toBe(71);
   });
 
-  it('keeps one that a push displaced, even when the answer is lost', async () => {
+  it.each([
+    ['arrives', false, 'スマホ'],
+    ['is lost', true, 'スマホ'],
+    ['is lost and the record is edited again', true, 'スマホで直した'],
+  ])('keeps one that lands between a pull and a push, whose answer %s', async (_name, lost, lastName) => {
     const { phone, tablet, id } = await twoDevicesWithResult();
     await tablet.saveResult('タブレット', 70, id);
     await phone.saveResult('スマホ', 70, id);
     phone.wire.intercept = async (path, forward) => {
       if (path !== '/sync/push') return forward();
+      phone.wire.intercept = undefined;
       await tablet.sync();
-      await forward();
-      throw new TypeError('lost');
+      const answer = await forward();
+      if (lost) throw new TypeError('lost');
+      return answer;
     };
     await phone.sync();
-    phone.wire.intercept = undefined;
+    await phone.saveResult(lastName, 70, id);
     await phone.sync();
+    await tablet.sync();
     const replaced = await (await phone.session()).sync.replaced(10);
     expect(replaced.map(({ record }) => record.data.name)).toEqual(['タブレット']);
     expect((await phone.status()).waiting).toBe(0);
+    expect(await tablet.resultNames()).toEqual([lastName]);
   });
 
   it("does not take the device's own earlier edit for a rival", async () => {

@@ -27,7 +27,6 @@ const same = (a: Version | undefined, b: Version | undefined) =>
 export class Ledger {
   private readonly edits = new Map<string, Edit[]>();
   private readonly offered = new Map<string, Version[]>();
-  private readonly untold: { readonly displaced: Version; readonly by: Version }[] = [];
   /** Records that the server is bound to reject. */
   readonly invalid = new Set<string>();
 
@@ -38,16 +37,6 @@ export class Ledger {
   /** A version that a device offered for restoring. */
   offer(key: string, version: Version) {
     this.offered.set(key, [...(this.offered.get(key) ?? []), version]);
-  }
-
-  /**
-   * A push that displaced an edit, and whose answer was lost. The device asks again, but if the record has changed once
-   * more by then, no device ever sees the two edits meet. The later edit still wins; only the Restore is missing.
-   */
-  lostAnswer(pushed: readonly Version[], results: readonly { readonly displaced?: Version }[]) {
-    results.forEach(({ displaced }, index) => {
-      if (displaced) this.untold.push({ displaced, by: pushed[index]! });
-    });
   }
 
   /** Everything that is wrong with these as the account's final records. */
@@ -65,11 +54,7 @@ export class Ledger {
         if (edit.earliest > wonBy + SLACK_MS) faults.push(`lost to an earlier edit: ${said}`);
         const overwritten = edits.some(({ over }) => same(over, edit.wrote));
         const restorable = this.offered.get(key)?.some((version) => same(version, edit.wrote));
-        const untold = this.untold.some(
-          ({ displaced, by }) => same(displaced, edit.wrote) && !same(by, final.get(key)),
-        );
-        if (!edit.wrote.deleted && !overwritten && !restorable && !untold)
-          faults.push(`lost unseen, with no Restore: ${said}`);
+        if (!edit.wrote.deleted && !overwritten && !restorable) faults.push(`lost unseen, with no Restore: ${said}`);
       }
       // Deletes of one version look alike, so only a live winner can be told from the versions that it replaced.
       if (!final.get(key)?.deleted && edits.some(({ over }) => same(over, final.get(key)))) {

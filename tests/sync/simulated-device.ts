@@ -58,12 +58,7 @@ export class SimulatedDevice {
     // Small pages, so that a pull can break off half-way.
     const response = await world.fetch(url.replace(/limit=\d+/, `limit=${world.chance(30) ? 3 : 1000}`), init);
     if (path === '/sync/pull' && response.ok && (await response.clone().json()).reset) world.note('reset', this.name);
-    await mishap('lost reply').catch(async (error) => {
-      if (path === '/sync/push' && response.ok) {
-        world.ledger.lostAnswer(JSON.parse(String(init.body)).records, (await response.json()).results);
-      }
-      throw error;
-    });
+    await mishap('lost reply');
     return response;
   }
 

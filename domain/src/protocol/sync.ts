@@ -9,6 +9,15 @@ export interface PushedRecord extends AnyRecord {
   readonly baseUpdatedAt?: string | null;
 }
 
+export interface PushRequest {
+  readonly records: readonly PushedRecord[];
+  /**
+   * Asks that a version other than a record's base be kept and answered as `superseded`, even if it is the earlier.
+   * Displaced, it would exist only in an answer that may be lost.
+   */
+  readonly keepUnseen?: boolean;
+}
+
 export type PushResult =
   | {
       readonly id: string;
@@ -16,7 +25,7 @@ export type PushResult =
       /** The version that this push replaced, when `baseUpdatedAt` shows that the device never saw it. */
       readonly displaced?: AnyRecord;
     }
-  /** The server keeps its own version, which is later, or as late and different. */
+  /** The server keeps its own version, which is later, or as late and different, or falls under `keepUnseen`. */
   | { readonly id: string; readonly status: 'superseded'; readonly current: AnyRecord }
   | {
       readonly id: string;

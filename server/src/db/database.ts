@@ -35,8 +35,6 @@ export interface Tables {
     bytes: number;
     /** The whole record as wire JSON, so that a pull joins texts and parses nothing. */
     body: string;
-    /** The version that this one replaced unseen, kept for a retry whose first answer was lost. */
-    displaced: string | null;
   };
 }
 

@@ -44,7 +44,6 @@ const STEPS = {
       id text not null,
       bytes integer not null,
       body text not null,
-      displaced text,
       primary key (account_id, seq),
       unique (account_id, type, id)
     ) ${clustered}`,

@@ -10,7 +10,10 @@ import type { Routes } from './services';
 
 // Each record is checked on its own later, so here its schema only documents it.
 const { $schema: _, ...pushedRecordDocs } = z.toJSONSchema(pushedRecordSchema, { io: 'input' });
-const pushRequestSchema = z.object({ records: z.array(z.unknown().meta(pushedRecordDocs)).max(PUSH_RECORDS_MAX) });
+const pushRequestSchema = z.object({
+  records: z.array(z.unknown().meta(pushedRecordDocs)).max(PUSH_RECORDS_MAX),
+  keepUnseen: z.boolean().optional(),
+});
 
 const pushResponseSchema = z.object({
   results: z.array(
@@ -48,8 +51,7 @@ export const syncRoutes: Routes = async (app, { context, push }) => {
     '/sync/push',
     { schema: { summary: 'Store records', body: pushRequestSchema, response: documents(pushResponseSchema) } },
     async ({ caller, body }, reply) => {
-      const results =
-        (await push(caller.accountId, body.records)) ?? (await refuseToken(context.query, caller.accountId));
+      const results = (await push(caller.accountId, body)) ?? (await refuseToken(context.query, caller.accountId));
       reply.type('application/json');
       return JSON.stringify({ results });
     },

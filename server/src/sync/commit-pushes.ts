@@ -2,14 +2,8 @@ import type { PushResult } from '@grade/domain/protocol/sync';
 import { sql } from 'kysely';
 import { newCommitTag } from '../db/commit-tag';
 import type { Cell, Database, Tables } from '../db/database';
-import type { CheckedRecord, Rejection } from './check-record';
 import type { AccountLimits } from './limits';
-import { type Ledger, mergePush, recordKey } from './merge-push';
-
-export interface Push {
-  readonly accountId: string;
-  readonly records: readonly (CheckedRecord | Rejection)[];
-}
+import { type Ledger, mergePush, type Push, recordKey } from './merge-push';
 
 interface OpenLedger extends Ledger {
   readonly head: { readonly seq: number; readonly tag: string };
@@ -46,20 +40,20 @@ async function writeLedgers({ query, dialect }: Database, ledgers: ReadonlyMap<s
     if (ledger.seq === head.seq) continue;
     oldHeads.push([accountId, head.seq, head.tag]);
     newHeads.push([accountId, ledger.seq, newCommitTag(), ledger.count, ledger.bytes]);
-    for (const { seq, type, id, bytes, body, displaced } of ledger.records.values()) {
-      if (seq > head.seq) records.push([accountId, seq, type, id, bytes, body, displaced]);
+    for (const { seq, type, id, bytes, body } of ledger.records.values()) {
+      if (seq > head.seq) records.push([accountId, seq, type, id, bytes, body]);
     }
   }
   if (records.length === 0) return;
 
   // Without `where true`, SQLite reads `on conflict` as the start of a join condition.
   await sql`
-    insert into records (account_id, seq, type, id, bytes, body, displaced)
+    insert into records (account_id, seq, type, id, bytes, body)
     select value ->> 0, cast(value ->> 1 as bigint), value ->> 2, value ->> 3, cast(value ->> 4 as integer),
-      value ->> 5, value ->> 6
+      value ->> 5
     from ${dialect.rows(records)} where true
     on conflict (account_id, type, id) do update
-    set seq = excluded.seq, bytes = excluded.bytes, body = excluded.body, displaced = excluded.displaced
+    set seq = excluded.seq, bytes = excluded.bytes, body = excluded.body
   `.execute(query);
   await sql`
     insert into commits (account_id, seq, tag)
@@ -82,9 +76,9 @@ export function commitPushes(
   return query.transaction().execute(async (transaction) => {
     const database = { query: transaction, dialect };
     const ledgers = await lockLedgers(database, pushes);
-    const answers = pushes.map(({ accountId, records }) => {
-      const ledger = ledgers.get(accountId);
-      return ledger ? mergePush(ledger, records, limits) : null;
+    const answers = pushes.map((push) => {
+      const ledger = ledgers.get(push.accountId);
+      return ledger ? mergePush(ledger, push, limits) : null;
     });
     await writeLedgers(database, ledgers);
     return answers;

@@ -16,9 +16,15 @@ export interface Ledger {
   readonly records: Map<string, StoredRecord>;
 }
 
+export interface Push {
+  readonly accountId: string;
+  readonly records: readonly (CheckedRecord | Rejection)[];
+  readonly keepUnseen: boolean;
+}
+
 export const recordKey = ({ type, id }: { type: string; id: string }): string => `${type}/${id}`;
 
-function mergeRecord(ledger: Ledger, record: CheckedRecord, limits: AccountLimits): PushResult {
+function mergeRecord(ledger: Ledger, record: CheckedRecord, keepUnseen: boolean, limits: AccountLimits): PushResult {
   const { type, id, body, bytes } = record;
   const stored = ledger.records.get(recordKey(record));
   let displaced: AnyRecord | undefined;
@@ -27,11 +33,11 @@ function mergeRecord(ledger: Ledger, record: CheckedRecord, limits: AccountLimit
     const current: AnyRecord = JSON.parse(stored.body);
     const stamp = Date.parse(current.updatedAt);
     if (stamp === record.stamp && (stored.body === body || isDeepStrictEqual(current, JSON.parse(body)))) {
-      const repeated = stored.displaced && record.baseStamp !== undefined ? JSON.parse(stored.displaced) : undefined;
-      return { id, status: 'applied', displaced: repeated };
+      return { id, status: 'applied' };
     }
-    if (stamp >= record.stamp) return { id, status: 'superseded', current };
-    if (record.baseStamp !== undefined && record.baseStamp !== stamp) displaced = current;
+    const unseen = record.baseStamp !== undefined && record.baseStamp !== stamp;
+    if (stamp >= record.stamp || (unseen && keepUnseen)) return { id, status: 'superseded', current };
+    if (unseen) displaced = current;
   }
 
   const growth = bytes - (stored?.bytes ?? 0);
@@ -45,25 +51,20 @@ function mergeRecord(ledger: Ledger, record: CheckedRecord, limits: AccountLimit
   ledger.seq += 1;
   ledger.count += stored ? 0 : 1;
   ledger.bytes += growth;
-  const unseen = displaced && stored ? stored.body : null;
-  ledger.records.set(recordKey(record), { seq: ledger.seq, type, id, bytes, body, displaced: unseen });
+  ledger.records.set(recordKey(record), { seq: ledger.seq, type, id, bytes, body });
   return { id, status: 'applied', displaced };
 }
 
 /** The later stamp wins and the server keeps its own on a tie. Answers per record, in order. */
-export function mergePush(
-  ledger: Ledger,
-  records: readonly (CheckedRecord | Rejection)[],
-  limits: AccountLimits,
-): PushResult[] {
+export function mergePush(ledger: Ledger, { records, keepUnseen }: Push, limits: AccountLimits): PushResult[] {
   let quotable = 0;
   return records.map((record) => {
     if ('status' in record) return record;
     const stored = ledger.records.get(recordKey(record));
-    quotable += (stored?.bytes ?? 0) + (stored?.displaced?.length ?? 0);
+    quotable += stored?.bytes ?? 0;
     if (stored && quotable > ANSWER_BYTES_MAX) {
       return rejection(record.id, 'too_large', 'the push replaces too much at once: send fewer records');
     }
-    return mergeRecord(ledger, record, limits);
+    return mergeRecord(ledger, record, keepUnseen, limits);
   });
 }

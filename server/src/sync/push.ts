@@ -2,9 +2,10 @@ import type { PushResult } from '@grade/domain/protocol/sync';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
 import { checkRecord } from './check-record';
-import { commitPushes, type Push } from './commit-pushes';
+import { commitPushes } from './commit-pushes';
 import { groupCommit } from './group-commit';
 import type { AccountLimits } from './limits';
+import type { Push } from './merge-push';
 
 // Small enough that one group holds the event loop for tens of milliseconds.
 const GROUP_RECORDS = 1000;
@@ -17,12 +18,15 @@ const shareOfGroup = ({ records }: Push): number =>
   );
 
 /** Resolves once the records are on the disk, or with null when the account is gone. */
-export type PushRecords = (accountId: string, records: readonly unknown[]) => Promise<PushResult[] | null>;
+export type PushRecords = (
+  accountId: string,
+  request: { readonly records: readonly unknown[]; readonly keepUnseen?: boolean },
+) => Promise<PushResult[] | null>;
 
 export function createPush(database: Database, clock: Clock, limits: AccountLimits): PushRecords {
   const commit = groupCommit((pushes: readonly Push[]) => commitPushes(database, pushes, limits), shareOfGroup);
-  return (accountId, records) => {
+  return (accountId, { records, keepUnseen = false }) => {
     const now = clock();
-    return commit({ accountId, records: records.map((record) => checkRecord(record, now)) });
+    return commit({ accountId, keepUnseen, records: records.map((record) => checkRecord(record, now)) });
   };
 }

@@ -22,13 +22,11 @@ const pullSchema = z.object({
 
 const pushSchema = z.object({
   results: z.array(
-    z.object({
-      id: z.string(),
-      status: z.enum(['applied', 'superseded', 'rejected']),
-      displaced: z.optional(recordSchema),
-      code: z.optional(z.string()),
-      reason: z.optional(z.string()),
-    }),
+    z.discriminatedUnion('status', [
+      z.object({ id: z.string(), status: z.literal('applied') }),
+      z.object({ id: z.string(), status: z.literal('superseded'), current: recordSchema }),
+      z.object({ id: z.string(), status: z.literal('rejected'), code: z.optional(z.string()), reason: z.string() }),
+    ]),
   ),
 });
 

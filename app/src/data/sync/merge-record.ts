@@ -18,14 +18,10 @@ const fromServer = (record: AnyRecord): Row => ({ record, shelf: shelfOf(record)
 export function mergeRecord(local: Row | undefined, pulled: AnyRecord): Merged {
   if (!local) return { row: fromServer(pulled) };
   const { record, mark } = local;
-  if (sameVersion(record, pulled)) {
-    // The push arrived and its answer did not. That answer may have held a displaced edit, so it is asked for again.
-    const unanswered = mark?.state === 'waiting' && mark.base !== record.updatedAt;
-    return { row: { ...local, mark: unanswered ? { ...mark, earlier: record.updatedAt } : null } };
-  }
+  if (sameVersion(record, pulled)) return { row: { ...local, mark: null } };
 
   if (Date.parse(pulled.updatedAt) >= Date.parse(record.updatedAt)) {
-    // An edit that the server took was either seen by the next device or handed to it as displaced.
+    // An edit that the server took is replaced only by a device that has seen it.
     const delivered = !mark || (mark.base === record.updatedAt && mark.state === 'sent');
     return { row: fromServer(pulled), loser: !delivered && isWorthKeeping(record, pulled) ? record : undefined };
   }

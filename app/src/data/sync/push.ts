@@ -1,4 +1,10 @@
-import { BODY_BYTES_MAX, PUSH_RECORDS_MAX, type PushedRecord, type PushResult } from '@grade/domain/protocol/sync';
+import {
+  BODY_BYTES_MAX,
+  PUSH_RECORDS_MAX,
+  type PushedRecord,
+  type PushRequest,
+  type PushResult,
+} from '@grade/domain/protocol/sync';
 import type { AnyRecord } from '@grade/domain/records/record';
 import type { ApiRequest } from '../api';
 import type { SqlDriver } from '../sql-driver';
@@ -28,15 +34,21 @@ async function nextBatch(driver: SqlDriver, bytesMax: number): Promise<{ records
   return { records, full: bytes > bytesMax };
 }
 
-function markAfter(mark: Mark, sent: AnyRecord, result: PushResult): Mark | null {
+/** An earlier edit that reached the server since the last pull. The server keeps it until this device has it. */
+const rivalIn = (result: PushResult, sent: AnyRecord): AnyRecord | undefined =>
+  result.status === 'superseded' && Date.parse(result.current.updatedAt) < Date.parse(sent.updatedAt)
+    ? result.current
+    : undefined;
+
+function markAfter(mark: Mark, sent: AnyRecord, result: PushResult): Mark {
+  const rival = rivalIn(result, sent);
+  if (rival) return { ...mark, base: rival.updatedAt };
   // An edit made during the push has a stamp that no pull has checked yet. It stays in the queue.
   const editedSince = mark.floor !== null;
   if (result.status === 'rejected') {
     const rejection = JSON.stringify({ code: result.code, reason: result.reason });
     return editedSince ? mark : { ...mark, state: 'rejected', rejection };
   }
-  const cameBackAlready = result.status === 'applied' && mark.earlier === sent.updatedAt;
-  if (cameBackAlready && !editedSince) return null;
   // The version that superseded this one comes with the next pull, which keeps the loser.
   const base = result.status === 'applied' ? sent.updatedAt : mark.base;
   return { ...mark, base, state: editedSince ? 'waiting' : 'sent' };
@@ -55,8 +67,8 @@ async function confirm(
     const row = stored.get(keyOf(sent));
     if (!result || !row?.mark) return;
     rows.push([{ ...row, mark: markAfter(row.mark, sent, result) }, row]);
-    const displaced = result.status === 'applied' ? result.displaced : undefined;
-    if (displaced && isWorthKeeping(displaced, sent)) losers.push(displaced);
+    const rival = rivalIn(result, sent);
+    if (rival && isWorthKeeping(rival, sent)) losers.push(rival);
   });
   await transaction.store(rows);
   await keepReplaced(transaction.driver, losers);
@@ -71,7 +83,7 @@ export function createPush(replica: Replica, request: ApiRequest, now: () => num
     const couldShrink = records.length > 1 && pace.size() > BATCH_BYTES.least;
     try {
       const answer = await pace.run(
-        () => request('/sync/push', { body: { records } }),
+        () => request('/sync/push', { body: { records, keepUnseen: true } satisfies PushRequest }),
         () => full,
       );
       return readPushAnswer(answer, records);
