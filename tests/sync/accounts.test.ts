@@ -1,13 +1,12 @@
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { newEmail, PASSWORD } from '../../server/src/testing/client';
+import { startIdentityProvider } from '../../server/src/testing/identity-provider';
 import { connect } from './connected-device';
-import { MINUTE, type Stage, startStage } from './world';
+import { MINUTE, startStage } from './world';
 
-let stage: Stage;
-beforeAll(async () => {
-  stage = await startStage();
-});
-afterAll(() => stage.server.close());
+const provider = await startIdentityProvider();
+const stage = await startStage(provider.env);
+afterAll(() => Promise.all([stage.server.close(), provider.stop()]));
 
 type Phone = Awaited<ReturnType<typeof connect>>;
 const signedOut = (phone: Phone, reason: string) =>
@@ -148,6 +147,17 @@ describe('leaving', () => {
     expect(await tablet.resultNames()).toEqual(['模試']);
   });
 
+  it('holds back once when its own sync finds that an edit has lost, since only this device can restore it', async () => {
+    const phone = await connect(stage);
+    const tablet = await connect(stage, phone.credentials.email);
+    await tablet.saveResult('タブレット', 70, await phone.saveResult('スマホ'));
+    await tablet.sync();
+    const { signOut, sync } = await phone.session();
+    expect(await signOut()).toBe(false);
+    expect(await sync.replaced(10)).toMatchObject([{ record: { data: { name: 'スマホ' } } }]);
+    expect(await signOut()).toBe(true);
+  });
+
   it('can erase the records that a refused token left behind', async () => {
     const phone = await connect(stage);
     const tablet = await connect(stage, phone.credentials.email);
@@ -199,5 +209,28 @@ describe('an account that the server no longer knows', () => {
     await tablet.sync();
     expect(await tablet.resultNames()).toEqual(names);
     expect(phone.device.databases.names()).toHaveLength(1);
+  });
+
+  it('is offered to the same Apple user, who has no address, and to no other', async () => {
+    const phone = await connect(stage);
+    await (await phone.session()).signOut();
+    const claims = { aud: 'apple-ios', nbf: 0, exp: Math.ceil(stage.clock.now / 1000) + 600 };
+    const signInAs = async (sub: string) =>
+      phone.accounts.signInWithPlatform(await provider.signIn({ ...claims, sub }, 'apple'));
+    const backup = await stage.server.backup();
+    await signInAs('student');
+    await phone.saveResult('模試');
+    await phone.sync();
+    await stage.server.restore(backup);
+    await phone.sync();
+    await signedOut(phone, 'refused');
+
+    await signInAs('classmate');
+    expect(await phone.resultNames()).toEqual([]);
+    await (await phone.session()).signOut();
+
+    await signInAs('student');
+    await Object(phone.state()).takeOver(true);
+    expect(await phone.resultNames()).toEqual(['模試']);
   });
 });

@@ -71,11 +71,11 @@ export class SimulatedDevice {
     await this.accounts.signIn(this.world.credentials).catch(() => {});
   }
 
-  async sync() {
+  async sync(run = (session: Ready) => session.sync.run()) {
     const started = this.world.now;
     const undated = [...this.undated];
     const { session } = this;
-    const done = await session?.sync.run();
+    const done = session && (await run(session));
     if (done) {
       for (const edit of undated) edit.latest = this.world.now;
       this.undated = this.undated.filter((edit) => !undated.includes(edit));
@@ -99,15 +99,12 @@ export class SimulatedDevice {
   }
 
   async signOut() {
-    await this.sync();
-    const before = this.world.stormy;
-    this.world.stormy = false;
-    // The last sync shows the oracle the replaced edits. If the device is offline, the app itself must hold back.
-    const reached = await this.sync();
-    const { waiting, rejected } = this.session?.sync.status.getState() ?? {};
-    if (!reached && waiting === 0 && rejected === 0) this.world.note('sign-out tried offline', this.name);
-    const left = await this.session?.signOut();
-    this.world.stormy = before;
+    const { sync } = this.session!;
+    const before = sync.status.getState();
+    const left = await this.sync(({ signOut }) => signOut());
+    const { waiting, rejected, replaced, problem } = sync.status.getState();
+    if (problem && waiting + rejected === 0) this.world.note('sign-out tried offline', this.name);
+    if (replaced > before.replaced) this.world.note('edit replaced during a sign-out', this.name);
     if (left) {
       this.knowsTime = this.skew === 0;
       this.lastContact = 0;

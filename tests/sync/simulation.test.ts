@@ -19,6 +19,7 @@ const EVENTS = [
   'refused token',
   'sign-out',
   'sign-out tried offline',
+  'edit replaced during a sign-out',
   'restart',
   'replaced edit',
 ];

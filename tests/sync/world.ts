@@ -7,9 +7,9 @@ export const MINUTE = 60_000;
 export const YEAR = 365 * 24 * 60 * MINUTE;
 
 /** The real server on a clock that the simulation moves, so that a seed always plays out the same way. */
-export async function startStage() {
+export async function startStage(env = {}) {
   const clock = { now: Date.parse('2026-04-01T00:00:00Z') };
-  return { clock, server: await startServer({ clock: () => clock.now }) };
+  return { clock, server: await startServer({ env, clock: () => clock.now }) };
 }
 export type Stage = Awaited<ReturnType<typeof startStage>>;
 

@@ -141,10 +141,12 @@ export function createAccounts(device: Device): Accounts {
       changePassword: (old, password) => tokens.replace((token) => auth.changePassword(token, old, password)),
       signOutDiscardingChanges: leave,
       async signOut() {
+        const before = sync.status.getState();
         // An empty queue is not enough: a server restored from a backup may lack records that it once confirmed.
         const confirmed = await sync.run();
-        const { waiting, rejected } = sync.status.getState();
-        if (!confirmed || waiting + rejected > 0) return false;
+        const { waiting, rejected, replaced } = sync.status.getState();
+        // An edit that lost just now is only on this device, and the student has had no chance to restore it.
+        if (!confirmed || waiting + rejected > 0 || replaced > before.replaced) return false;
         await leave();
         return true;
       },

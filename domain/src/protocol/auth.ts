@@ -41,6 +41,8 @@ export const deleteAccountSchema = z.object({ password: z.optional(passwordField
 export const userSchema = z.object({
   id: z.string(),
   email: z.nullable(z.string()),
+  /** In place of an address that the provider did not give. Every account of one person there has the same. */
+  pseudonym: z.optional(z.string()),
   displayName: z.string(),
   hasPassword: z.boolean(),
   createdAt: z.string(),

@@ -4,6 +4,7 @@ import { newCommitTag } from '../db/commit-tag';
 import type { Query, Tables } from '../db/database';
 import { Refusal } from '../refusal';
 import type { AccountContext } from './context';
+import { digest } from './digest';
 
 export type Account = Tables['accounts'];
 export type Identity = Pick<Account, 'issuer' | 'subject'>;
@@ -14,6 +15,7 @@ export function toUser(account: Account): User {
   return {
     id: account.id,
     email: account.email,
+    ...(account.email === null && { pseudonym: digest(`${account.issuer} ${account.subject}`) }),
     displayName: account.display_name,
     hasPassword: account.password_hash !== null,
     createdAt: new Date(account.created_at).toISOString(),

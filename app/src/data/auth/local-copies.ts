@@ -7,9 +7,11 @@ const KEY = 'account.copies';
 
 /** A copy without an owner is waiting to be deleted. */
 const copiesSchema = z.array(
-  z.object({ database: z.string(), owner: z.nullable(z.string()), email: z.nullable(z.string()) }),
+  z.object({ database: z.string(), owner: z.nullable(z.string()), address: z.nullable(z.string()) }),
 );
 type Copies = z.infer<typeof copiesSchema>;
+
+const addressOf = (user: User): string | null => user.email ?? user.pseudonym ?? null;
 
 /** Which database on this device is whose. A copy outlives a refused token, so there may be several. */
 export interface LocalCopies {
@@ -33,8 +35,8 @@ export function createLocalCopies({ settings, databases }: Pick<Device, 'setting
     settings.set(KEY, JSON.stringify([...read().filter((copy) => copy.database !== database), ...entries]));
   }
   const handOver = (database: string, user: User): void =>
-    replace(database, { database, owner: user.id, email: user.email });
-  const abandon = (database: string): void => replace(database, { database, owner: null, email: null });
+    replace(database, { database, owner: user.id, address: addressOf(user) });
+  const abandon = (database: string): void => replace(database, { database, owner: null, address: null });
 
   async function sweep(): Promise<void> {
     for (const { database } of read().filter(({ owner }) => owner === null)) {
@@ -67,15 +69,17 @@ export function createLocalCopies({ settings, databases }: Pick<Device, 'setting
       return database;
     },
     leftBehindFor: (user) =>
-      user.email === null || ownedBy(user) ? undefined : read().find(({ email }) => email === user.email)?.database,
+      ownedBy(user)
+        ? undefined
+        : read().find(({ address }) => address !== null && address === addressOf(user))?.database,
     async renew(user, fill) {
       const database = freeName(user, read());
       abandon(database);
       await fill(database);
       // One write, so that the user never has two copies or none.
       const swapped = read().map((copy) => {
-        if (copy.database === database) return { database, owner: user.id, email: user.email };
-        return copy.owner === user.id ? { ...copy, owner: null, email: null } : copy;
+        if (copy.database === database) return { database, owner: user.id, address: addressOf(user) };
+        return copy.owner === user.id ? { ...copy, owner: null, address: null } : copy;
       });
       settings.set(KEY, JSON.stringify(swapped));
       await sweep();
