@@ -17,7 +17,7 @@ export interface Backup {
 
 const markSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
 const backupSchema = z.object({
-  exportedAt: z.iso.datetime(),
+  exportedAt: z.iso.datetime({ offset: true }),
   records: z.array(
     z.object({
       type: openEnumField,

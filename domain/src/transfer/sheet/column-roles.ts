@@ -84,9 +84,24 @@ function findFields(
   return fields;
 }
 
-/** The subject that a bare 偏差値 follows, unless it is the only one and no subject comes after: then it is the exam's. */
+const labelsOf = (headings: readonly Heading[]): string[] =>
+  headings.flatMap(({ label, field }) => (label && !field ? [label] : []));
+
+/** Whether a measure stands alone just before each subject and nowhere else: 偏差値, 国語, 偏差値, 物理. */
+function leadsEachSubject(headings: readonly Heading[], measure: Measure | undefined): boolean {
+  const after = headings.filter((_, index) => headings[index - 1]?.measure === measure);
+  const count = labelsOf(headings).length;
+  return (
+    count > 1 &&
+    labelsOf(after).length === count &&
+    headings.filter((each) => each.measure === measure).length === count
+  );
+}
+
+/** The subject beside a bare 偏差値, unless it is the only one and no subject comes after: then it is the exam's. */
 function ownerOf(headings: readonly Heading[], index: number, words: Vocabulary): string | undefined {
-  const before = headings.slice(0, index).flatMap(({ label, field }) => (label && !field ? [label] : []));
+  if (leadsEachSubject(headings, headings[index]?.measure)) return headings[index + 1]?.label;
+  const before = labelsOf(headings.slice(0, index));
   const owner = before.at(-1);
   const alone = headings.filter(({ measure }) => measure === headings[index]?.measure).length === 1;
   const last = !headings.slice(index).some(({ label }) => words.isSubject(label));

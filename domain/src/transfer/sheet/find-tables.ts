@@ -4,6 +4,7 @@ import type { CellText, Grid } from './cell';
 import { type ColumnRoles, columnRoles } from './column-roles';
 import type { Heading, Vocabulary } from './heading';
 import { readDate } from './sheet-date';
+import { underTitle } from './table-title';
 
 export interface Table extends ColumnRoles {
   /** The lines under the headings: from `first` up to, but not including, `end`. */
@@ -130,7 +131,12 @@ export function findTables(grid: Grid, words: Vocabulary): Layout {
   const tables = blocks.map(({ top, first, bySubject, caption }, index) => {
     const next = blocks[index + 1];
     const end = next ? next.top - (next.caption ? 1 : 0) : lines.length;
-    return { first, end, caption, ...columnRoles(lines.slice(top, first), lines.slice(first, end), bySubject, words) };
+    const floor = blocks[index - 1]?.first;
+    let lead = floor === undefined ? 0 : top;
+    while (lead > (floor ?? 0) && !hasFigures(lines[lead - 1] ?? [])) lead -= 1;
+    const body = lines.slice(first, end);
+    const roles = columnRoles(lines.slice(top, first), body, bySubject, words);
+    return { first, end, caption, ...underTitle(roles, lines.slice(lead, first), body) };
   });
   return { examsIn, lines, tables };
 }

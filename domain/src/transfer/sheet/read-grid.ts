@@ -11,23 +11,19 @@ const WORKBOOK_STARTS = [
   [0x50, 0x4b, 0x03, 0x04],
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
-const UTF16_STARTS = [
-  [0xff, 0xfe],
-  [0xfe, 0xff],
-];
 /** NUL, and the escape that begins a terminal's colour codes. */
-const NEVER_IN_A_TABLE = [0x00, 0x1b];
+const NEVER_IN_A_TABLE = ['\0', '\x1b'];
 
 /** Reads CSV, or cells pasted from a spreadsheet. Empty rows stay, so that rows keep their numbers. */
 export function gridOfText(text: string): Grid {
   checkSize(text.length, SHEET_BYTES_MAX);
-  if (NEVER_IN_A_TABLE.some((code) => text.includes(String.fromCharCode(code))))
-    throw new UnreadableFile({ code: 'notText' });
+  if (NEVER_IN_A_TABLE.some((letter) => text.includes(letter))) throw new UnreadableFile({ code: 'notText' });
   if (text.slice(0, 100).includes(BACKUP_FORMAT)) throw new UnreadableFile({ code: 'isBackup' });
 
   const lines = text.replace(/\r\n?/g, '\n');
   // Given the whole text, Papa reads all of it for each wrong delimiter that meets a quote.
-  const { delimiter } = Papa.parse(lines.slice(0, DELIMITER_SAMPLE), { newline: '\n', preview: 1 }).meta;
+  const sample = lines.slice(0, DELIMITER_SAMPLE);
+  const { delimiter } = Papa.parse(sample, { newline: '\n', preview: 1, skipEmptyLines: true }).meta;
   const { data, errors } = Papa.parse<string[]>(lines, { newline: '\n', delimiter });
   // An unclosed quote swallows the rows after it.
   const broken = errors.find(({ type }) => type === 'Quotes');
@@ -50,9 +46,5 @@ export function gridOfFile(bytes: Uint8Array): Grid {
   checkSize(bytes.length, SHEET_BYTES_MAX);
   const begins = (start: readonly number[]): boolean => start.every((byte, index) => bytes[index] === byte);
   if (WORKBOOK_STARTS.some(begins)) throw new UnreadableFile({ code: 'workbook' });
-  // One such byte would make the decoder take the whole file for another encoding, and the headings seem missing.
-  if (!UTF16_STARTS.some(begins) && NEVER_IN_A_TABLE.some((code) => bytes.includes(code))) {
-    throw new UnreadableFile({ code: 'notText' });
-  }
   return gridOfText(Encoding.convert(bytes, { to: 'UNICODE', from: 'AUTO', type: 'string' }));
 }

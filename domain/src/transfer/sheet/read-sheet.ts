@@ -56,7 +56,8 @@ function readHead(head: ExamHead, dates: DateSettler, problems: CellProblem[]): 
 
 /** Reads every line into exams. It knows nothing of what is already recorded. */
 export function readSheet(layout: Layout, { words, today, answers = {}, corrections = {} }: SheetContext): Sheet {
-  const tables = layout.tables.map((table) => tableLines(layout, table, corrections));
+  const problems: CellProblem[] = [];
+  const tables = layout.tables.map((table) => tableLines(layout, table, corrections, problems));
   const lines = tables.flatMap((table) => table.lines);
   const dates = dateSettler(
     lines.map(({ head }) => head.date.text),
@@ -65,7 +66,6 @@ export function readSheet(layout: Layout, { words, today, answers = {}, correcti
   );
   const exams = new Map<string, SheetExam & { values: SheetValue[] }>();
   const heads = new Map<ExamHead, Omit<SheetExam, 'values'>>();
-  const problems: CellProblem[] = [];
   const isExport = layout.tables.every(({ fields }) => fields.repeat !== undefined);
   const failedFormulas: CellText[] = [];
   const valuesOf = lineValues(words, problems, failedFormulas);

@@ -74,6 +74,19 @@ describe.each([
       'a 偏差値 line under each exam',
       '試験名,日付,国語,数学ⅠA\n第1回マーク,2026/5/3,150,80\n偏差値,,61.2,58\n全国平均,2026/5/3,110,52\n第2回マーク,2026/7/26,162,0\n偏差値,,64,25.5',
     ],
+    [
+      'a 偏差値 line that repeats the date',
+      '試験名,日付,国語,数学ⅠA\n第1回マーク,2026/5/3,150,80\n偏差値,2026/5/3,61.2,58\n第2回マーク,2026/7/26,162,0\n偏差値,2026/7/26,64,25.5',
+    ],
+    [
+      'a bare 偏差値 before each subject',
+      '試験名,日付,偏差値,国語,偏差値,数学ⅠA\n第1回マーク,2026/5/3,61.2,150,58,80\n第2回マーク,2026/7/26,64,162,25.5,0',
+    ],
+    [
+      'a table of their own under a title',
+      `${PLAIN}\n\n2026年度 偏差値の推移\n試験名,日付,国語,数学ⅠA\n第1回マーク,2026/5/3,61.2,58\n第2回マーク,2026/7/26,64,25.5`,
+    ],
+    ['such a title over scores too', `偏差値の推移\n試験名,日付,国語,偏差値,数学ⅠA,偏差値${lines}`],
   ])('deviations with %s', (_, csv) => expect(read(lay(csv))).toEqual(DEVIATIONS));
 
   test('full marks come from the cell, a 満点 line or the heading', () => {
@@ -84,6 +97,32 @@ describe.each([
       '2026-07-01 期末 [schoolTest] 国語 120/150, 物理 欠/120',
     ]);
   });
+
+  test.each([
+    ['over', '満点,,200,100\n中間,2026/5/20,85,40\n満点,,100,50\n期末,2026/7/1,80,45'],
+    ['under', '中間,2026/5/20,85,40\n満点,,200,100\n期末,2026/7/1,80,45\n満点,,100,50\n学年末,2027/2/1,-'],
+    ['dated, under', '中間,2026/5/20,85,40\n満点,2026/5/20,200,100\n期末,2026/7/1,80,45\n満点,2026/7/1,100,50'],
+  ])('a 満点 line %s each exam', (_, rows) =>
+    expect(read(lay(`試験名,日付,国語,物理\n${rows}`))).toEqual([
+      '2026-05-20 中間 [schoolTest] 国語 85/200, 物理 40/100',
+      '2026-07-01 期末 [schoolTest] 国語 80/100, 物理 45/50',
+    ]),
+  );
+
+  test('a bad cell in a 満点 line stops the import', () => {
+    const { plan } = importText(lay('試験名,日付,国語,物理,合計\n満点,,15O,100,1100\n中間,2026/5/20,85,40,125'));
+    expect(plan.problems).toMatchObject([{ code: 'notFullMarks', text: '15O' }]);
+  });
+
+  test.each([
+    ['偏差値の推移', ['2026-05-03 全統 [choiceMock] 国語 /200 d61, 物理 /100 d55']],
+    ['模試の偏差値一覧\n', ['2026-05-03 全統 [choiceMock] 国語 /200 d61, 物理 /100 d55']],
+    ['得点率の推移', []],
+    ['得点と偏差値の記録', ['2026-05-03 全統 [choiceMock] 国語 61/200, 物理 55/100']],
+    ['目標は偏差値65', ['2026-05-03 全統 [choiceMock] 国語 61/200, 物理 55/100']],
+  ])('figures under the title %s', (title, expected) =>
+    expect(read(lay(`${title}\n試験名,日付,国語,物理\n全統,2026/5/3,61,55`))).toEqual(expected),
+  );
 
   test('a lone 偏差値 or 判定 at the end belongs to the exam', () => {
     const expected = ['2026-05-03 全統 [writtenMock d60.5 B] 国語 150/200, 物理 80/100'];
@@ -131,6 +170,10 @@ test('exams are named by their round or by the year of the past paper', () => {
 
 test.each([
   ['pasted cells', `成績\n${PLAIN.replaceAll(',', '\t')}\n`],
+  [
+    'pasted cells with commas in them',
+    '試験名\t日付\t国語\t数学ⅠA\t合計\t得点率\t順位\n第1回マーク\t2026/5/3\t150\t80\t230\t77%\t1,200 / 30,500 (1,900 / 45,000)\n第2回マーク\t2026/7/26\t162\t0\t162\t54%\t9,800 / 31,000\n',
+  ],
   ['semicolons', PLAIN.replaceAll(',', ';')],
   ['UTF-8 with a mark', Buffer.from(`\uFEFF${PLAIN}`)],
   [

@@ -1,9 +1,9 @@
 import { nameKey } from '../../records/typed-text';
-import { type Cell, cellName } from './cell';
+import { type Cell, type CellProblem, cellName } from './cell';
 import { type ExamHead, headOf, type Line } from './exam-head';
 import type { Layout, Table } from './find-tables';
 import { type Measure, measureOf } from './heading';
-import { readValue } from './read-value';
+import { isBlank, readValue } from './read-value';
 import { readDate } from './sheet-date';
 
 /** What the student has corrected in the preview. The file itself is never changed. */
@@ -14,14 +14,17 @@ export interface Corrections {
   readonly leftOut?: readonly number[];
 }
 
+/** By column, from a 満点 line. */
+type FullMarks = ReadonlyMap<number, number>;
+
 /** A line of values. The lines of one exam share their `head`. */
 export interface TableLine extends Line {
   readonly table: Table;
   readonly head: ExamHead;
   readonly measure?: Measure;
-  /** Full marks by column, from a 満点 line. */
-  readonly fullMarks: ReadonlyMap<number, number>;
+  readonly fullMarks: FullMarks;
 }
+type BareLine = Omit<TableLine, 'fullMarks'>;
 
 /** A total, an average or a note, or a line that the student has left out. */
 export interface SkippedLine {
@@ -43,6 +46,11 @@ function lineAt({ lines, examsIn }: Layout, index: number, { cells: corrected }:
   };
 }
 
+function measureLine(title: string, above: ExamHead | undefined): Measure | undefined {
+  const measure = measureOf(title);
+  return measure === 'full' || (above && (measure === 'deviation' || measure === 'grade')) ? measure : undefined;
+}
+
 /** What a line is when it is no exam: one to skip, or a measure written where the exam's name would be. */
 function otherRole(
   { fields }: Table,
@@ -53,15 +61,40 @@ function otherRole(
   const date = text(fields.date);
   if (date && (date === above?.date.text || readDate(date))) {
     // In this app's own export every line is a result, whatever its name.
-    return fields.repeat === undefined && DATED_SUMMARY.test(text(fields.name)) ? 'skip' : undefined;
+    if (fields.repeat !== undefined) return undefined;
+    return DATED_SUMMARY.test(text(fields.name)) ? 'skip' : measureLine(text(fields.name), above);
   }
   if (filled.length === 1 && !/^[\d０-９.]+$/.test(filled[0] ?? '')) return 'skip';
   const title = text(fields.name) || date || (fields.subject === undefined ? (filled[0] ?? '') : '');
   // In the column of measures, 満点 belongs to the exam above it.
   if (above && title === text(fields.measure)) return undefined;
-  const measure = measureOf(title);
-  if (measure === 'full' || (above && (measure === 'deviation' || measure === 'grade'))) return measure;
-  return SUMMARY.test(nameKey(title)) ? 'skip' : undefined;
+  return measureLine(title, above) ?? (SUMMARY.test(nameKey(title)) ? 'skip' : undefined);
+}
+
+function readFullMarks({ fields, values }: Table, line: Line, problems: CellProblem[]): FullMarks {
+  const fullMarks = new Map<number, number>();
+  for (const { index, label, measure = 'raw' } of values) {
+    const text = line.text(index);
+    const reading = readValue('full', text);
+    if (reading && 'value' in reading) fullMarks.set(index, Number(reading.value));
+    else if (reading && label && measure === 'raw') {
+      problems.push({ ...reading, cell: line.cell(index), text, label, examName: line.text(fields.name) });
+    }
+  }
+  return fullMarks;
+}
+
+/**
+ * `runs` are the lines before, between and after the 満点 lines. Each of those covers the run below it or, where the
+ * scores end with one, the run above it. The first also covers whatever is above it.
+ */
+function withFullMarks(runs: readonly (readonly BareLine[])[], marks: readonly FullMarks[]): TableLine[] {
+  const hasValues = ({ table, text }: BareLine): boolean => table.values.some(({ index }) => !isBlank(text(index)));
+  const coversAbove = runs[0]?.some(hasValues) && !runs.at(-1)?.some(hasValues);
+  return runs.flatMap((run, index) => {
+    const fullMarks = marks[coversAbove ? index : Math.max(0, index - 1)] ?? new Map();
+    return run.map((line) => ({ ...line, fullMarks }));
+  });
 }
 
 /** Sorts a table's lines into those of exams, 満点 lines, and totals or notes, which are skipped. */
@@ -69,33 +102,31 @@ export function tableLines(
   layout: Layout,
   table: Table,
   corrections: Corrections,
+  problems: CellProblem[],
 ): { lines: TableLine[]; skipped: SkippedLine[] } {
   const { fields } = table;
-  const lines: TableLine[] = [];
+  const runs: BareLine[][] = [[]];
+  const marks: FullMarks[] = [];
   const skipped: SkippedLine[] = [];
-  // The first 満点 line also covers the lines above it; a later one covers those below it.
-  let fullMarks = new Map<number, number>();
+  let above: ExamHead | undefined;
 
   for (let index = table.first; index < table.end; index += 1) {
     const filled = layout.lines[index]?.filter(Boolean) ?? [];
     if (filled.length === 0) continue;
     const line = lineAt(layout, index, corrections);
     const { text, cell } = line;
-    const above = lines.at(-1)?.head;
     const role = corrections.leftOut?.includes(index + 1) ? 'skip' : otherRole(table, line, filled, above);
 
     if (role === 'skip') {
       skipped.push({ line: index + 1, text: text(fields.name) || (filled[0] ?? '') });
     } else if (role === 'full') {
-      if (fullMarks.size > 0) fullMarks = new Map();
-      for (const { index: column } of table.values) {
-        const reading = readValue('full', text(column));
-        if (reading && 'value' in reading) fullMarks.set(column, Number(reading.value));
-      }
+      marks.push(readFullMarks(table, line, problems));
+      runs.push([]);
     } else {
       const measure = role ?? (text(fields.measure) ? (measureOf(text(fields.measure)) ?? 'other') : undefined);
-      lines.push({ text, cell, table, measure, fullMarks, head: role && above ? above : headOf(table, line, above) });
+      above = role && above ? above : headOf(table, line, above);
+      runs.at(-1)?.push({ text, cell, table, measure, head: above });
     }
   }
-  return { lines, skipped };
+  return { lines: withFullMarks(runs, marks), skipped };
 }
