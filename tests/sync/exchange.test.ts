@@ -75,6 +75,22 @@ describe('two edits of one score', () => {
     expect(await tablet.resultNames()).toEqual([lastName]);
   });
 
+  it('keeps one that a restored server lost, and that another device overtakes on its way back', async () => {
+    const { phone, tablet } = await twoDevicesWithResult();
+    const backup = await stage.server.backup();
+    const added = await phone.saveResult('スマホ');
+    await phone.sync();
+    await stage.server.restore(backup);
+    await tablet.saveResult('タブレット', 70, added);
+    phone.wire.intercept = async (path, forward) => {
+      if (path === '/sync/push') await tablet.sync();
+      return forward();
+    };
+    await phone.sync();
+    const replaced = await (await phone.session()).sync.replaced(10);
+    expect(replaced.map(({ record }) => record.data.name)).toEqual(['スマホ']);
+  });
+
   it("does not take the device's own earlier edit for a rival", async () => {
     const { phone, id } = await twoDevicesWithResult();
     await phone.saveResult('模試', 71, id);

@@ -49,8 +49,9 @@ function markAfter(mark: Mark, sent: AnyRecord, result: PushResult): Mark {
     const rejection = JSON.stringify({ code: result.code, reason: result.reason });
     return editedSince ? mark : { ...mark, state: 'rejected', rejection };
   }
-  // The version that superseded this one comes with the next pull, which keeps the loser.
-  const base = result.status === 'applied' ? sent.updatedAt : mark.base;
+  // The version that superseded this one comes with the next pull, which keeps the loser. After a reset a record is
+  // its own base, and left so it would pass for one that the server took.
+  const base = result.status === 'applied' ? sent.updatedAt : null;
   return { ...mark, base, state: editedSince ? 'waiting' : 'sent' };
 }
 
