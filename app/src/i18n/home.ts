@@ -12,6 +12,7 @@ export const ja = {
   firstChoice: '第1志望 · {{result}}',
   enterRest: '続きを入力する',
   simulate: 'あと何点？',
+  simulateReached: '合格シミュレーション',
   latest: '最新の成績',
   margins: '目標との差',
   compare: '比較する',
@@ -19,7 +20,7 @@ export const ja = {
   worst: 'いちばん厳しい',
   bestShort: 'いちばん近い',
   worstReached: 'いちばん余裕が少ない',
-  noUniversities: '志望校を登録すると、傾斜配点での得点と目標までの差がわかります。',
+  noUniversities: '傾斜配点での得点と、目標までの差が出ます。',
   addUniversity: '志望校を追加',
   noBase: 'マーク模試か共通テストの成績を追加すると、志望校ごとの得点が出ます。',
 } as const;
@@ -36,6 +37,7 @@ export const en: Translation<typeof ja> = {
   firstChoice: 'First choice · {{result}}',
   enterRest: 'Enter the rest',
   simulate: 'Where are the points?',
+  simulateReached: 'Pass Simulation',
   latest: 'Latest result',
   margins: 'Against your targets',
   compare: 'Compare',
@@ -43,7 +45,7 @@ export const en: Translation<typeof ja> = {
   worst: 'Worst margin',
   bestShort: 'Best margin',
   worstReached: 'Worst margin',
-  noUniversities: 'Add a university to see its weighted score and how far the target is.',
+  noUniversities: 'See its weighted score and how far the target is.',
   addUniversity: 'Add university',
   noBase: 'Add a multiple-choice mock or the common test to see each university’s total.',
 };

@@ -22,13 +22,17 @@ interface ChipProps {
   readonly disabled?: boolean;
   /** A SubjectTab, say. */
   readonly leading?: ReactNode;
+  /** It is one of this many that fill a line. */
+  readonly columns?: number;
 }
 
 /** A choice that is on or off. Lay several out in `<Inline wrap>`. */
-export function Chip({ label, checked, role = 'checkbox', leading, ...rest }: ChipProps): ReactElement {
+export function Chip({ label, checked, role = 'checkbox', leading, columns, ...rest }: ChipProps): ReactElement {
   const styles = useStyles();
+  // A little under its share, which leaves room for the gaps. Large text still takes what it needs, and wraps.
+  const share = columns ? [styles.filling, { minWidth: `${Math.floor(100 / columns) - 3}%` } as const] : null;
   return (
-    <Touchable {...rest} role={role} aria-checked={checked} style={[styles.chip, checked && styles.checked]}>
+    <Touchable {...rest} role={role} aria-checked={checked} style={[styles.chip, checked && styles.checked, share]}>
       {leading}
       {checked && role === 'checkbox' && <Icon glyph={Check} size={16} />}
       <Text bold={checked} tone={checked ? 'accent' : 'ink'} style={styles.label}>
@@ -52,14 +56,16 @@ export function Choice<V extends string>({
   value,
   onChange,
   hideLabel,
+  columns,
   ...field
-}: ChoiceProps<V>): ReactElement {
+}: ChoiceProps<V> & Pick<ChipProps, 'columns'>): ReactElement {
   const group = (
     <Inline wrap role="radiogroup" aria-label={field.label}>
       {options.map((option) => (
         <Chip
           key={option.value}
           role="radio"
+          columns={columns}
           label={option.label}
           checked={option.value === value}
           onPress={() => onChange(option.value)}
@@ -82,5 +88,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS,
   },
   checked: { backgroundColor: colors.tint, borderColor: colors.accent, borderWidth: 2, paddingHorizontal: space.m - 1 },
+  filling: { flexGrow: 1, paddingHorizontal: space.xs },
   label: { flexShrink: 1 },
 }));

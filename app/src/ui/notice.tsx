@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
 import { Icon } from './icon';
 import { Stack } from './layout';
+import { type Motif, Sketch } from './sketch';
 import { Text } from './text';
 import { themedStyles, useColors } from './theme';
 import { RADIUS, space } from './tokens';
@@ -41,11 +42,12 @@ export function Notice({
   );
 }
 
-/** One sentence and one action. */
-export function EmptyState({ message, children }: MessageProps): ReactElement {
+/** One sentence and one action, under a sketch where it fills a screen. */
+export function EmptyState({ message, sketch, children }: MessageProps & { readonly sketch?: Motif }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.empty}>
+      {sketch && <Sketch of={sketch} />}
       <Text size="title" tone="pencil" style={styles.centred}>
         {message}
       </Text>

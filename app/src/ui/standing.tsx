@@ -63,7 +63,11 @@ function AgainstTarget({
   return (
     <>
       {score && (
-        <Meter share={score.total / score.fullTotal} mark={target === null ? null : target / score.fullTotal} />
+        <Meter
+          share={score.total / score.fullTotal}
+          open={standing.status === 'incomplete' ? score.pointsOpen / score.fullTotal : 0}
+          mark={target === null ? null : target / score.fullTotal}
+        />
       )}
       <Inline wrap spread gap="none" style={styles.apart}>
         {target !== null && <Caption size={size}>{t('target', { target: formatPlain(target) })}</Caption>}

@@ -4,6 +4,7 @@ import { useAccountState, useAccounts } from '../../data/use-accounts';
 import { useTranslation } from '../../i18n/use-translation';
 import { Notice } from '../../ui/notice';
 import { Panel } from '../../ui/section';
+import { Sketch } from '../../ui/sketch';
 import { Text } from '../../ui/text';
 import { AccountPage } from './account-page';
 import { CredentialsForm } from './credentials-form';
@@ -32,6 +33,7 @@ export function SignInScreen(): ReactElement {
         <Notice kind={reason === 'refused' ? 'warning' : 'info'} message={t(reason)} />
       ) : (
         <Panel>
+          <Sketch of="graph" />
           <Text size="title" bold>
             {t('tagline')}
           </Text>

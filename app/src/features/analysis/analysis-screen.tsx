@@ -30,7 +30,7 @@ export function AnalysisScreen(): ReactElement {
   if (allResults(library).length === 0) {
     return (
       <Screen title={t('title')}>
-        <EmptyState message={t('empty.results')}>
+        <EmptyState sketch="graph" message={t('empty.results')}>
           <Button
             kind="primary"
             icon={Plus}

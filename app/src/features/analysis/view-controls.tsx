@@ -8,6 +8,7 @@ import { Inline, useIsWide } from '../../ui/layout';
 import { Select } from '../../ui/select';
 import { universityTitle } from '../../ui/standing';
 import { SubjectTab } from '../../ui/subject-tab';
+import { ViewSwitch } from '../../ui/view-switch';
 import { useWording } from './use-wording';
 
 export interface ControlProps {
@@ -20,8 +21,7 @@ export function ViewChoice({ analysis, onChange }: ControlProps): ReactElement {
   const { t } = useWording();
   const options = VIEW_KINDS.map((value) => ({ value, label: t(`kind.${value}`) }));
   return (
-    <Choice
-      hideLabel
+    <ViewSwitch
       label={t('view')}
       options={options}
       value={analysis.figure.kind}

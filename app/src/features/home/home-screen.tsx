@@ -2,6 +2,7 @@ import { resultTotal } from '@grade/domain/progress/result-total';
 import { allResults, allSubjects, allUniversities } from '@grade/domain/records/select';
 import { defaultBaseResult } from '@grade/domain/scoring/standing';
 import { useNavigation } from '@react-navigation/native';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,10 +11,10 @@ import { useLibrary } from '../../data/use-workspace';
 import { useTranslation } from '../../i18n/use-translation';
 import { useIsOnline } from '../../platform/network';
 import { Button } from '../../ui/button';
-import { Columns } from '../../ui/layout';
+import { Columns, Stack } from '../../ui/layout';
 import { EmptyState, Notice, Waiting } from '../../ui/notice';
 import { ResultLine } from '../../ui/result-line';
-import { Row } from '../../ui/row';
+import { Row, TextRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { BestAndWorst, FirstChoice } from './home-standings';
@@ -53,10 +54,21 @@ export function HomeScreen({ countdown }: { readonly countdown: ReactNode }): Re
   );
   const first = (
     <>
-      {countdown}
+      <Stack gap="none">
+        {countdown}
+        {hasSubjects && !hasUniversities && (
+          <TextRow
+            icon={GraduationCap}
+            tone="accent"
+            title={t('addUniversity')}
+            detail={t('noUniversities')}
+            onPress={() => navigation.navigate('NewUniversity')}
+          />
+        )}
+      </Stack>
       {base && <FirstChoice result={base} />}
       {!latest && (
-        <EmptyState message={t(hasSubjects ? 'emptyWithSubjects' : 'empty')}>
+        <EmptyState sketch="scores" message={t(hasSubjects ? 'emptyWithSubjects' : 'empty')}>
           {!hasSubjects && (
             <Button kind="primary" label={t('setUpSubjects')} onPress={() => navigation.navigate('Subjects')} />
           )}
@@ -74,11 +86,6 @@ export function HomeScreen({ countdown }: { readonly countdown: ReactNode }): Re
         </Section>
       )}
       {base && <BestAndWorst result={base} />}
-      {hasSubjects && !hasUniversities && (
-        <Notice message={t('noUniversities')}>
-          <Button label={t('addUniversity')} onPress={() => navigation.navigate('NewUniversity')} />
-        </Notice>
-      )}
       {latest && hasUniversities && !base && <Notice message={t('noBase')} />}
     </>
   );

@@ -28,7 +28,7 @@ export function FirstChoice({ result }: { readonly result: Result }): ReactEleme
         <Button label={t('enterRest')} onPress={() => navigation.navigate('ResultEditor', { id: result.id })} />
       ) : (
         <Button
-          label={t('simulate')}
+          label={t(standing.status === 'reached' ? 'simulateReached' : 'simulate')}
           onPress={() => navigation.navigate('Simulation', { universityId: university.id })}
         />
       )}

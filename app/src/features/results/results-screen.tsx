@@ -40,7 +40,7 @@ export function ResultsScreen(): ReactElement {
   const add = { label: t('add'), icon: Plus, onPress: () => navigation.navigate('ResultEditor') };
   const empty =
     results.length === 0 ? (
-      <EmptyState message={t('empty')}>
+      <EmptyState sketch="scores" message={t('empty')}>
         <Button kind="primary" {...add} />
       </EmptyState>
     ) : (

@@ -17,6 +17,7 @@ import { Confirm } from '../../ui/dialog';
 import type { RouteProps } from '../../ui/route';
 import { Screen } from '../../ui/screen';
 import { Panel } from '../../ui/section';
+import { Sketch } from '../../ui/sketch';
 import { Caption, Text } from '../../ui/text';
 import { useSave } from '../../ui/use-save';
 import { PhotoButtons } from './photo-buttons';
@@ -77,6 +78,7 @@ export function ScanScreen({ route }: RouteProps<'Scan'>): ReactElement {
     return (
       <Screen title={t('title')}>
         <Panel>
+          <Sketch of="photo" />
           <Text size="title" bold>
             {t('intro')}
           </Text>

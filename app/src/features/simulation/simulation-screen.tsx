@@ -9,7 +9,6 @@ import { type ReactElement, useState } from 'react';
 import { useLibrary } from '../../data/use-workspace';
 import { useTranslation } from '../../i18n/use-translation';
 import { Button } from '../../ui/button';
-import { Choice } from '../../ui/chips';
 import { Stack } from '../../ui/layout';
 import { EmptyState } from '../../ui/notice';
 import { ResultSelect } from '../../ui/result-select';
@@ -17,6 +16,7 @@ import type { RouteProps } from '../../ui/route';
 import { Screen } from '../../ui/screen';
 import { Select } from '../../ui/select';
 import { universityTitle } from '../../ui/standing';
+import { ViewSwitch } from '../../ui/view-switch';
 import { CommonTestPlan } from './common-test-plan';
 import { SecondStagePlan } from './second-stage-plan';
 
@@ -34,7 +34,7 @@ export function SimulationScreen({ route }: RouteProps<'Simulation'>): ReactElem
   if (!university || !result) {
     return (
       <Screen title={t('title')}>
-        <EmptyState message={t(university ? 'noResult' : 'noUniversity')}>
+        <EmptyState sketch="targets" message={t(university ? 'noResult' : 'noUniversity')}>
           <Button
             kind="primary"
             label={t(university ? 'addResult' : 'addUniversity')}
@@ -68,8 +68,7 @@ export function SimulationScreen({ route }: RouteProps<'Simulation'>): ReactElem
         onChange={(resultId) => choose({ resultId })}
       />
       {hasSecondStage && (
-        <Choice
-          hideLabel
+        <ViewSwitch
           label={t('stage')}
           options={STAGES.map((value) => ({ value, label: t(value) }))}
           value={stage}

@@ -50,7 +50,9 @@ export function UniversitiesScreen(): ReactElement {
   if (universities.length === 0) {
     return (
       <Screen title={t('title')}>
-        <EmptyState message={t('empty')}>{add}</EmptyState>
+        <EmptyState sketch="targets" message={t('empty')}>
+          {add}
+        </EmptyState>
       </Screen>
     );
   }

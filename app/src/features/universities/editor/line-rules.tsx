@@ -41,6 +41,7 @@ export function HowCounted({
   return (
     <Choice
       hideLabel
+      columns={3}
       label={t('line.howCounted', { name: words.title(line) })}
       options={rules.map((rule) => ({ value: rule.join(), label: words.rule(...rule) }))}
       value={[line.method, line.count].join()}
