@@ -44,6 +44,21 @@ test('Acceptance 3: a Math gain of 3 takes the remaining gap from 5.0 to 0.0', p
   await expect(text(page, 'With the plan 200.0')).toBeVisible();
 });
 
+test('a target is set from the simulation, as a percentage', planning, async ({ page, server }) => {
+  await signInWith(page, server.url, [...SCIENCE_SUBJECTS, ...MOCK]);
+  await startUniversity(page, 'Kyoto University Engineering');
+  await saveUniversity(page);
+  await button(page, 'Pass Simulation').click();
+  await button(page, 'Set a target').click();
+  await field(page, 'Target total').fill('182');
+  await radio(page, 'Percent').click();
+  await expect(text(page, 'Must be between 0 and 100')).toBeVisible();
+  await field(page, 'Target total').fill('82');
+  await expect(text(page, '184.5 / 225 (82.0%)')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(text(page, '13.5 points')).toBeVisible();
+});
+
 test("One student's January, from day 1 to the second stage", planning, async ({ page, server }) => {
   await signInWith(page, server.url, [...SCIENCE_SUBJECTS, ...MOCK]);
   await startUniversity(page, 'Kyoto University Engineering');

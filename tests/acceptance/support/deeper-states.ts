@@ -68,6 +68,8 @@ export async function* deeperStates(page: Page, records: readonly AnyRecord[]): 
   yield 'Reordering';
 
   await page.goto(addresses['Pass Simulation']);
+  await page.getByRole('radio', { name: /^(Common test|共通テスト)$/ }).click();
+  yield* inDialog('The target', /^(Change target|目標点を変更)$/);
   await page.getByRole('radio', { name: /^(Second stage|二次試験)$/ }).click();
   yield 'Second-stage plan';
   yield* inDialog('The passing total', /the passing total$|^合格最低点を/);

@@ -8,6 +8,7 @@ import { useLibrary } from '../../data/use-workspace';
 import { formatPlain, formatPoints, formatSigned } from '../../i18n/format';
 import { useTranslation } from '../../i18n/use-translation';
 import { Headline } from '../../ui/headline';
+import { Inline } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Panel } from '../../ui/section';
 import { Caption, Text } from '../../ui/text';
@@ -16,6 +17,7 @@ import { CutOffLine } from './cut-off-line';
 import { NextStep } from './next-step';
 import { OtherUniversities } from './other-universities';
 import { PlanPage } from './plan-page';
+import { TargetButton } from './target-button';
 
 interface CommonTestPlanProps {
   readonly standing: Standing;
@@ -37,19 +39,24 @@ export function CommonTestPlan({ standing, result, choices }: CommonTestPlanProp
       {choices}
       <Panel>
         {margin === null ? (
-          <>
-            <VerdictText bold verdict={standing} />
-            {score && <Headline value={formatPoints(score.total)} suffix={`/ ${formatPlain(score.fullTotal)}`} />}
-          </>
+          <VerdictText bold verdict={standing} />
         ) : (
-          <>
-            <Text bold tone={margin >= 0 ? 'over' : 'ink'}>
-              {t(margin >= 0 ? 'reached' : 'gap')}
-            </Text>
-            <Headline value={margin >= 0 ? formatSigned(margin) : formatPoints(-margin)} suffix={t('points')} />
-            <Text>{t('now', { total: totalText(standing), target: formatPlain(target ?? 0) })}</Text>
-          </>
+          <Text bold tone={margin >= 0 ? 'over' : 'ink'}>
+            {t(margin >= 0 ? 'reached' : 'gap')}
+          </Text>
         )}
+        {score && (
+          <Inline wrap spread>
+            {margin === null ? (
+              <Headline value={formatPoints(score.total)} suffix={`/ ${formatPlain(score.fullTotal)}`} />
+            ) : (
+              <Headline value={margin >= 0 ? formatSigned(margin) : formatPoints(-margin)} suffix={t('points')} />
+            )}
+            <TargetButton university={university} fullTotal={score.fullTotal} />
+          </Inline>
+        )}
+        {margin !== null && <Text>{t('now', { total: totalText(standing), target: formatPlain(target ?? 0) })}</Text>}
+        {status === 'noTarget' && <Text>{t('noTarget')}</Text>}
         <VerdictReason verdict={standing} library={library} />
         {status === 'incomplete' && standing.score.orderNeeded && <Caption>{t('lowerCounted')}</Caption>}
         {score && toScore > 0 && toScore <= score.pointsOpen && (

@@ -15,7 +15,7 @@ interface NextStepProps {
 export function NextStep({ status, universityId, resultId }: NextStepProps): ReactElement | null {
   const { t } = useTranslation('simulation');
   const navigation = useNavigation();
-  if (status === 'reached' || status === 'short' || status === 'needsUpdate') return null;
+  if (status === 'reached' || status === 'short' || status === 'noTarget' || status === 'needsUpdate') return null;
   return (
     <Inline>
       {status === 'incomplete' || status === 'orderNeeded' ? (

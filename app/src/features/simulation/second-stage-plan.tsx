@@ -24,7 +24,7 @@ import { Caption, Text } from '../../ui/text';
 import { totalText, VerdictReason } from '../../ui/verdict';
 import { CutOffLine } from './cut-off-line';
 import { NextStep } from './next-step';
-import { PassingTotalButton } from './passing-total';
+import { PassingTotalButton } from './passing-total-button';
 import { PlanPage } from './plan-page';
 
 interface SecondStagePlanProps {

@@ -38,7 +38,7 @@ const Fields = memo(function Fields(props: GoalFieldsProps & { readonly values: 
 
   const full = (stage: Stage): number => fullTotalOf(rulesOf(values[stage], guide));
   const started = (stage: Stage): boolean => locked(stage) || full(stage) > 0;
-  const outOf = (key: 'passingHint' | 'cutOffHint', points: number): string | undefined =>
+  const outOf = (key: 'passingHint' | 'outOf', points: number): string | undefined =>
     points > 0 ? t(`editor.${key}`, { full: formatPlain(points) }) : undefined;
   const targetPercent = percentOf(numberIn(values.targetScore), full('commonTest'));
 
@@ -51,7 +51,11 @@ const Fields = memo(function Fields(props: GoalFieldsProps & { readonly values: 
           control={control}
           name="targetScore"
           label={t('editor.target')}
-          hint={targetPercent > 0 ? t('editor.targetHint', { percent: targetPercent.toFixed(1) }) : undefined}
+          hint={
+            targetPercent > 0
+              ? t('editor.targetHint', { percent: targetPercent.toFixed(1) })
+              : outOf('outOf', full('commonTest'))
+          }
         />
         <FormText
           grow
@@ -95,7 +99,7 @@ const Fields = memo(function Fields(props: GoalFieldsProps & { readonly values: 
           control={control}
           name="cutOffScore"
           label={t('editor.cutOffScore')}
-          hint={outOf('cutOffHint', full('cutOff') || full('commonTest'))}
+          hint={outOf('outOf', full('cutOff') || full('commonTest'))}
         />
         <Disclosure
           label={t('editor.cutOffOwnTable')}
