@@ -1,11 +1,16 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ComponentType, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useSession } from '../data/use-accounts';
 import { STACKED } from '../platform/out-of-view';
 import { forgetAddress } from '../platform/page';
 import { useColors } from '../ui/theme';
-import { hideToast } from '../ui/toast';
+import { hideErrorToast, hideToast } from '../ui/toast';
 import { Page, pages } from './page';
 import { LINKING, ROUTES } from './routes';
 import { framed } from './screen-frame';
@@ -37,12 +42,22 @@ export function Navigator(): ReactElement {
     if (isNew && navigation.getCurrentRoute()?.name === 'Home') navigation.navigate('Subjects');
   }, [ready, firstPullDone, workspace, navigation]);
 
+  // An error belongs to its screen. An Undo follows the student back, but in a new screen would seem to be about that.
+  const depth = useRef(0);
+  function leaveToastBehind(state: NavigationState | undefined): void {
+    const deeper = (state?.index ?? 0) > depth.current;
+    depth.current = state?.index ?? 0;
+    if (deeper) hideToast();
+    else hideErrorToast();
+  }
+
   return (
     <NavigationContainer
       ref={navigation}
       linking={LINKING}
       theme={theme}
       documentTitle={{ enabled: false }}
+      onStateChange={leaveToastBehind}
       onReady={() => setReady(true)}
     >
       <Stack.Navigator layout={pages} screenOptions={{ headerShown: false, ...STACKED }}>

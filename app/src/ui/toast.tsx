@@ -28,6 +28,10 @@ export function hideErrorToast(): void {
   if (useToast.getState().toast?.error) hideToast();
 }
 
+export function hideToastSaying(message: string): void {
+  if (useToast.getState().toast?.message === message) hideToast();
+}
+
 /** Takes its own room at the foot of the screen in front, so it never covers a control. */
 export function ToastBar(): ReactElement | null {
   const { t } = useTranslation();

@@ -6,7 +6,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useDraftForm } from '../../data/use-draft-form';
-import { useLibrary, useWorkspace } from '../../data/use-workspace';
+import { useEditedRecord } from '../../data/use-edited-record';
+import { useWorkspace } from '../../data/use-workspace';
 import { useTranslation } from '../../i18n/use-translation';
 import { newId } from '../../platform/new-id';
 import { Button } from '../../ui/button';
@@ -20,11 +21,8 @@ import { useSave } from '../../ui/use-save';
 export function EventEditorScreen({ route }: RouteProps<'EventEditor'>): ReactElement {
   const { t } = useTranslation('countdowns');
   const eventId = route.params?.eventId;
-  const live = useLibrary((library) => liveRecord(library.countdownEvent, eventId));
-  // Kept from the first sight of it, so that a delete on another device does not take the form from under the student.
-  const [event, setEvent] = useState(live);
-  if (live && !event) setEvent(live);
-  return eventId && !event ? <NotFound title={t('edit')} /> : <EventEditor event={event} />;
+  const event = useEditedRecord(eventId, (library, id) => liveRecord(library.countdownEvent, id));
+  return eventId && !event ? <NotFound title={t('edit')} /> : <EventEditor key={eventId} event={event} />;
 }
 
 function EventEditor({ event }: { readonly event: CountdownEvent | undefined }): ReactElement {

@@ -8,6 +8,7 @@ import { useDraftForm } from '../../data/use-draft-form';
 import { useWorkspace } from '../../data/use-workspace';
 import { useTranslation } from '../../i18n/use-translation';
 import { showToast } from '../../ui/toast';
+import { useRefusal } from '../../ui/use-refusal';
 import { useSave } from '../../ui/use-save';
 
 export type Typed = Readonly<Record<string, string>>;
@@ -49,7 +50,7 @@ export const hasGains = (gains: Gains): boolean => Object.values(gains).some((ga
 
 /** The gains being typed. They start from the saved plan and survive Back and a reload. */
 export function usePlan({ universityId, resultId, stage }: PlanKey, rows: readonly PlanRow[]): Plan {
-  const { t } = useTranslation(['simulation', 'common']);
+  const { t } = useTranslation('simulation');
   const workspace = useWorkspace();
   const save = useSave();
   const draftKey = `plan:${universityId}:${resultId}:${stage}`;
@@ -58,6 +59,7 @@ export function usePlan({ universityId, resultId, stage }: PlanKey, rows: readon
     () => ({ typed: asTyped(savedGains(workspace.library.getState(), universityId, resultId)) }),
     (values) => ({ values, errors: {} }),
   );
+  const refused = useRefusal(form);
   const { control, getValues, setValue } = form;
   const type = useCallback<Plan['type']>(
     (subjectId, text) => setValue('typed', { ...getValues('typed'), [subjectId]: text }),
@@ -73,7 +75,7 @@ export function usePlan({ universityId, resultId, stage }: PlanKey, rows: readon
     async save() {
       const typed = getValues('typed');
       if (rows.some((row) => gainProblem(typed[row.subjectId] ?? '', row))) {
-        showToast({ message: t('common:fixFields'), error: true });
+        refused();
         return false;
       }
       const changes = savePlan(workspace.library.getState(), universityId, resultId, gainsOf(typed, rows));

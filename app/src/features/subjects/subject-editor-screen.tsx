@@ -12,8 +12,9 @@ import {
 } from '@grade/domain/records/subject-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useDraftForm } from '../../data/use-draft-form';
+import { useEditedRecord } from '../../data/use-edited-record';
 import { useLibrary, useWorkspace } from '../../data/use-workspace';
 import { useLanguage } from '../../i18n/language';
 import { useTranslation } from '../../i18n/use-translation';
@@ -32,10 +33,7 @@ import { useSave } from '../../ui/use-save';
 export function SubjectEditorScreen({ route }: RouteProps<'SubjectEditor'>): ReactElement {
   const { t } = useTranslation('subjects');
   const id = route.params?.id;
-  const current = useLibrary(subjectsById).get(id ?? '');
-  // The form outlives a delete on another device, and saving it brings the subject back.
-  const [opened] = useState(current);
-  const subject = current ?? opened;
+  const subject = useEditedRecord(id, (library, each) => subjectsById(library).get(each));
   return id && !subject ? <NotFound title={t('editor.editTitle')} /> : <SubjectEditor key={id} subject={subject} />;
 }
 

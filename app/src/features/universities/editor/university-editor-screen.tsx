@@ -5,8 +5,8 @@ import { liveRecord } from '@grade/domain/records/select';
 import { openForm, type Start, startFrom } from '@grade/domain/scoring/form/university-form';
 import { matchSubjects, withMatches } from '@grade/domain/scoring/sharing/match-subjects';
 import { guideOf } from '@grade/domain/scoring/subject-name';
-import { type ReactElement, useRef } from 'react';
-import { useLibrary } from '../../../data/use-workspace';
+import type { ReactElement } from 'react';
+import { useEditedRecord } from '../../../data/use-edited-record';
 import { useLanguage } from '../../../i18n/language';
 import { useTranslation } from '../../../i18n/use-translation';
 import { NotFound } from '../../../ui/not-found';
@@ -17,11 +17,7 @@ export function UniversityEditorScreen({ route }: RouteProps<'UniversityEditor'>
   const { t } = useTranslation('universities');
   const language = useLanguage();
   const { id, from } = route.params ?? {};
-  const live = useLibrary((library) => liveRecord(library.university, id ?? from));
-  // Kept once seen, so that a delete on another device does not take the form away in mid-edit.
-  const seen = useRef(live);
-  seen.current = live ?? seen.current;
-  const university = seen.current;
+  const university = useEditedRecord(id ?? from, (library, each) => liveRecord(library.university, each));
   const preset = PRESETS.find((each) => each.id === from);
   const template = TEMPLATE_IDS.find((each) => each === from);
   if ((id || from) && !university && !preset && !template) return <NotFound title={t('editor.editTitle')} />;

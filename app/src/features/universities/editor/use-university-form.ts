@@ -8,9 +8,8 @@ import type { Resolver } from 'react-hook-form';
 import { type DraftForm, useDraftForm } from '../../../data/use-draft-form';
 import { useWorkspace } from '../../../data/use-workspace';
 import { useLanguage } from '../../../i18n/language';
-import { useTranslation } from '../../../i18n/use-translation';
 import { newId } from '../../../platform/new-id';
-import { showToast } from '../../../ui/toast';
+import { useRefusal } from '../../../ui/use-refusal';
 import { useSave } from '../../../ui/use-save';
 
 export interface UniversityDraft extends Omit<DraftForm<UniversityForm>, 'submit'> {
@@ -23,7 +22,6 @@ export function useUniversityForm(
   storedId: string | undefined,
   open: (library: Library) => UniversityForm,
 ): UniversityDraft {
-  const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
   const workspace = useWorkspace();
@@ -43,6 +41,6 @@ export function useUniversityForm(
     const changes = saveUniversity(workspace.library.getState(), id, { form, opened: draft.opened }, language);
     if (await save(() => workspace.write(changes, { discardDraft: draftKey }))) navigation.goBack();
   }
-  const refused = (): void => showToast({ message: t('fixFields'), error: true });
+  const refused = useRefusal(draft.form);
   return { ...draft, id, submit: () => void draft.submit(store, refused) };
 }
