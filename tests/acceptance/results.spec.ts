@@ -22,7 +22,12 @@ test.describe('results', { tag: '@core' }, () => {
     await expect(text(page, 'Must be between 0 and 100')).toBeVisible();
     await expect(field(page, 'Math')).toHaveValue('101');
     await expect(field(page, 'Math')).toBeFocused();
+    await field(page, 'Math').fill('102');
+    await expect(text(page, 'Not saved.')).toBeHidden();
+    await button(page, 'Save').click();
+    await expect(text(page, 'Not saved.')).toBeVisible();
     await button(page, 'Back').click();
+    await expect(text(page, 'Not saved.')).toBeHidden();
     await openTab(page, 'Results');
     await expect(text(page, 'No results yet.')).toBeVisible();
   });
@@ -96,6 +101,26 @@ test.describe('results', { tag: '@core' }, () => {
     await page.goBack();
     await button(page, 'Add result').click();
     await expect(field(page, 'Japanese')).toHaveValue('');
+  });
+
+  test('day 2 typed as a new result is offered a place beside day 1', async ({ page }) => {
+    await startWithScienceSet(page);
+    await addResult(page, { name: 'The real one', date: '2027-01-16', scores: { Japanese: 160 } });
+    await page.goBack();
+    await button(page, 'Add result').click();
+    await typeResult(page, { name: '', date: '2026-06-07', scores: { Physics: 70 } });
+    await expect(text(page, 'This type is for January’s real exam')).toBeVisible();
+    await field(page, 'Date').fill('2027-01-17');
+    await button(page, 'Continue that result').click();
+
+    await expect(title(page, 'Edit result')).toBeVisible();
+    await button(page, 'Save').click();
+    await expect(title(page, 'The real one')).toBeVisible();
+    await expect(text(page, '230 / 300')).toBeVisible();
+    await page.goto('/results');
+    await expect(button(page, /Jan 2027/)).toHaveCount(1);
+    await button(page, 'Add result').click();
+    await expect(field(page, 'Physics')).toHaveValue('');
   });
 
   test('each exam type remembers its subjects and full marks', async ({ page }) => {

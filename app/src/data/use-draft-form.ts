@@ -2,6 +2,7 @@ import { deepEqual } from 'fast-equals';
 import { useEffect, useState } from 'react';
 import { type DefaultValues, type FieldValues, type Resolver, type UseFormReturn, useForm } from 'react-hook-form';
 import { useWorkspace } from './use-workspace';
+import type { Drafts } from './workspace';
 
 interface Draft<F> {
   readonly opened: F;
@@ -19,17 +20,28 @@ export interface DraftForm<F extends FieldValues> {
   submit(save: (values: F) => Promise<void>, refused: () => void): Promise<void>;
 }
 
+function readDraft<F>(drafts: Drafts, key: string, open: () => F): Draft<F> & { readonly restored: boolean } {
+  const draft = drafts.read(key) as Draft<F> | undefined;
+  const opened = draft?.opened ?? open();
+  return { opened, typed: draft?.typed ?? opened, restored: Boolean(draft) };
+}
+
+const keepDraft = <F>(drafts: Drafts, key: string, draft: Draft<F>): Promise<void> =>
+  deepEqual(draft.typed, draft.opened) ? drafts.discard(key) : drafts.save(key, draft);
+
+/** Types into a form that is not open. It shows the change, unsaved, when it next opens. */
+export function editDraft<F>(drafts: Drafts, key: string, open: () => F, edit: (typed: F) => F): Promise<void> {
+  const { opened, typed } = readDraft(drafts, key, open);
+  return keepDraft(drafts, key, { opened, typed: edit(typed) });
+}
+
 /**
  * A form that survives Back, a reload and the app being closed, and that no pull overwrites. Pass `key` as
  * `discardDraft` to the write that saves it.
  */
 export function useDraftForm<F extends FieldValues>(key: string, open: () => F, resolver: Resolver<F>): DraftForm<F> {
   const { drafts } = useWorkspace();
-  const [start, setStart] = useState(() => {
-    const draft = drafts.read(key) as Draft<F> | undefined;
-    const opened = draft?.opened ?? open();
-    return { opened, typed: draft?.typed ?? opened, restored: Boolean(draft) };
-  });
+  const [start, setStart] = useState(() => readDraft(drafts, key, open));
   const form = useForm<F>({ defaultValues: start.typed as DefaultValues<F>, resolver });
 
   useEffect(
@@ -37,9 +49,8 @@ export function useDraftForm<F extends FieldValues>(key: string, open: () => F, 
       form.subscribe({
         formState: { values: true },
         callback: ({ values }) => {
-          const draft: Draft<F> = { opened: start.opened, typed: values };
           // Storage that refuses a draft refuses the save too, which is where the student is told.
-          (deepEqual(values, start.opened) ? drafts.discard(key) : drafts.save(key, draft)).catch(() => {});
+          keepDraft(drafts, key, { opened: start.opened, typed: values }).catch(() => {});
         },
       }),
     [form, drafts, key, start.opened],

@@ -12,6 +12,10 @@ export const ja = {
     editTitle: '成績を編集',
     scan: '読み取り',
     examType: '試験の種類',
+    recorded: '{{date}}の「{{name}}」がすでにあります。同じ試験なら、1つの成績にまとめましょう。',
+    continueRecorded: 'その成績に続けて入力',
+    realTestOnly:
+      '「共通テスト」は1月の本番用で、あとの模試より優先して換算に使われます。模試は「マーク模試」を選んでください。',
     name: '試験名',
     date: '受験日',
     scores: '素点',
@@ -65,6 +69,10 @@ export const en: Translation<typeof ja> = {
     editTitle: 'Edit result',
     scan: 'Scan',
     examType: 'Exam type',
+    recorded: 'You already have {{name}} of {{date}}. If this is the same exam, keep it as one result.',
+    continueRecorded: 'Continue that result',
+    realTestOnly:
+      'This type is for January’s real exam, and totals use it over any later mock. For a mock, choose Multiple-choice mock.',
     name: 'Exam name',
     date: 'Date',
     scores: 'Raw scores',

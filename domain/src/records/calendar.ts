@@ -9,3 +9,8 @@ export function calendarDate(moment: Date): string {
 export function clockTime(moment: Date): string {
   return `${two(moment.getHours())}:${two(moment.getMinutes())}`;
 }
+
+const DAY_MS = 86_400_000;
+
+/** Whole days from one YYYY-MM-DD to another, negative when `to` is the earlier. */
+export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;

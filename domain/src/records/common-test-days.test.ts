@@ -10,3 +10,9 @@ test('a new result starts as the common test from its first day to the Monday af
   const types = ['15', '16', '18', '19'].map((day) => newResultForm(library, `2027-01-${day}`).examType);
   expect(types).toEqual(['choiceMock', 'commonTest', 'commonTest', 'choiceMock']);
 });
+
+test('day 2 follows a saved day 1, and the practice of the week after is no common test', () => {
+  const library = libraryOf(exam('2027-01-16', { physics: 80 }, { examType: 'commonTest' }));
+  const types = ['17', '21'].map((day) => newResultForm(library, `2027-01-${day}`).examType);
+  expect(types).toEqual(['commonTest', 'pastPaper']);
+});

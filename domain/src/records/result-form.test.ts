@@ -6,6 +6,7 @@ import { problemOf } from './form-fields';
 import { paperSubjectId, scoreId } from './ids';
 import { EMPTY_LIBRARY } from './library';
 import { newResultForm, resultFormOf, rowsForExamType } from './result-form';
+import { continuedWith, sameExam } from './same-exam';
 import { resultChanges } from './save-result-form';
 import { withScanned } from './scanned-result';
 import { scoresOf } from './select';
@@ -129,7 +130,47 @@ test('a scanned card fills what it prints and leaves the rest as typed', () => {
     [PHYSICS]: { raw: '', fullMarks: '50', deviation: '55', grade: '' },
   };
   const filled = withScanned(start, form, opened, { examType: 'choiceMock', name: '第3回', date: '2026-10-18', rows });
-  expect(filled).toMatchObject({ name: '第3回', date: '2026-10-18', source: 'scan' });
+  expect(filled).toMatchObject({ name: '第3回', date: '2026-10-18', source: 'scan', progress: 'official' });
   expect(filled.scores[MATH]).toMatchObject({ raw: '130', fullMarks: '200', grade: 'B', comment: 'mine' });
   expect(filled.scores[PHYSICS]).toMatchObject({ raw: '70', fullMarks: '100', deviation: '55' });
+});
+
+describe('an exam that is already recorded', () => {
+  test.each([
+    ['commonTest', 'commonTest', '2027-01-17', ID],
+    ['commonTest', 'commonTest', '2027-04-20', ID],
+    ['commonTest', 'commonTest', '2028-01-15', undefined],
+    ['commonTest', 'commonTest', '', undefined],
+    ['commonTest', 'choiceMock', TODAY, undefined],
+    ['choiceMock', 'choiceMock', TODAY, ID],
+    ['choiceMock', 'choiceMock', '2027-01-17', undefined],
+    ['pastPaper', 'pastPaper', TODAY, undefined],
+  ])('a saved %s against a new %s of %s', (savedType, examType, date, expected) =>
+    expect(sameExam(withResult({}, { examType: savedType }), examType, date)?.id).toBe(expected),
+  );
+
+  const dayOne = withResult(
+    { [JAPANESE]: { raw: '90', fullMarks: '110', comment: 'rushed' }, [PHYSICS]: { raw: '70', grade: 'B' } },
+    { name: 'first', provider: 'school', firstAnswered: [PHYSICS] },
+  );
+  const blank = newResultForm(start, '2027-01-17');
+
+  test('is unchanged by a form with nothing in it', () =>
+    expect(continuedWith(dayOne, reopened(dayOne), blank)).toEqual(reopened(dayOne)));
+
+  test('takes all that was typed in the new form, and keeps the rest', () => {
+    const typed = typing(
+      blank,
+      { [JAPANESE]: { deviation: '61', comment: 'kanji' }, [MATH]: { notSat: true }, [PHYSICS]: { raw: '0' } },
+      { overallGrade: 'A', progress: 'official' },
+    );
+    const form = continuedWith(dayOne, reopened(dayOne), typed);
+    expect(form).toMatchObject({ name: 'first', date: TODAY, provider: 'school', firstAnswered: [PHYSICS] });
+    expect(form).toMatchObject({ overallGrade: 'A', progress: 'official' });
+    expect(form.scores).toMatchObject({
+      [JAPANESE]: { raw: '90', fullMarks: '110', deviation: '61', comment: 'rushed\nkanji' },
+      [MATH]: { notSat: true },
+      [PHYSICS]: { raw: '0', grade: 'B' },
+    });
+  });
 });

@@ -75,8 +75,12 @@ function usualRows(library: Library, examType: string): ResultForm['scores'] {
 }
 
 /** The type that a new result starts as: the common test while it is on, or else that of the latest one. */
-export const usualExamType = (library: Library, today: string): string =>
-  isCommonTestOn(library, today) ? 'commonTest' : (allResults(library)[0]?.data.examType ?? 'choiceMock');
+export function usualExamType(library: Library, today: string): string {
+  if (isCommonTestOn(library, today)) return 'commonTest';
+  const latest = allResults(library)[0]?.data.examType ?? 'choiceMock';
+  // Practice saved as a second common test would take the real one's place in every university's total.
+  return latest === 'commonTest' ? 'pastPaper' : latest;
+}
 
 export function newResultForm(library: Library, today: string): ResultForm {
   const examType = usualExamType(library, today);

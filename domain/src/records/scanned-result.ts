@@ -33,5 +33,8 @@ export function withScanned(
     };
   }
   const date = isNew && form.date === opened.date ? (scanned.date ?? form.date) : form.date;
-  return { ...form, examType: scanned.examType, source: 'scan', name: form.name || (scanned.name ?? ''), date, scores };
+  // The common test's own marks come only in April, so a sheet of them is the student's marking.
+  const progress = form.progress === opened.progress && scanned.examType !== 'commonTest' ? 'official' : form.progress;
+  const name = form.name || (scanned.name ?? '');
+  return { ...form, examType: scanned.examType, source: 'scan', name, date, progress, scores };
 }

@@ -2,9 +2,9 @@ import { EXAM_TYPES } from '@grade/domain/records/result';
 import { liveRecord, type Result } from '@grade/domain/records/select';
 import { useNavigation } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useLibrary } from '../../data/use-workspace';
+import { useEditedRecord } from '../../data/use-edited-record';
 import { useTranslation } from '../../i18n/use-translation';
 import { Button } from '../../ui/button';
 import { Choice } from '../../ui/chips';
@@ -15,6 +15,7 @@ import { NotFound } from '../../ui/not-found';
 import type { RouteProps } from '../../ui/route';
 import { Screen } from '../../ui/screen';
 import { AnswerOrder } from './answer-order';
+import { ExamNotice } from './exam-notice';
 import { LiveTotals } from './live-totals';
 import { ScoreRows } from './score-rows';
 import { useResultForm } from './use-result-form';
@@ -23,18 +24,26 @@ import { WholeExamFields } from './whole-exam-fields';
 export function ResultEditorScreen({ route }: RouteProps<'ResultEditor'>): ReactElement {
   const { t } = useTranslation('results');
   const id = route.params?.id;
-  const current = useLibrary((library) => liveRecord(library.result, id));
-  // The form outlives a delete on another device, and saving it brings the result back.
-  const [opened] = useState(current);
-  const result = current ?? opened;
+  const result = useEditedRecord(id, (library, each) => liveRecord(library.result, each));
   return id && !result ? <NotFound title={t('editor.editTitle')} /> : <ResultEditor key={id} result={result} />;
 }
 
 function ResultEditor({ result }: { readonly result: Result | undefined }): ReactElement {
   const { t } = useTranslation(['results', 'common']);
   const navigation = useNavigation();
-  const { form, examType, defaultName, subjectIds, restored, discard, setExamType, addRow, submit } =
-    useResultForm(result);
+  const {
+    form,
+    examType,
+    defaultName,
+    subjectIds,
+    restored,
+    startsBlank,
+    discard,
+    setExamType,
+    addRow,
+    continueIn,
+    submit,
+  } = useResultForm(result);
   const { control } = form;
   const scan = (): void => navigation.navigate('Scan', { ...(result && { resultId: result.id }), examType });
 
@@ -44,17 +53,19 @@ function ResultEditor({ result }: { readonly result: Result | undefined }): Reac
       <Stack>
         <Choice
           hideLabel
+          columns={3}
           label={t('editor.examType')}
           options={EXAM_TYPES.map((value) => ({ value, label: t(`common:examType.${value}`) }))}
           value={examType}
           onChange={setExamType}
         />
+        <ExamNotice control={control} onContinue={result ? undefined : continueIn} />
         <FormText
           control={control}
           name="name"
           label={t('editor.name')}
           placeholder={defaultName}
-          autoFocus={!result && !restored}
+          autoFocus={startsBlank}
           onNext={() => focusField(control, `scores.${subjectIds[0]}.raw`)}
         />
         <FormDate control={control} name="date" label={t('editor.date')} />

@@ -10,19 +10,20 @@ import {
   rowOrder,
   rowsForExamType,
 } from '@grade/domain/records/result-form';
+import { continuedWith } from '@grade/domain/records/same-exam';
 import { resultChanges } from '@grade/domain/records/save-result-form';
 import { type ScannedResult, scannedDraftKey, withScanned } from '@grade/domain/records/scanned-result';
 import { activeSubjects, type Result } from '@grade/domain/records/select';
 import { usualSubjects } from '@grade/domain/records/usual-papers';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { useDraftForm } from '../../data/use-draft-form';
+import { editDraft, useDraftForm } from '../../data/use-draft-form';
 import { useLibrary, useWorkspace } from '../../data/use-workspace';
 import { useTranslation } from '../../i18n/use-translation';
 import { newId } from '../../platform/new-id';
-import { showToast } from '../../ui/toast';
+import { useRefusal } from '../../ui/use-refusal';
 import { useSave } from '../../ui/use-save';
 
 export interface ResultEditing {
@@ -32,13 +33,18 @@ export interface ResultEditing {
   /** The rows, in order. */
   readonly subjectIds: readonly string[];
   readonly restored: boolean;
+  /** A new result with no draft and no scanned card to look over. */
+  readonly startsBlank: boolean;
   discard(): void;
   setExamType(examType: string): void;
   addRow(subjectId: string): void;
+  /** Takes what is typed so far to the editor of a saved result. */
+  continueIn(saved: Result): Promise<void>;
   submit(): Promise<void>;
 }
 
 const resolver = zodResolver(resultFormSchema);
+const draftKeyOf = (result: Result | undefined): string => `result:${result?.id ?? 'new'}`;
 
 export function useResultForm(result: Result | undefined): ResultEditing {
   const { t } = useTranslation();
@@ -46,11 +52,13 @@ export function useResultForm(result: Result | undefined): ResultEditing {
   const library = useLibrary();
   const { write, drafts } = useWorkspace();
   const save = useSave();
-  const discardDraft = `result:${result?.id ?? 'new'}`;
+  const discardDraft = draftKeyOf(result);
   const open = (): ResultForm =>
     result ? resultFormOf(library, result) : newResultForm(library, calendarDate(new Date()));
   const { form, opened, restored, discard, submit } = useDraftForm(discardDraft, open, resolver);
   const { control } = form;
+  const refused = useRefusal(form);
+  const [startsBlank] = useState(() => !result && !restored && !drafts.read(scannedDraftKey(undefined)));
 
   // Only these two are watched, so that a keystroke redraws its own row and the totals, never the whole form.
   const examType = useWatch({ control, name: 'examType' });
@@ -93,14 +101,25 @@ export function useResultForm(result: Result | undefined): ResultEditing {
     }
   }
 
+  async function continueIn(saved: Result): Promise<void> {
+    const handOver = async (): Promise<void> => {
+      const withTyped = (theirs: ResultForm): ResultForm => continuedWith(library, theirs, form.getValues());
+      await editDraft(drafts, draftKeyOf(saved), () => resultFormOf(library, saved), withTyped);
+      await drafts.discard(discardDraft);
+    };
+    if (await save(handOver)) navigation.dispatch(StackActions.replace('ResultEditor', { id: saved.id }));
+  }
+
   return {
     form,
     examType,
     defaultName,
     subjectIds,
     restored,
+    startsBlank,
     addRow,
-    submit: () => submit(store, () => showToast({ message: t('fixFields'), error: true })),
+    continueIn,
+    submit: () => submit(store, refused),
     discard() {
       discard();
       // What goes is the earlier draft, not the card that has just been read over it.
