@@ -19,6 +19,7 @@ test.each([
   [{ sheet: { scores: { math1A: 101 } } }, 'math1A is 101, outside 0–100'],
   [{ table: { slots: [{ ...slot, points: -1 }] } }, 'table.slots.0.points: Too small'],
   [{ table: { slots: [{ ...slot, bonus: 5 }] } }, 'unknown rule "bonus"'],
+  [{ sheet: { ...good.sheet, firstanswered: [] } }, 'sheet: Unrecognized key: "firstanswered"'],
   [{ sheet: undefined }, 'sheet: Invalid input'],
 ])('a bad case is refused with its cause: %j', (change, message) => {
   expect(() => runCase({ ...good, ...change })).toThrow(message);

@@ -9,7 +9,7 @@ import { rulesSchema, type TableRules, unknownRules } from './table-rules';
 const caseSchema = z.object({
   name: z.string(),
   table: z.looseObject({ slots: z.array(z.looseObject({ options: z.array(z.record(z.string(), z.number())) })) }),
-  sheet: z.object({
+  sheet: z.strictObject({
     scores: z.record(z.string(), z.nullable(z.number())),
     firstAnswered: z.nullish(z.array(z.string())),
   }),

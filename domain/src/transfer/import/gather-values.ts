@@ -1,4 +1,5 @@
 import type { Subject } from '../../records/select';
+import { rosterOf, type Sitting } from '../../scoring/roster';
 import type { CellProblem } from '../sheet/cell';
 import type { SheetValue } from '../sheet/line-values';
 import type { SheetExam } from '../sheet/read-sheet';
@@ -12,6 +13,21 @@ export interface Gathered {
   readonly papers: readonly { readonly subject: Subject; readonly values: Values }[];
 }
 
+/** Each mark of a second paper as its sitting's first, with the mark that it contradicts. */
+function rivalFirsts(papers: Gathered['papers']): [SheetValue, SheetValue][] {
+  const marked = papers.flatMap(({ subject, values: { first } }) => (first ? [{ subject, first }] : []));
+  if (marked.length < 2) return [];
+  const { seatOf } = rosterOf(marked.map(({ subject }) => subject));
+  const firsts = new Map<Sitting, { turn: number; first: SheetValue }>();
+  return marked.flatMap(({ subject, first }): [SheetValue, SheetValue][] => {
+    const seat = seatOf.get(subject.id);
+    if (!seat?.sitting) return [];
+    const earlier = firsts.get(seat.sitting) ?? { turn: seat.turn, first };
+    firsts.set(seat.sitting, earlier);
+    return earlier.turn === seat.turn ? [] : [[first, earlier.first]];
+  });
+}
+
 /** Two cells that give one thing different values are a problem, since taking either would be a guess. */
 export function gatherValues(
   exam: SheetExam,
@@ -20,9 +36,11 @@ export function gatherValues(
 ): Gathered {
   const facts: Values = {};
   const papers = new Map<string, Gathered['papers'][number]>();
+  const conflict = ({ cell, text, label }: SheetValue, earlier: SheetValue): number =>
+    problems.push({ code: 'conflict', other: earlier.cell, cell, text, examName: exam.name, label });
 
   for (const value of exam.values) {
-    const { label, kind, cell, text } = value;
+    const { label, kind } = value;
     let values = facts;
     if (label !== undefined) {
       const subject = subjectsByLabel.get(label);
@@ -32,9 +50,8 @@ export function gatherValues(
     }
     const earlier = values[kind];
     if (!earlier) values[kind] = value;
-    else if (earlier.value !== value.value) {
-      problems.push({ code: 'conflict', other: earlier.cell, cell, text, examName: exam.name, label });
-    }
+    else if (earlier.value !== value.value) conflict(value, earlier);
   }
+  for (const [value, earlier] of rivalFirsts([...papers.values()])) conflict(value, earlier);
   return { facts, papers: [...papers.values()] };
 }

@@ -19,10 +19,16 @@ export interface ColumnRoles {
   readonly values: readonly ValueColumn[];
   /** The headings of columns that hold something which the app does not keep. */
   readonly unused: readonly string[];
+  /** Beside 換算 or 満点, 配点 is what a university allots to a paper. Alone, it is the paper's full marks. */
+  readonly hasWeights: boolean;
 }
 
 const SAMPLE_LINES = 200;
+const BESIDE_WEIGHTS = /^満点$|^.{0,12}(?:換算|傾斜).{0,5}$/;
 const QUANTITY = /^[\d０-９.]+\s*(?:分|時間|位|人|[%％]|min)$/;
+
+export const isWeight = ({ hasWeights }: Pick<ColumnRoles, 'hasWeights'>, title: string): boolean =>
+  hasWeights && title.includes('配点');
 
 /** Joins a column's heading cells. A merged cell is stored in its first column only, so it carries to the right. */
 function stackedHeadings(rows: Grid, width: number, words: Vocabulary): Heading[] {
@@ -117,6 +123,7 @@ export function columnRoles(headingRows: Grid, lines: Grid, bySubject: boolean, 
   const headings = stacked.map((heading, index): Heading => (taken.has(index) ? {} : heading));
   const values: ValueColumn[] = [];
   const unused: string[] = [];
+  const hasWeights = [...headingRows, ...lines.slice(0, SAMPLE_LINES)].flat().some((text) => BESIDE_WEIGHTS.test(text));
 
   for (const [index, { label: written, measure, full, field }] of headings.entries()) {
     if (taken.has(index)) continue;
@@ -127,13 +134,15 @@ export function columnRoles(headingRows: Grid, lines: Grid, bySubject: boolean, 
       .trim();
     // A score has one comment, so a 備考 beside a コメント is left out.
     const spare = measure === 'comment' && values.some((each) => each.measure === measure && each.label === label);
-    if (!field && !spare && measure !== 'other' && (bySubject ? measure && !label : label || !heading)) {
-      values.push({ index, label, measure, full });
+    const weight = isWeight({ hasWeights }, heading);
+    const kept = !field && !spare && measure !== 'other' && !(weight && measure === 'full');
+    if (kept && (bySubject ? measure && !label : label || !heading)) {
+      values.push({ index, label, measure, full: weight ? undefined : full });
     } else if (!label && measure === 'deviation') fields.overallDeviation ??= index;
     else if (!label && measure === 'grade') fields.overallGrade ??= index;
     else if (heading && lines.some((line) => line[index])) unused.push(heading);
   }
   // Columns past the sheet's edge, where the student can type what it lacks.
   if (fields.date === undefined) Object.assign(fields, { name: fields.name ?? width + 1, date: width });
-  return { fields, values, unused };
+  return { fields, values, unused, hasWeights };
 }

@@ -21,10 +21,10 @@ const FIELD_WORDS = {
   repeat: '同名の区別|repeat',
 } as const;
 
-/** `other` is a figure that the app does not keep, such as a rank or the class average. */
+/** `other` is a figure that the app does not keep, such as a rank, the class average or a weighted score. */
 const MEASURE_WORDS = {
   other:
-    '(?:校内|学内|学年)偏差値|(?:全国|校内|学年|クラス)?(?:平均点?|順位)|[得正][点答]率|割合|%|目標点?|最[高低]点?|前回[比差]|average|avg|mean|rank|percent(?:age)?|target',
+    '(?:校内|学内|学年)偏差値|(?:全国|校内|学年|クラス)?(?:平均点?|順位)|[得正][点答]率|割合|%|目標点?|最[高低]点?|前回[比差]|(?:換算|傾斜(?:配点)?)後?の?(?:得?点数?)?|weighted(?: ?score)?|average|avg|mean|rank|percent(?:age)?|target',
   full: '満点|配点|full ?marks?|out ?of|max(?:imum)?(?: ?score)?',
   deviation: '(?:全国)?偏差値?|deviation(?: ?value)?|hensachi',
   grade: '判定|評価|評定|ランク|grade',

@@ -2,7 +2,7 @@ import { nameKey } from '../../records/typed-text';
 import { UnreadableFile } from '../file-problem';
 import { type Cell, type CellProblem, type CellText, FORMULA_ERROR, unguardText } from './cell';
 import type { Vocabulary } from './heading';
-import { EXAM_FACTS, isBlank, type Reading, readValue, type ValueKind } from './read-value';
+import { ANSWERED_FIRST, EXAM_FACTS, isBlank, type Reading, readValue, type ValueKind } from './read-value';
 import type { TableLine } from './table-lines';
 
 /** One thing that a cell says about an exam or, with a label, about one of its subjects. */
@@ -74,6 +74,16 @@ export function lineValues(
       }
     }
 
+    /** A 第1解答 cell may name the paper, which need not be the one that it stands beside. */
+    function readNamedFirst(column: number, subject: string): void {
+      const text = line.text(column);
+      const names = [text, ...text.split(/[\s、,，/／・]+/)].map(nameKey);
+      for (const label of new Set(columns.map((each) => each.label ?? subject))) {
+        if (!label || !names.includes(nameKey(label))) continue;
+        values.push({ kind: 'first', value: ANSWERED_FIRST, cell: line.cell(column), text, label: labelOf(label) });
+      }
+    }
+
     for (const fact of EXAM_FACTS) {
       const column = fields[fact];
       const repeated = above?.head === line.head && above.text(column) === line.text(column);
@@ -83,6 +93,7 @@ export function lineValues(
     for (const { index, label: heading, measure, full } of columns) {
       const kind = measure ?? line.measure ?? 'raw';
       if (kind === 'other') continue;
+      if (kind === 'first' && line.text(index) && !readOnce(kind, line.text(index))) readNamedFirst(index, subject);
       if (!heading && !subject) {
         const text = line.text(index);
         if (kind !== 'raw' || isBlank(text) || !/\d/.test(text)) continue;

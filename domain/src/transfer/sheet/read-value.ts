@@ -5,6 +5,7 @@ import { type CellFault, DASHES, FORMULA_ERROR, unguardText } from './cell';
 import { type Measure, wordFinder } from './heading';
 
 export const NOT_SAT = 'notSat';
+export const ANSWERED_FIRST = 1;
 
 export const EXAM_FACTS = ['provider', 'progress', 'overallGrade', 'overallDeviation'] as const;
 export type ExamFact = (typeof EXAM_FACTS)[number];
@@ -17,7 +18,7 @@ const FIGURE_MAX = 100;
 const BLANK = /^(?:[/／*＊・.?？]+|n\/?a|null|none|なし|未|未定|未返却)$/i;
 const EXPONENT_FORM = /^[+-]?\d+(?:\.\d+)?e[+-]?\d{1,3}$/i;
 const ABSENT = /^(?:[欠休]席?|未受験?|不受験|受験せず|受けていない|[×✕]|absent|abs|not ?sat)$/i;
-const NOT_FIRST = /^(?:[02×✕]|no|false|いいえ|第2.*)$/i;
+const FIRST = /^(?:[○◯〇◎●⭕✓✔☑✅レ]\p{M}?|第?[1一](?:解答|科目目?|解答科目)?|はい|y|yes|true|first|1st|o)$/iu;
 
 const progressOf = wordFinder({
   selfGraded: '自己採点|自己|self(graded|marked)?',
@@ -81,7 +82,8 @@ export function readValue(kind: ValueKind, text: string): Reading {
       return OVERALL_GRADES.some((grade) => grade === value) ? { value } : { code: 'notOverallGrade' };
     }
     case 'first':
-      return NOT_FIRST.test(text) ? null : { value: 1 };
+      // Any other word leaves the order unrecorded, and the app asks.
+      return FIRST.test(text.normalize('NFKC')) ? { value: ANSWERED_FIRST } : null;
     case 'progress': {
       const value = progressOf(text);
       return value ? { value } : null;

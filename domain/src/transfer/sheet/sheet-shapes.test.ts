@@ -205,3 +205,50 @@ test('a failed formula is a blank that the student is told of, and a number may 
     { cell: { row: 3, column: 3 }, text: '#VALUE!' },
   ]);
 });
+
+const scoresIn = (csv: string) => summary(importText(csv).library).map((line) => line.split('] ')[1]);
+const inOrder = (physics: string, chemistry: string, suffix = '') =>
+  `試験名,日付,科目,得点,第1解答\n模試,2026/5/3,物理${suffix},80,${physics}\n,,化学${suffix},60,${chemistry}`;
+
+test.each([
+  ['○', ''],
+  ['✔️', '×'],
+  ['第一', '第二'],
+  ['１', '２'],
+  ['①', '②'],
+  ['Y', 'N'],
+  ['1st', '2nd'],
+  ['物理', '物理'],
+])('under 第1解答, %j beside %j is the paper answered first', (physics, chemistry) => {
+  expect(scoresIn(inOrder(physics, chemistry))).toEqual(['物理 80/100 first, 化学 60/100']);
+});
+
+test('a 第1解答 cell that names papers marks those, and not the one beside it', () => {
+  expect(scoresIn('試験名,日付,物理,化学,第1解答,地理\n模試,2026/5/3,80,60,物理・地理,70')).toEqual([
+    '物理 80/100 first, 化学 60/100, 地理 70/100 first',
+  ]);
+});
+
+test('an unknown word records no order, and two firsts in a sitting stop the import unless both are 基礎', () => {
+  expect(scoresIn(inOrder('不明', '不明'))).toEqual(['物理 80/100, 化学 60/100']);
+  expect(importText(inOrder('○', '○')).plan.problems).toMatchObject([
+    { code: 'conflict', cell: { row: 3, column: 5 }, other: { row: 2, column: 5 } },
+  ]);
+  expect(importText(inOrder('○', '○', '基礎').replace(/[68]0/g, '40')).plan.ready).toBe(true);
+});
+
+test.each([
+  ['columns of weighted scores', '試験名,日付,国語,国語(換算),物理,換算得点\n模試,2026/5/3,150,37.5,80,160'],
+  ['a 配点 column beside 換算', '試験名,日付,科目,素点,配点,換算点\n模試,2026/5/3,国語,150,300,225\n,,物理,80,200,160'],
+  ['a 配点 column beside 満点', '試験名,日付,科目,得点,満点,配点\n模試,2026/5/3,国語,150,200,300\n,,物理,80,100,200'],
+  ['配点 in a heading beside 換算', '試験名,日付,国語(配点300),換算,物理(配点200),換算\n模試,2026/5/3,150,225,80,160'],
+  ['a 配点 line under 満点', '試験名,日付,国語,物理\n満点,,200,100\n配点,,300,200\n模試,2026/5/3,150,80'],
+  ['配点 and dated 換算 lines', '試験名,日付,国語,物理\n配点,,300,200\n模試,2026/5/3,150,80\n換算,2026/5/3,225,160'],
+  ['lines of measures', '試験名,日付,,国語,物理\n模試,2026/5/3,得点,150,80\n,,配点,300,200\n,,傾斜後,225,160'],
+])("a university's weights are neither scores nor full marks: %s", (_, csv) => {
+  expect(scoresIn(csv)).toEqual(['国語 150/200, 物理 80/100']);
+});
+
+test('配点 alone is the full marks', () => {
+  expect(scoresIn('試験名,日付,科目,得点,配点\n模試,2026/5/3,物理,80,150')).toEqual(['物理 80/150']);
+});

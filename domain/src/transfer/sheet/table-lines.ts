@@ -1,5 +1,6 @@
 import { nameKey } from '../../records/typed-text';
 import { type Cell, type CellProblem, cellName } from './cell';
+import { isWeight } from './column-roles';
 import { type ExamHead, headOf, type Line } from './exam-head';
 import type { Layout, Table } from './find-tables';
 import { type Measure, measureOf } from './heading';
@@ -46,29 +47,36 @@ function lineAt({ lines, examsIn }: Layout, index: number, { cells: corrected }:
   };
 }
 
-function measureLine(title: string, above: ExamHead | undefined): Measure | undefined {
+function measureIn(table: Table, title: string): Measure | undefined {
   const measure = measureOf(title);
+  return measure && isWeight(table, title) ? 'other' : measure;
+}
+
+function measureLine(table: Table, title: string, above: ExamHead | undefined): 'skip' | Measure | undefined {
+  const measure = measureIn(table, title);
+  if (measure === 'other') return 'skip';
   return measure === 'full' || (above && (measure === 'deviation' || measure === 'grade')) ? measure : undefined;
 }
 
 /** What a line is when it is no exam: one to skip, or a measure written where the exam's name would be. */
 function otherRole(
-  { fields }: Table,
+  table: Table,
   { text }: Line,
   filled: readonly string[],
   above?: ExamHead,
 ): 'skip' | Measure | undefined {
+  const { fields } = table;
   const date = text(fields.date);
   if (date && (date === above?.date.text || readDate(date))) {
     // In this app's own export every line is a result, whatever its name.
     if (fields.repeat !== undefined) return undefined;
-    return DATED_SUMMARY.test(text(fields.name)) ? 'skip' : measureLine(text(fields.name), above);
+    return DATED_SUMMARY.test(text(fields.name)) ? 'skip' : measureLine(table, text(fields.name), above);
   }
   if (filled.length === 1 && !/^[\d０-９.]+$/.test(filled[0] ?? '')) return 'skip';
   const title = text(fields.name) || date || (fields.subject === undefined ? (filled[0] ?? '') : '');
   // In the column of measures, 満点 belongs to the exam above it.
   if (above && title === text(fields.measure)) return undefined;
-  return measureLine(title, above) ?? (SUMMARY.test(nameKey(title)) ? 'skip' : undefined);
+  return measureLine(table, title, above) ?? (SUMMARY.test(nameKey(title)) ? 'skip' : undefined);
 }
 
 function readFullMarks({ fields, values }: Table, line: Line, problems: CellProblem[]): FullMarks {
@@ -123,7 +131,7 @@ export function tableLines(
       marks.push(readFullMarks(table, line, problems));
       runs.push([]);
     } else {
-      const measure = role ?? (text(fields.measure) ? (measureOf(text(fields.measure)) ?? 'other') : undefined);
+      const measure = role ?? (text(fields.measure) ? (measureIn(table, text(fields.measure)) ?? 'other') : undefined);
       above = role && above ? above : headOf(table, line, above);
       runs.at(-1)?.push({ text, cell, table, measure, head: above });
     }
