@@ -120,6 +120,51 @@ describe('leaving', () => {
     expect(await phone.resultNames()).toEqual(['模試']);
   });
 
+  /** Holds back the answers to one call, and returns what lets them through. */
+  function holdAnswers(phone: Phone, held: string) {
+    let release = () => {};
+    const released = new Promise<void>((resolve) => {
+      release = resolve;
+    });
+    phone.wire.intercept = async (path, forward) => {
+      const answer = await forward();
+      if (path === held) await released;
+      return answer;
+    };
+    return release;
+  }
+
+  it("never takes one student's late profile for the next one's", async () => {
+    const phone = await connect(stage);
+    const first = await phone.session();
+    const release = holdAnswers(phone, '/account');
+    const reloading = first.reloadProfile();
+    await first.signOut();
+    const email = newEmail();
+    await phone.accounts.register({ email, password: PASSWORD });
+    release();
+    await reloading;
+    await phone.restart();
+    expect((await phone.session()).user.email).toBe(email);
+  });
+
+  it('keeps no tokens from a refresh that is answered while the keychain is being cleared', async () => {
+    const phone = await connect(stage);
+    const { secrets } = phone.device;
+    const release = holdAnswers(phone, '/auth/refresh');
+    expireAccessTokens();
+    const syncing = phone.sync();
+    await vi.waitFor(() => expect(phone.wire.calls).toContain('/auth/refresh'), 30_000);
+    const { remove } = secrets;
+    secrets.remove = async (key) => {
+      await remove(key);
+      release();
+      await syncing;
+    };
+    await (await phone.session()).signOutDiscardingChanges();
+    expect(secrets.get('account.tokens')).toBeNull();
+  });
+
   it('does nothing while changes wait, until told to discard them', async () => {
     const phone = await connect(stage);
     phone.device.network.set(false);

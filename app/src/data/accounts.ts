@@ -1,4 +1,4 @@
-import type { AuthOptions, Session } from '@grade/domain/protocol/auth';
+import type { AuthOptions, Session, User } from '@grade/domain/protocol/auth';
 import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountState, Failed, Ready, SignedOutReason } from './account-state';
@@ -66,6 +66,8 @@ export function createAccounts(device: Device): Accounts {
       const end = (reason: SignedOutReason): Promise<void> =>
         inTurn(async () => {
           if (current !== session) return;
+          // First, or a refresh that is under way would save the sign-in again.
+          session.tokens.release();
           const keepsRecords = reason === 'refused';
           if (!keepsRecords) copies.abandon(database);
           await forgetSignIn(device);
@@ -131,13 +133,18 @@ export function createAccounts(device: Device): Accounts {
       // Offline, the server is not told. The token is gone from the device all the same, and expires.
       auth.logout(tokens.release()).catch(() => undefined);
     }
+    async function loadUser(ask: (accessToken: string) => Promise<User>): Promise<void> {
+      const user = await tokens.call(ask);
+      // Saved after a sign-out, it would pair this student's database with the next one's tokens.
+      if (!tokens.isReleased()) setUser(user);
+    }
     return {
       workspace,
       sync,
       request,
       firstPullDone: firstPullDone(),
-      reloadProfile: async () => setUser(await tokens.call((token) => auth.profile(token))),
-      rename: async (name) => setUser(await tokens.call((token) => auth.rename(token, name))),
+      reloadProfile: () => loadUser((token) => auth.profile(token)),
+      rename: (name) => loadUser((token) => auth.rename(token, name)),
       changePassword: (old, password) => tokens.replace((token) => auth.changePassword(token, old, password)),
       signOutDiscardingChanges: leave,
       async signOut() {

@@ -3,7 +3,7 @@ import { ApiError, hasCode } from '../api';
 import { createSerialQueue } from '../serial-queue';
 import type { AuthProvider } from './auth-provider';
 
-export type Tokens = Pick<Session, 'accessToken' | 'refreshToken'>;
+type Tokens = Pick<Session, 'accessToken' | 'refreshToken'>;
 
 export interface TokenKeeper {
   /** Makes a call with the access token. After a 401 it refreshes, and tries once more. */
@@ -12,6 +12,7 @@ export interface TokenKeeper {
   replace(request: (accessToken: string) => Promise<Session>): Promise<void>;
   /** Refuses further calls, and gives up the refresh token. */
   release(): string;
+  isReleased(): boolean;
 }
 
 interface Listeners {
@@ -71,5 +72,6 @@ export function createTokenKeeper(auth: AuthProvider, first: Tokens, { onRenewed
       released = true;
       return tokens.refreshToken;
     },
+    isReleased: () => released,
   };
 }
