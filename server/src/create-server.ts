@@ -8,7 +8,7 @@ import { storedSigningKey } from './accounts/signing-key';
 import { createTokens } from './accounts/tokens';
 import { type Clock, HOUR_MS } from './clock';
 import type { OpenDatabase } from './db/database';
-import { sweepExpired } from './db/sweep';
+import { sweep } from './db/sweep';
 import { createApp } from './http/create-app';
 import type { ScanRecognizer } from './scan/scan-recognizer';
 import { configuredProviders, type Settings } from './settings';
@@ -37,8 +37,8 @@ export async function createServer(parts: ServerParts): Promise<FastifyInstance>
   const push = createPush(database, clock, parts.accountLimits ?? ACCOUNT_LIMITS);
   const app = await createApp({ settings, context, providers, mailer, push, recognizer, scanTimeoutMs }, log);
 
-  const sweep = () => sweepExpired(database.query, clock()).catch((err) => log.error({ err }, 'sweep failed'));
-  const sweeper = setInterval(sweep, HOUR_MS).unref();
+  const sweepNow = () => sweep(database, clock()).catch((err) => log.error({ err }, 'sweep failed'));
+  const sweeper = setInterval(sweepNow, HOUR_MS).unref();
   app.addHook('onClose', async () => {
     clearInterval(sweeper);
     await Promise.all([mailer?.close(), recognizer.close()]);

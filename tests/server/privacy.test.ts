@@ -2,7 +2,8 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:f
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { HOUR_MS } from '../../server/src/clock';
 import { client, event, PASSWORD, signUp } from '../../server/src/testing/client';
 import { startServer } from '../../server/src/testing/start-server';
 import { runServer } from '../support/run-server';
@@ -11,6 +12,8 @@ import { CARD, scan } from './scanning';
 const TITLE = 'ひみつの志望校';
 const PHOTO_BYTES = CARD.subarray(30_000, 30_030);
 const PHOTO_TEXT = PHOTO_BYTES.toString('base64');
+
+const bytesIn = (folder) => Buffer.concat(readdirSync(folder).map((name) => readFileSync(join(folder, name))));
 
 test('the log names no student, record, token or photo, even when an error quotes them', async () => {
   const lines = [];
@@ -49,6 +52,21 @@ test('the log names no student, record, token or photo, even when an error quote
   expect([...secrets, '127.0.0.1'].filter((secret) => log.includes(secret))).toEqual([]);
 });
 
+test("within an hour, a deleted account is in none of SQLite's files", async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const server = await startServer({ env: { DATABASE_URL: '' } });
+  onTestFinished(() => server.close());
+  const [leaver, stayer] = [await signUp(server), await signUp(server)];
+  await leaver.push([event({}, TITLE)]);
+  await leaver.succeed('DELETE', '/account', { password: PASSWORD });
+
+  vi.advanceTimersByTime(HOUR_MS);
+  const traces = () =>
+    [leaver.email, TITLE, stayer.email].filter((trace) => bytesIn(server.settings.DATA_DIR).includes(trace));
+  await expect.poll(traces, { timeout: 30_000 }).toEqual([stayer.email]);
+});
+
 test('a scanned photo, and what was read from it, reach no file and no log', async () => {
   const home = mkdtempSync(join(tmpdir(), 'grade-home-'));
   const untouched = statSync(home).mtimeMs;
@@ -62,8 +80,7 @@ test('a scanned photo, and what was read from it, reach no file and no log', asy
 
   // A folder's time also tells of a file that was made and removed again.
   expect([readdirSync(home), statSync(home).mtimeMs]).toEqual([[], untouched]);
-  const stored = readdirSync(server.dataDir).map((name) => readFileSync(join(server.dataDir, name)));
-  const kept = Buffer.concat([...stored, Buffer.from(server.output())]);
+  const kept = Buffer.concat([bytesIn(server.dataDir), Buffer.from(server.output())]);
   expect(kept.includes(student.email)).toBe(true);
   expect([PHOTO_BYTES, PHOTO_TEXT, '国語'].filter((trace) => kept.includes(trace))).toEqual([]);
 });

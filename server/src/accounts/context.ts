@@ -4,7 +4,7 @@ import type { Passwords } from './passwords';
 import type { Tokens } from './tokens';
 
 /** What the account operations work with. */
-export interface AccountContext extends Omit<OpenDatabase, 'close'> {
+export interface AccountContext extends Omit<OpenDatabase, 'purge' | 'close'> {
   readonly clock: Clock;
   readonly passwords: Passwords;
   readonly tokens: Tokens;

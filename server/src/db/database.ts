@@ -62,6 +62,8 @@ export interface Database {
 export interface OpenDatabase extends Database {
   /** For lone selects. It sees every finished commit, and waits for none that is under way. */
   readonly reads: Query;
+  /** Rids the files of what was deleted, where the database leaves that to its user. */
+  purge(): Promise<void>;
   close(): Promise<void>;
 }
 

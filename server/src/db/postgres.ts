@@ -28,6 +28,8 @@ export function connectPostgres(url: string, connections: number): OpenDatabase 
       lockRows: sql`for no key update`,
       clustered: sql``,
     },
+    // PostgreSQL vacuums by itself.
+    purge: async () => {},
     close: () => query.destroy(),
   };
 }

@@ -8,10 +8,10 @@ import { readingDialect, writingDialect } from './sqlite-dialect';
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'grades.sqlite');
 
 const CHECKPOINT_PAGES = 10_000;
-const LAST_CHECKPOINT = 'pragma busy_timeout = 0; pragma wal_checkpoint(truncate)';
+const LOCK_WAIT_MS = 5000;
 
 function connect(file: string, pragmas: string): Libsql.Database {
-  const connection = new Libsql(file, { timeout: 5000 });
+  const connection = new Libsql(file, { timeout: LOCK_WAIT_MS });
   connection.exec(pragmas);
   return connection;
 }
@@ -39,9 +39,22 @@ export function connectSqlite(dataDir: string, role: Role): OpenDatabase {
   const query: Query = new Kysely({ dialect: writingDialect(writer) });
   const reads: Query = new Kysely({ dialect: readingDialect(() => connect(file, 'pragma query_only = on')) });
 
+  /** Moves the log into the main file and empties it. It does not wait for a backup that is reading. */
+  async function purge(): Promise<void> {
+    if (role !== 'server') return;
+    await query.connection().execute(async () => {
+      try {
+        writer.exec('pragma busy_timeout = 0; pragma wal_checkpoint(truncate)');
+      } finally {
+        writer.exec(`pragma busy_timeout = ${LOCK_WAIT_MS}`);
+      }
+    });
+  }
+
   return {
     query,
     reads,
+    purge,
     dialect: {
       rows: (rows) => sql`json_each(${JSON.stringify(rows)})`,
       lockRows: sql``,
@@ -50,7 +63,7 @@ export function connectSqlite(dataDir: string, role: Role): OpenDatabase {
     async close() {
       await reads.destroy();
       // Live statements keep the file open, so closing alone would leave the last commits in the log file.
-      if (role === 'server') await query.connection().execute(async () => writer.exec(LAST_CHECKPOINT));
+      await purge();
       await query.destroy();
     },
   };

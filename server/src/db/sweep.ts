@@ -1,8 +1,9 @@
-import type { Query } from './database';
+import type { OpenDatabase } from './database';
 
-/** Frees the space of expired rows. No check relies on it having run. */
-export async function sweepExpired(query: Query, now: number): Promise<void> {
+/** Drops expired rows, and the last traces of deleted ones. No check relies on it having run. */
+export async function sweep({ query, purge }: OpenDatabase, now: number): Promise<void> {
   for (const table of ['counters', 'reset_links', 'sign_ins'] as const) {
     await query.deleteFrom(table).where('expires_at', '<=', now).execute();
   }
+  await purge();
 }
