@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 
-export interface Finished {
+interface Finished {
   readonly code: number | string;
   readonly stdout: string;
   readonly stderr: string;

@@ -5,7 +5,7 @@ import { addDays, type SampleSource, sampleSource } from './sample-source';
 import { COMMON_SUBJECTS, WRITTEN_SUBJECTS } from './sample-subjects';
 import { sampleUniversities } from './sample-universities';
 
-export interface StudentYearOptions {
+interface StudentYearOptions {
   readonly seed: number;
   /** YYYY-MM-DD. No result is later. */
   readonly today: string;

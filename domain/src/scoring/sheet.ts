@@ -106,7 +106,7 @@ const blankSheets = memoizeByObject((subjects: readonly Subject[]) => buildSheet
 /** For a student with no result yet: it still gives each table's full total and unmet requirements. */
 export const blankSheet = (library: Library): Sheet => blankSheets(allSubjects(library));
 
-export interface OrderQuestion {
+interface OrderQuestion {
   readonly sitting: Sitting;
   /** The subject ids of each paper sat; two 基礎 share an entry. Record an entry's first id in `firstAnswered`. */
   readonly papers: readonly (readonly string[])[];

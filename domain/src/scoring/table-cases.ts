@@ -17,7 +17,7 @@ const caseSchema = z.object({
   totalToFourPlaces: z.nullish(z.union([z.string(), z.number()])),
 });
 
-export interface CaseOutcome {
+interface CaseOutcome {
   readonly name: string;
   readonly total: string;
   readonly totalToFourPlaces: string;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Query } from './database';
 
-export interface Allowance {
+interface Allowance {
   readonly name: string;
   readonly limit: number;
   /** When a count that starts now is forgotten. */

@@ -5,7 +5,7 @@ import { type Cursor, formatCursor, parseCursor } from './cursor';
 import { PAGE_BYTES, PAGE_RECORDS_MAX } from './limits';
 
 /** An account and its newest commit. */
-export interface Head {
+interface Head {
   readonly accountId: string;
   readonly seq: number;
   readonly tag: string;

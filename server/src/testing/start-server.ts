@@ -11,7 +11,7 @@ import { ScanError, type ScanRecognizer } from '../scan/scan-recognizer';
 import { type Environment, readSettings } from '../settings';
 import { scratchDatabase } from './scratch-database';
 
-export interface TestServerOptions extends Partial<Omit<ServerParts, 'settings' | 'database' | 'log'>> {
+interface TestServerOptions extends Partial<Omit<ServerParts, 'settings' | 'database' | 'log'>> {
   /** Settings, named as in docs/operations.md. */
   readonly env?: Environment;
   /** Receives the log, which is otherwise off. */

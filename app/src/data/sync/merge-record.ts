@@ -2,7 +2,7 @@ import type { AnyRecord } from '@grade/domain/records/record';
 import { type Row, shelfOf } from '../store/rows';
 import { sameContent, sameVersion } from '../store/same-content';
 
-export interface Merged {
+interface Merged {
   readonly row: Row;
   /** The one of two concurrent edits that lost. */
   readonly loser?: AnyRecord;

@@ -1,7 +1,7 @@
 import { ApiError, hasCode, TIMEOUT_MS } from '../api';
 
 /** The size of the next request. It shrinks after a timeout, so that a slow link still gets somewhere. */
-export interface Pace {
+interface Pace {
   size(): number;
   /** `full` says whether the request used its whole size: only then does a quick answer argue for more. */
   run<T>(request: () => Promise<T>, full: (answer: T) => boolean): Promise<T>;

@@ -1,7 +1,7 @@
 import { type Choice, type Filling, valueOfFilling } from './choice';
 import { priceOf } from './price-papers';
 
-export interface SearchLimits {
+interface SearchLimits {
   /** A filling must beat the best one by more than this. */
   readonly tolerance: number;
   readonly steps: number;

@@ -16,7 +16,7 @@ import { fullTotalOf, type TableRules, unknownRules } from '../table-rules';
 import { adjustsByOutsideTest, editLine, numberIn, numberText } from './line';
 import { isTableValid, rulesOf, type TableForm, tableFormOf } from './table-form';
 
-export interface UniversityFields {
+interface UniversityFields {
   name: string;
   faculty: string;
   route: string;
@@ -97,7 +97,7 @@ export function withOutsideTestsOff(library: Library, form: UniversityForm): Uni
   return { ...form, commonTest: off(form.commonTest), cutOff: off(form.cutOff), secondStage: off(form.secondStage) };
 }
 
-export type FormProblems = Partial<Record<keyof UniversityFields, FieldProblem> & Record<Stage, 'seeLines'>>;
+type FormProblems = Partial<Record<keyof UniversityFields, FieldProblem> & Record<Stage, 'seeLines'>>;
 
 /** `id` is the university being edited, or the id that a new one will get. */
 export function formProblems(library: Library, id: string, form: UniversityForm): FormProblems {

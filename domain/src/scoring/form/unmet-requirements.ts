@@ -5,7 +5,7 @@ import { buildSheet } from '../sheet';
 import type { SubjectFacts, SubjectGuide } from '../subject-guide';
 import { subjectIdsOf, type TableRules } from '../table-rules';
 
-export interface UnmetRequirement {
+interface UnmetRequirement {
   readonly candidates: readonly SubjectFacts[];
   /** The candidates that the student lacks. With none, the table asks for one paper twice. */
   readonly addable: readonly SubjectFacts[];

@@ -14,7 +14,7 @@ export interface Goal {
 export const totalToward = ({ carried }: Pick<Goal, 'carried'>, score: TableScore): number =>
   carried ? score.plus(carried) : score.total;
 
-export interface PlannedTotal {
+interface PlannedTotal {
   readonly score: TableScore;
   readonly total: number;
   readonly margin: number;

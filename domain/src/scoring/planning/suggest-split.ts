@@ -2,7 +2,7 @@ import type { Mark, Sheet } from '../sheet';
 import { capOf, type Gains, papersInPlay } from './gains';
 import { type Goal, sharesOf, simulate } from './simulation';
 
-export type Split =
+type Split =
   | { readonly reachable: true; readonly gains: Gains }
   /** `shortBy` is what full marks on every scored paper would still leave. */
   | { readonly reachable: false; readonly shortBy: number };
