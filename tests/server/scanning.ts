@@ -5,7 +5,7 @@ export const fixture = (name: string) => readFileSync(new URL(`../fixtures/${nam
 
 export const CARD = fixture('report-card.jpg');
 
-const scanBody = (photo: Buffer) => ({ image: photo.toString('base64'), subjects: card.subjects });
+export const scanBody = (photo: Buffer) => ({ image: photo.toString('base64'), subjects: card.subjects });
 
 export const scan = (student, photo = CARD) => student.call('POST', '/scan', scanBody(photo));
 

@@ -58,7 +58,7 @@ const pullingByTime = ({ server }: Stage): typeof fetch => {
 };
 
 it('fails when pulls go by time and not by the cursor', { timeout: 0 }, async () => {
-  const seeds = SEEDS.slice(0, Math.max(5, SEEDS.length / 10));
+  const seeds = Array.from({ length: Math.max(5, SEEDS.length / 10) }, (_, seed) => seed);
   let failed = 0;
   for (const seed of seeds) {
     const faults = await simulate(new World(stage, seed, pullingByTime(stage)));
