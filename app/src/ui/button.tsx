@@ -64,7 +64,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, paddingHorizontal: space.xs },
   primary: { backgroundColor: colors.accent, minHeight: 48 },
   secondary: { borderWidth: 1, borderColor: colors.accent, minHeight: 48 },
   danger: { borderWidth: 1, borderColor: colors.danger, minHeight: 48 },

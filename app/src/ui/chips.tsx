@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
+import { Box } from '../platform/elements';
 import { Field, type FieldProps } from './field';
 import { Icon } from './icon';
 import { Inline } from './layout';
@@ -22,17 +23,20 @@ interface ChipProps {
   readonly disabled?: boolean;
   /** A SubjectTab, say. */
   readonly leading?: ReactNode;
-  /** It is one of this many that fill a line. */
-  readonly columns?: number;
+  /** It is as wide as what holds it. */
+  readonly fills?: boolean;
 }
 
 /** A choice that is on or off. Lay several out in `<Inline wrap>`. */
-export function Chip({ label, checked, role = 'checkbox', leading, columns, ...rest }: ChipProps): ReactElement {
+export function Chip({ label, checked, role = 'checkbox', leading, fills, ...rest }: ChipProps): ReactElement {
   const styles = useStyles();
-  // A little under its share, which leaves room for the gaps. Large text still takes what it needs, and wraps.
-  const share = columns ? [styles.filling, { minWidth: `${Math.floor(100 / columns) - 3}%` } as const] : null;
   return (
-    <Touchable {...rest} role={role} aria-checked={checked} style={[styles.chip, checked && styles.checked, share]}>
+    <Touchable
+      {...rest}
+      role={role}
+      aria-checked={checked}
+      style={[styles.chip, checked && styles.checked, fills && styles.filling]}
+    >
       {leading}
       {checked && role === 'checkbox' && <Icon glyph={Check} size={16} />}
       <Text bold={checked} tone={checked ? 'accent' : 'ink'} style={styles.label}>
@@ -58,19 +62,30 @@ export function Choice<V extends string>({
   hideLabel,
   columns,
   ...field
-}: ChoiceProps<V> & Pick<ChipProps, 'columns'>): ReactElement {
+}: ChoiceProps<V> & { readonly columns?: number }): ReactElement {
+  const styles = useStyles();
   const group = (
-    <Inline wrap role="radiogroup" aria-label={field.label}>
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          role="radio"
-          columns={columns}
-          label={option.label}
-          checked={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+    <Inline wrap role="radiogroup" aria-label={field.label} {...(columns && { gap: 'none', style: styles.grid })}>
+      {options.map((option) => {
+        const chip = (
+          <Chip
+            key={option.value}
+            role="radio"
+            fills={Boolean(columns)}
+            label={option.label}
+            checked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        );
+        // A column is the least that a chip takes, so that large text wraps to fewer on a line.
+        return columns ? (
+          <Box key={option.value} style={[styles.cell, { minWidth: `${Math.floor(100 / columns)}%` }]}>
+            {chip}
+          </Box>
+        ) : (
+          chip
+        );
+      })}
     </Inline>
   );
   return hideLabel ? group : <Field {...field}>{group}</Field>;
@@ -88,6 +103,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS,
   },
   checked: { backgroundColor: colors.tint, borderColor: colors.accent, borderWidth: 2, paddingHorizontal: space.m - 1 },
-  filling: { flexGrow: 1, paddingHorizontal: space.xs },
+  filling: { paddingHorizontal: 2 },
+  grid: { margin: -space.xs },
+  cell: { flexGrow: 1, maxWidth: '100%', padding: space.xs },
   label: { flexShrink: 1 },
 }));

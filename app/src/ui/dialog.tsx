@@ -97,5 +97,13 @@ const useStyles = themedStyles((colors) => ({
   titleLine: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.l },
   title: { flex: 1 },
   content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.l },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, padding: space.l, paddingTop: 0 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
 }));

@@ -129,5 +129,5 @@ function NoFigure({ analysis, onChange }: ControlProps): ReactElement {
 const styles = StyleSheet.create({
   headline: { alignItems: 'flex-end', rowGap: 0 },
   remark: { flexShrink: 1, paddingBottom: space.xs },
-  subject: { flexGrow: 1, flexBasis: 100 },
+  subject: { flexGrow: 1, flexBasis: 64 },
 });

@@ -42,8 +42,8 @@ export function BestAndWorst({ result }: { readonly result: Result }): ReactElem
   const library = useLibrary();
   const all = standings(library, sheetOf(library, result));
   const ranked = bestAndWorst(all);
-  // A lone university is already the headline.
-  if (!ranked || all.length < 2) return null;
+  // The first choice is already the headline.
+  if (!ranked || (ranked.best === all[0] && ranked.worst === all[0])) return null;
 
   const { best, worst } = ranked;
   const row = (label: string, standing: Standing): ReactElement => (

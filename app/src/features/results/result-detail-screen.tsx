@@ -14,7 +14,7 @@ import { useTranslation } from '../../i18n/use-translation';
 import { Button, IconButton } from '../../ui/button';
 import { Confirm } from '../../ui/dialog';
 import { Headline } from '../../ui/headline';
-import { Columns } from '../../ui/layout';
+import { Columns, useIsWide } from '../../ui/layout';
 import { NotFound } from '../../ui/not-found';
 import { useResultFacts } from '../../ui/result-line';
 import type { RouteProps } from '../../ui/route';
@@ -87,11 +87,15 @@ export function ResultDetailScreen({ route }: RouteProps<'ResultDetail'>): React
   );
 }
 
+/** The most that a small phone's title bar is sure to show. */
+const TITLE_ROOM = 15;
+
 function Summary({ result }: { readonly result: Result }): ReactElement {
   const { t } = useTranslation(['results', 'common']);
   const facts = useResultFacts();
+  const wide = useIsWide();
   const total = useLibrary((library) => resultTotal(library, result));
-  const { provider, progress, overallGrade, overallDeviation } = result.data;
+  const { name, provider, progress, overallGrade, overallDeviation } = result.data;
   const figures = [
     total ? t('detail.percent', { percent: total.percent.toFixed(1) }) : t('noScores'),
     typeof overallDeviation === 'number' && `${t('common:deviation')} ${formatPoints(overallDeviation)}`,
@@ -99,6 +103,7 @@ function Summary({ result }: { readonly result: Result }): ReactElement {
   ];
   return (
     <Panel>
+      {!wide && name.length > TITLE_ROOM && <Text bold>{name}</Text>}
       <Caption>
         {[facts(result.data), provider, t(`common:progress.${known(PROGRESS_STATES, progress)}`)]
           .filter(Boolean)

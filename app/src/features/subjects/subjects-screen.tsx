@@ -12,6 +12,7 @@ import { useLibrary, useWorkspace } from '../../data/use-workspace';
 import { useLanguage } from '../../i18n/language';
 import { useTranslation } from '../../i18n/use-translation';
 import { Button } from '../../ui/button';
+import { Facts } from '../../ui/facts';
 import { Stack } from '../../ui/layout';
 import { ReorderButtons } from '../../ui/reorder-buttons';
 import { Row, TextRow } from '../../ui/row';
@@ -87,7 +88,7 @@ export function SubjectsScreen(): ReactElement {
 }
 
 function PaperSets(): ReactElement {
-  const { t } = useTranslation(['subjects', 'common']);
+  const { t } = useTranslation('subjects');
   const navigation = useNavigation();
   const language = useLanguage();
   return (
@@ -99,9 +100,7 @@ function PaperSets(): ReactElement {
             <Text size="heading" tone="accent" bold>
               {t(`set.${set}`)}
             </Text>
-            <Caption>
-              {PAPER_SETS[set].map((id) => paperById(id)?.name[language]).join(t('common:listSeparator'))}
-            </Caption>
+            <Facts facts={PAPER_SETS[set].flatMap((id) => paperById(id)?.name[language] ?? [])} />
           </Stack>
         </Row>
       ))}

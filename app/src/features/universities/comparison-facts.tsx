@@ -4,7 +4,6 @@ import { secondStageNeed } from '@grade/domain/scoring/planning/second-stage';
 import type { Sheet } from '@grade/domain/scoring/sheet';
 import type { Standing } from '@grade/domain/scoring/standing';
 import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
 import { formatPlain, formatPoints, formatSigned } from '../../i18n/format';
 import { useTranslation } from '../../i18n/use-translation';
 import { Inline } from '../../ui/layout';
@@ -45,7 +44,7 @@ export function ComparisonFacts({ standing, sheet, library }: ComparisonFactsPro
   };
 
   return (
-    <View>
+    <>
       {score && favour !== null && (
         <Fact
           label={t('comparison.percent')}
@@ -60,7 +59,7 @@ export function ComparisonFacts({ standing, sheet, library }: ComparisonFactsPro
         value={needText()}
       />
       <Fact label={t('comparison.record')} value={record.of > 0 ? t('comparison.met', record) : null} />
-    </View>
+    </>
   );
 }
 

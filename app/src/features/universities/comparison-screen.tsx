@@ -3,14 +3,14 @@ import { sheetOf } from '@grade/domain/scoring/sheet';
 import { baseResultOf, marginShare, type Standing, standings } from '@grade/domain/scoring/standing';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useLibrary } from '../../data/use-workspace';
 import { useTranslation } from '../../i18n/use-translation';
 import { ListCell } from '../../platform/list-cell';
 import { Button } from '../../ui/button';
 import { Choice } from '../../ui/chips';
 import { Headline } from '../../ui/headline';
-import { Inline, Stack } from '../../ui/layout';
+import { Inline, Stack, useIsWide } from '../../ui/layout';
 import { EmptyState } from '../../ui/notice';
 import { ResultSelect } from '../../ui/result-select';
 import type { RouteProps } from '../../ui/route';
@@ -19,6 +19,7 @@ import { Screen, useScrollProps } from '../../ui/screen';
 import { Panel } from '../../ui/section';
 import { StandingLine } from '../../ui/standing';
 import { Caption, Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
 import { ComparisonFacts } from './comparison-facts';
 import { Priority } from './university-line';
 
@@ -30,14 +31,15 @@ export function ComparisonScreen({ route }: RouteProps<'Comparison'>): ReactElem
   const { t } = useTranslation(['universities', 'simulation']);
   const navigation = useNavigation();
   const library = useLibrary();
-  const scrollProps = useScrollProps();
+  const scrollProps = useScrollProps(true);
+  const wide = useIsWide();
   const [order, setOrder] = useState<(typeof ORDERS)[number]>('byPriority');
   const result = baseResultOf(library, route.params?.resultId);
 
   if (!result) {
     return (
       <Screen title={t('compare')}>
-        <EmptyState message={t('noResult')}>
+        <EmptyState sketch="targets" message={t('noResult')}>
           <Button
             kind="primary"
             label={t('simulation:addResult')}
@@ -87,13 +89,16 @@ export function ComparisonScreen({ route }: RouteProps<'Comparison'>): ReactElem
   );
 
   return (
-    <Screen list title={t('compare')}>
+    <Screen list wide title={t('compare')}>
       <FlatList
         {...scrollProps}
         CellRendererComponent={ListCell}
         data={rows}
         keyExtractor={({ standing }) => standing.university.id}
-        windowSize={7}
+        initialNumToRender={wide ? 7 : 4}
+        maxToRenderPerBatch={4}
+        windowSize={3}
+        ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState message={t('empty')}>
@@ -107,11 +112,13 @@ export function ComparisonScreen({ route }: RouteProps<'Comparison'>): ReactElem
             }
           >
             <Priority position={position} />
-            <Stack gap="xs" grow>
-              <Inline>
+            <Stack gap={wide ? 'xxl' : 'xs'} grow style={wide && styles.sideBySide}>
+              <Inline grow={wide}>
                 <StandingLine standing={standing} library={library} />
               </Inline>
-              <ComparisonFacts standing={standing} sheet={sheet} library={library} />
+              <Stack gap="none" grow={wide}>
+                <ComparisonFacts standing={standing} sheet={sheet} library={library} />
+              </Stack>
             </Stack>
           </Row>
         )}
@@ -119,3 +126,8 @@ export function ComparisonScreen({ route }: RouteProps<'Comparison'>): ReactElem
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.s },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+});
