@@ -4,7 +4,8 @@ import { median } from '../statistics';
 /** Mends what the detector does to a column of figures that it half takes for a line of vertical text. */
 export function mendBoxes(boxes: readonly Box[]): Box[] {
   const size = median(boxes.map(heightOf));
-  const isSplinter = (box: Box): boolean => widthOf(box) < size && heightOf(box) < 0.8 * size;
+  const isSplinter = (box: Box): boolean =>
+    heightOf(box) < (widthOf(box) < size ? 0.8 : widthOf(box) < 2 * size ? 0.6 : 0) * size;
   const isFragment = (a: Box, b: Box): boolean => Math.max(widthOf(a), widthOf(b)) < 1.3 * size;
   const belong = (a: Box, b: Box): boolean =>
     (isSplinter(a) || isSplinter(b) || isFragment(a, b)) &&

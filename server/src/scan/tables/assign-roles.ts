@@ -4,6 +4,7 @@ import { FOREIGN, LONE_SCORE_WORDS, type Role } from '../text/header-words';
 import { describesFigures, isUnderstood, type Text } from '../text/token';
 import { isFullMarks } from '../values/parse-figure';
 import type { Cell } from './list-cells';
+import { belie, endsInFullMarks, LETTER_GRADE, most, PAIR, startsWithLarger } from './looks-of-figures';
 
 /** A cell, and what it holds. */
 export interface Fact extends Cell {
@@ -15,9 +16,7 @@ export interface Fact extends Cell {
   readonly guessed: boolean;
 }
 
-const PAIR = /^(\d+(?:\.\d)?|[-欠])点? ?\/ ?(\d+(?:\.\d)?)$|中/;
 const PAIR_WITHOUT_SLASH = /^1?\d\d[12]00$|^\d+ (?:[17] )?(?:[12]00|50)$/;
-const LETTER_GRADE = /^[SA-Gsc]/;
 
 export function assignRoles(cells: readonly Cell[]): Fact[] {
   const sittings = new Set(cells.flatMap(({ heads }) => heads.flatMap(({ header }) => header.sitting ?? [])));
@@ -30,8 +29,8 @@ export function assignRoles(cells: readonly Cell[]): Fact[] {
     const ofSecond = told?.[1] === 'other' && first && second && overlapY(first.box, second.box) > 0;
     const headers = cell.heads.filter((head) => !ofSecond || head !== second).map(({ header }) => header);
     const orders = headers.flatMap(({ sitting }) => sitting ?? []);
-    const question = cell.heads.some((head, at) =>
-      at === 0 ? head.header.aside && !describesFigures(head) : /[設大][問間]/.test(head.text),
+    const question = cell.heads.some(
+      (head, at) => (at === 0 && head.header.aside && !describesFigures(head)) || /[設大][問間]/.test(head.text),
     );
     // A sum may add class work to the exam, and 本人 may span anything, so a plainly headed score comes first.
     const vague =
@@ -45,11 +44,6 @@ export function assignRoles(cells: readonly Cell[]): Fact[] {
   });
 }
 
-function most(cells: readonly Cell[], test: (text: string) => boolean): boolean {
-  const texts = cells.flatMap(({ figure }) => (figure && /\w/.test(figure.text) ? [figure.text] : []));
-  return texts.filter(test).length > texts.length / 2;
-}
-
 function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefined {
   const { figure, heads } = cell;
   // 本人 means a score only if no header over it says more.
@@ -59,14 +53,15 @@ function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefi
     .flatMap(({ header }) => header.roles)
     .filter((role) => suits(role, cell, alike));
   if (figure?.unit === 'points' && (figure.text.includes('中') || endsInFullMarks(figure.text))) return ['raw', 'full'];
+  if (figure?.unit === 'other') return ['other'];
   if (figure?.unit && figure.unit !== 'points' && !figure.text.includes('/') && first !== 'other') return [figure.unit];
   if (figure?.text.startsWith('/')) return [first === 'other' || first === 'deviation' ? first : 'full'];
   if (first === 'raw' || first === 'deviation') {
     // A key also stands before the grade that trails its figure, and a row's head before all of its figures.
-    if (figure && LETTER_GRADE.test(figure.text) && most(alike, (text) => LETTER_GRADE.test(text))) return ['grade'];
+    if (figure && LETTER_GRADE.test(figure.text) && most(alike, LETTER_GRADE)) return ['grade'];
     if (figure?.bracketed && !heads[0]?.text.includes('内は')) return [rest[0] ?? 'other'];
   }
-  const paired = PAIR.test(figure?.text ?? '') || (!figure?.unit && most(alike, (text) => PAIR.test(text)));
+  const paired = PAIR.test(figure?.text ?? '') || (!figure?.unit && most(alike, PAIR));
   if (first === 'raw' && (paired || (rest[0] === 'full' && most(alike, (text) => text.length > 3))))
     return ['raw', rest[0] === 'other' && !most(alike, endsInFullMarks) ? 'other' : 'full'];
   if (first === 'full' && paired) return most(alike, startsWithLarger) ? ['full', 'raw'] : ['raw', 'full'];
@@ -76,14 +71,12 @@ function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefi
 
 /** A header that the figures under it belie was misread, or belongs to other figures. */
 function suits(role: Role, { figure }: Cell, alike: readonly Cell[]): boolean {
-  const belied = (pattern: RegExp): boolean =>
-    pattern.test(figure?.text ?? '') || (!figure && most(alike, (text) => pattern.test(text)));
+  const belied = (pattern: RegExp): boolean => pattern.test(figure?.text ?? '') || (!figure && most(alike, pattern));
+  if (role === 'full' || role === 'percent')
+    return !belie(alike, role) || (figure !== undefined && !belie([{ figure }], role) && !most(alike, /\.|^\D/));
   if (role === 'deviation') return !endsInFullMarks(figure?.text ?? '') || /\./.test(figure?.text ?? '');
   return role !== 'grade' || !belied(/^\/? ?\d\d[.,]?\d|\d\d ?\/ ?\d\d/);
 }
-
-const startsWithLarger = (text: string): boolean => Number(PAIR.exec(text)?.[1]) > Number(PAIR.exec(text)?.[2]);
-const endsInFullMarks = (text: string): boolean => isFullMarks(Number(PAIR.exec(text)?.[2]));
 
 /** A header that was read well and is not known most likely names something that is not wanted. */
 const isNamed = ({ heads: [head] }: Cell): boolean => head !== undefined && !isUnderstood(head) && head.chance > 0.8;
@@ -101,13 +94,14 @@ function guessRoles(cell: Cell, alike: readonly Cell[]): Pick<Fact, 'roles' | 'g
       guessed: false,
     };
   if (figure?.unit === 'points') return { roles: ['raw'], guessed: named };
-  if (LETTER_GRADE.test(text) || most(alike, (each) => LETTER_GRADE.test(each)))
-    return { roles: ['grade'], guessed: named };
-  if (alike.length > 2 && most(alike, (each) => /^(50|[12]00)$/.test(each))) return { roles: ['full'], guessed: named };
-  if (!named && most(alike, (each) => /^[2-8]\d\.\d$/.test(each))) return { roles: ['deviation'], guessed: true };
+  if (LETTER_GRADE.test(text) || most(alike, LETTER_GRADE)) return { roles: ['grade'], guessed: named };
+  if (alike.length > 2 && most(alike, /^(50|[12]00)$/)) return { roles: ['full'], guessed: named };
+  // Percentages of 100 or 200 marks all end in .0 or .5.
+  const round = alike.length > 2 && alike.every((each) => !/\.[1-46-9]/.test(each.figure?.text ?? ''));
+  if (!named && !round && most(alike, /^[2-8]\d\.\d$/)) return { roles: ['deviation'], guessed: true };
   // Under the name of an exam, such as 中間, or under 計 after its questions, a whole number is its score.
   const ofExam =
     heads.length > 0 &&
     heads.every((head) => head.total || head.header.sitting !== undefined || head.text.includes('今回'));
-  return { roles: [most(alike, (each) => /^1?\d\d$/.test(each)) ? 'raw' : 'other'], guessed: !ofExam };
+  return { roles: [most(alike, /^1?\d\d$/) ? 'raw' : 'other'], guessed: !ofExam };
 }

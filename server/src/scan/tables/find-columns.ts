@@ -27,13 +27,26 @@ export function findColumns(rows: readonly Row[]): Box[] {
   // Centred grades stand beside the figures that are set right in their column, and share no row with them.
   const rowsOf = (column: Box): Row[] =>
     rows.filter(({ figures }) => figures.some(({ figure }) => overlapX(coreOf(figure.box), column) > 0));
+  const ranks = columnsByRank(rows.map(({ figures }) => figures.map(({ figure }) => coreOf(figure.box))));
+  const rankOf = (column: Box): number => ranks.findIndex((box) => overlapX(box, column) > 0);
+  const belong = (a: Box, b: Box): boolean =>
+    rankOf(a) >= 0 && rankOf(b) >= 0 ? rankOf(a) === rankOf(b) : b.left - a.right < 1.5 * heightOf(rows[0]?.box ?? a);
   const merged: Box[] = [];
   for (const column of columns) {
     const last = merged.at(-1);
-    const near = last && column.left - last.right < 1.5 * heightOf(rows[0]?.box ?? column);
-    if (near && !rowsOf(last).some((row) => rowsOf(column).includes(row))) merged.splice(-1, 1, union([last, column]));
+    if (last && belong(last, column) && !rowsOf(last).some((row) => rowsOf(column).includes(row)))
+      merged.splice(-1, 1, union([last, column]));
     else merged.push(column);
   }
   // Among many rows, a figure alone in its column is a speck or a piece of a name.
   return merged.filter((column) => rows.length < 6 || cores.filter((core) => overlapX(core, column) > 0).length > 1);
+}
+
+/** Where most rows are full, their first figures make the first column and so on, however each row is set. */
+function columnsByRank(rows: readonly (readonly Box[])[]): Box[] {
+  const length = Math.max(...rows.map((row) => row.length));
+  const full = rows.filter((row) => row.length === length);
+  const columns = Array.from({ length }, (_, at) => union(full.flatMap((row) => row[at] ?? [])));
+  const apart = columns.every((column, at) => column.left > (columns[at - 1]?.right ?? Number.NEGATIVE_INFINITY));
+  return apart && full.length > Math.max(1, rows.length / 2) ? columns : [];
 }

@@ -5,6 +5,7 @@ import { isText, namesLine, type Token } from '../text/token';
 import { assignRoles } from './assign-roles';
 import { findTables } from './find-tables';
 import { type Entry, FIELDS, gatherEntries, nameOf } from './gather-entries';
+import { isReportCard } from './is-report-card';
 import { listCells } from './list-cells';
 import { weighDeviations } from './weigh-deviations';
 
@@ -16,8 +17,6 @@ interface Part {
   /** The n of a caption 第n回. */
   readonly round?: number;
 }
-
-const SCORE_WORDS = /点|成績|結果|模試|考査|テスト|偏差|score|result|report|exam/i;
 
 /** Finds this exam's subjects and totals among all the tables of a page. */
 export function findEntries(tokens: readonly Token[]): Entry[] {
@@ -63,19 +62,6 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
   });
   const entries = combine(parts.sort(mainFirst));
   return isReportCard(entries, tokens) ? entries : [];
-}
-
-/** Subjects with figures beside them also make a timetable, or a bookshop's receipt, where 2点 means two items. */
-function isReportCard(entries: readonly Entry[], tokens: readonly Token[]): boolean {
-  const subjects = entries.filter(({ label }) => label.subject);
-  const raws = subjects.flatMap(({ sources }) => sources.raw?.figure?.text ?? []);
-  if (raws.length > 0 && raws.every((text) => /^\d$/.test(text))) return false;
-  const told = subjects.some(
-    ({ sources: { raw, deviation, grade } }) =>
-      [raw, deviation].some((source) => source?.figure && !source.doubt) ||
-      (grade?.figure && !grade.doubt && subjects.length > 2),
-  );
-  return told || (raws.length > 2 && tokens.some(({ text }) => SCORE_WORDS.test(text)));
 }
 
 function mainFirst(a: Part, b: Part): number {

@@ -3,12 +3,15 @@ import { cheapest } from '../statistics';
 import { align } from '../text/align';
 import { describesFigures, isUnderstood, namesLine, type Text } from '../text/token';
 import type { Table } from './find-tables';
+import { belie } from './looks-of-figures';
 import { type Slot, spreadHeads } from './spread-heads';
 
 const MOST_LEVELS = 4;
+/** In lines of text: how much farther a header goes to find figures that look like its own. */
+const MISFIT = 2;
 
 /** The headers of each column, nearest first. */
-export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
+export function columnHeads({ rows, columns, above, beside, size }: Table): Text[][] {
   const stubEnd = Math.max(
     ...beside.map(({ box }) => box.right).filter((right) => right < (columns[0]?.left ?? 0) + size),
   );
@@ -21,7 +24,13 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
   const heads = above.filter(
     (text) => isOverFigures(text) && !(text.header.stub && !describesFigures(text)) && !isCaption(text),
   );
-  const slots = columns.map((box) => ({ box, heads: [] as Text[] }));
+  const slots = columns.map((box) => ({
+    box,
+    figures: rows.flatMap(({ figures }) => figures.filter(({ figure }) => overlapX(figure.box, box) > 0)),
+    heads: [] as Text[],
+  }));
+  const misfit = ({ header }: Text, { figures }: (typeof slots)[number]): number =>
+    header.roles.length > 0 && header.roles.every((role) => belie(figures, role)) ? MISFIT : 0;
 
   const touches = (a: Text, b: Text): boolean => a !== b && !namesLine(a) && overlapX(a.box, b.box) > -0.7 * size;
 
@@ -35,7 +44,7 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
       pair: (text, slot) =>
         !first && describesFigures(text) && text.header.roles.length === 0
           ? Number.POSITIVE_INFINITY
-          : costOfHeading(text.box, slot.box, columns) / size,
+          : costOfHeading(text.box, slot.box, columns) / size + misfit(text, slot),
       onlyFirst: (text) => (level.some((other) => touches(text, other)) ? 0.2 : first && isUnderstood(text) ? 5 : 2.5),
       onlySecond: () => 0.8,
     });
@@ -50,7 +59,11 @@ export function columnHeads({ columns, above, beside, size }: Table): Text[][] {
     const spanning: Text[] = [];
     for (const text of level.filter((each) => !placed.some((pair) => pair.text === each))) {
       // 得点 and /配点 over one column of pairs, or 全国 and 偏差値 with a space between them.
-      const mate = placed.find((pair) => touches(text, pair.text));
+      const mate = cheapest(placed, (pair) =>
+        touches(text, pair.text)
+          ? misfit(text, pair.slot) - overlapX(text.box, pair.text.box) / size
+          : Number.POSITIVE_INFINITY,
+      );
       if (mate)
         mate.slot.heads.splice(centreX(text.box) < centreX(mate.text.box) ? 0 : mate.slot.heads.length, 0, text);
       else if (!first) spanning.push(text);

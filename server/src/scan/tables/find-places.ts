@@ -1,5 +1,6 @@
-import { type Box, centreX, overlapX, union } from '../geometry';
+import { type Box, centreX, overlapX } from '../geometry';
 import { cheapest } from '../statistics';
+import { joinFigures } from '../text/join-pairs';
 import type { Figure, Text } from '../text/token';
 import type { Row } from './find-rows';
 import type { Table } from './find-tables';
@@ -62,9 +63,8 @@ export function placesAlong({ figures }: Row, { size }: Table): Place[] {
 }
 
 function joined(first: Figure, second: Figure): Pick<Place, 'box' | 'figure'> {
-  const box = union([first.box, second.box]);
-  const chance = Math.min(first.chance, second.chance);
-  return { box, figure: { ...first, box, text: `${first.text} ${second.text}`, chance } };
+  const figure = joinFigures(first, second);
+  return { box: figure.box, figure };
 }
 
 /** A pair that lost its slash, or a decimal that lost its point, comes as two figures in one column. */

@@ -60,7 +60,8 @@ function chain(tokens: readonly Token[]): Token[][] {
 function isHeaderLine(line: readonly Token[]): boolean {
   const figures = line.filter(isFigure);
   const texts = line.filter(isText);
-  const slight = figures.every(({ text, chance }) => chance < 0.9 && text.length < 3);
+  const outnumbered = texts.filter(describesFigures).length > 2 * figures.length;
+  const slight = figures.every(({ text, chance }) => (outnumbered || chance < 0.9) && text.length < 3);
   return slight && texts.length > 2 * figures.length && texts.some(isUnderstood) && !texts.slice(0, 2).some(namesLine);
 }
 

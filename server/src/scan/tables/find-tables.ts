@@ -1,8 +1,10 @@
 import { type Box, centreX, centreY, heightOf, overlapX, union } from '../geometry';
-import { cheapest, median } from '../statistics';
-import { describesFigures, isText, namesLine, type Text, type Token } from '../text/token';
+import { median } from '../statistics';
+import { isLegend, isText, namesLine, type Text, type Token } from '../text/token';
 import { findColumns } from './find-columns';
 import { findRows, type Row } from './find-rows';
+import { joinAcrossWords } from './join-stacks';
+import { stackRows } from './stack-rows';
 
 export interface Table {
   readonly rows: readonly Row[];
@@ -18,27 +20,22 @@ export interface Table {
   readonly size: number;
 }
 
-const LEGEND = /^[上下]段|内は/;
-const WIDEST_ROW_GAP = 7;
 const TALLEST_HEADER = 9;
 
 /** Stacks rows into tables. Ruled lines play no part, since many cards have none. */
 export function findTables(tokens: readonly Token[]): Table[] {
   const rows = findRows(tokens).sort((a, b) => centreY(a.box) - centreY(b.box));
   const used = new Set(rows.flatMap((row) => [row.head, ...row.figures.flatMap(({ keys }) => keys)]));
-  const legends = tokens.filter(isText).filter(({ text }) => LEGEND.test(text));
+  const legends = tokens.filter(isText).filter(isLegend);
   const loose = tokens.filter(isText).filter((text) => !used.has(text) && !legends.includes(text));
 
-  const stacks: Row[][] = [];
-  for (const row of rows) {
-    const stack = cheapest(stacks, (each) => costOfJoining(each, row, loose));
-    if (stack) stack.push(row);
-    else stacks.push([row]);
-  }
+  const stacks = joinAcrossWords(stackRows(rows, loose), loose);
   return stacks.map((stack) => {
     const size = median(stack.map((row) => heightOf(row.box)));
-    const others = rows.filter((row) => !stack.includes(row));
-    const beside = textsBeside(stack, others, loose, size);
+    const others = stacks.filter((other) => other !== stack).flat();
+    // A figure by itself, such as a room's number under a name, hides nothing that stands beyond it.
+    const walls = stacks.filter((other) => other !== stack && (other.length > 1 || other[0]?.head?.subject));
+    const beside = textsBeside(stack, walls.flat(), loose, size);
     const area = union([...stack, ...beside].map(({ box }) => box));
     // Where a few rows run on into a table beside this one, that table is no ceiling to its headers.
     const inLine = others.filter(({ box }) => box.left < median(stack.map((row) => row.box.right)));
@@ -56,51 +53,9 @@ export function findTables(tokens: readonly Token[]): Table[] {
   });
 }
 
-const extentOf = (row: Row): Box => union(row.head ? [row.head.box, row.box] : [row.box]);
-
-function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]): number {
-  // A few rows may have run on into the table beside them.
-  const figures = { ...union(stack.map(({ box }) => box)), right: median(stack.map(({ box }) => box.right)) };
-  const whole = { ...union(stack.map(extentOf)), right: figures.right };
-  const gap = row.box.top - figures.bottom;
-  const keyed = [row, ...stack.slice(-1)].some(({ head }) => head && describesFigures(head));
-  const shared = keyed ? overlapX(whole, extentOf(row)) : overlapX(figures, row.box);
-  const headsAligned = stack.slice(-1).some(({ head }) => head && row.head && overlapX(head.box, row.head.box) > 0);
-  // A lone figure, such as a candidate number, is also parted by headers that stand only over the row.
-  const partable = stack.length === 1 ? union([figures, row.box]) : figures;
-  const parted = loose.some(
-    (text) =>
-      centreY(text.box) > figures.bottom &&
-      centreY(text.box) < row.box.top &&
-      (text.header.aside ||
-      text.header.stub ||
-      (namesLine(text) && !(row.head && (namesLine(row.head) || stack.length > 1)))
-        ? overlapX(text.box, whole) > 0 && (!namesLine(text) || isCaption(text, row, stack))
-        : (namesLine(text) || describesFigures(text)) && overlapX(text.box, partable) > 0),
-  );
-  // A table beside this one has its names where this one has figures.
-  const amid = (a?: Row, b?: Row): boolean =>
-    a?.head !== undefined && b?.head !== undefined && a.head.box.left > b.box.left;
-  if (
-    parted ||
-    amid(row, stack[0]) ||
-    amid(stack[0], row) ||
-    gap > WIDEST_ROW_GAP * heightOf(row.box) ||
-    (shared <= 0 && !headsAligned)
-  )
-    return Number.POSITIVE_INFINITY;
-  return gap - shared / 10;
-}
-
-/** A subject between two rows heads what follows, unless it stands clear to their left and so spans them. */
-function isCaption(text: Text, row: Row, stack: readonly Row[]): boolean {
-  const startOf = (each: Row): number => (!row.head && each.head?.subject ? each.box : extentOf(each)).left;
-  return text.box.right > Math.min(...[row, ...stack].map(startOf));
-}
-
 function textsBeside(rows: readonly Row[], others: readonly Row[], loose: readonly Text[], size: number): Text[] {
   const figures = union(rows.map(({ box }) => box));
-  const level = (box: Box): boolean => centreY(box) > figures.top - 0.1 * size && centreY(box) < figures.bottom;
+  const level = (box: Box): boolean => centreY(box) > figures.top - 0.25 * size && centreY(box) < figures.bottom;
   const walls = others.filter(({ box }) => level(box) && box.right < figures.left).map(({ box }) => box.right);
   const start = Math.max(...rows.map(({ box }) => box.left));
   const spanning = loose.filter(

@@ -53,7 +53,8 @@ export function gatherEntries(all: readonly Fact[]): Entry[] {
     }
     const printedFull =
       label.full ?? group.find(({ roles }) => roles[0] === 'raw')?.heads.find((head) => head.full)?.full;
-    if (printedFull) sources.full ??= { box: printedFull.box, figure: printedFull, roles: ['full'], distance: 0 };
+    if (printedFull && !sources.full?.figure)
+      sources.full = { box: printedFull.box, figure: printedFull, roles: ['full'], distance: 0 };
     const boxes = FIELDS.flatMap((field) => (field === 'percent' ? [] : (sources[field]?.box ?? [])));
     return boxes.length > 0 ? [{ label, sources, box: union([label.box, ...boxes]) }] : [];
   });

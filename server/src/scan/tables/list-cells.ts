@@ -1,4 +1,4 @@
-import { type Box, centreY, overlapX, union } from '../geometry';
+import { type Box, centreY, heightOf, overlapX, union } from '../geometry';
 import { cheapest } from '../statistics';
 import { describesFigures, isUnderstood, namesLine, type Text } from '../text/token';
 import { columnHeads, rowHeads } from './find-heads';
@@ -28,7 +28,8 @@ export function listCells(table: Table, labels: readonly Text[]): Cell[] {
   const figures = table.rows.flatMap((row) => row.figures);
   const keyed = figures.filter(({ keys }) => keys.length > 0).length > 0.3 * figures.length;
   const across = !keyed && subjectsIn(ofColumns) > Math.max(1, subjectsIn(ofRows));
-  const ruled = across || ofColumns.some((heads) => heads.some(describesFigures)) || isAligned(table);
+  const ruled =
+    across || (!isBarChart(table) && (ofColumns.some((heads) => heads.some(describesFigures)) || isAligned(table)));
   const listed = subjectsIn(ofRows) > table.rows.length / 2;
 
   return table.rows.flatMap((row, rowAt) => {
@@ -66,14 +67,24 @@ const isAligned = ({ rows, columns }: Table): boolean =>
   columns.length <= Math.max(...rows.map(({ figures }) => figures.length)) &&
   rows.every(({ figures }) => figures.every(({ figure }) => columns.some((box) => overlapX(box, figure.box) > 0)));
 
+/** Each figure stands where its bar ends, so what stands over them is a legend. */
+const isBarChart = ({ rows }: Table): boolean =>
+  rows.length > 3 &&
+  rows.every(({ figures }) => figures.length === 1 && figures[0]?.figure.unit === 'points') &&
+  rows.filter(({ box }, at) => Math.abs(box.right - (rows[at - 1] ?? { box }).box.right) > heightOf(box) / 2).length >
+    rows.length / 2;
+
 /** In lines of text: how far over its figures a subject may stand. */
 const TALLEST_BLOCK = 12;
 
 /** The subject that heads the block in which a figure stands: the nearest one over it or at its upper left. */
 function ownerOf(row: Row, figure: Box, labels: readonly Text[], { size }: Table): Text | undefined {
   const line = union([row.head?.box ?? row.box, figure]);
+  // A list may show each grade as a badge before the name.
+  const badge = !row.head && row.figures.every((each) => /^[SA-Gsc]/.test(each.figure.text));
   return cheapest(labels, ({ box }) => {
     const rise = (centreY(figure) - centreY(box)) / size;
+    if (badge && Math.abs(rise) < 1 && box.left > figure.left && box.left - figure.right < 3 * size) return -1;
     const possible = rise > -0.4 && rise < TALLEST_BLOCK && box.left < Math.max(row.box.right, figure.right) + size;
     return possible
       ? rise + Math.max(0, -overlapX(box, line)) / size + Math.max(0, -overlapX(box, figure)) / (10 * size)

@@ -16,6 +16,8 @@ export interface Slot extends Stretch {
 const UNCOVERED = 0.8;
 const UNUSED = 2.5;
 const REPEATED = 5;
+/** Figures set right in their cells put a centred head this far off. Farther is ever less likely. */
+const USUAL_OFFSET = 2;
 
 interface Plan {
   readonly cost: number;
@@ -62,7 +64,8 @@ function costOfSpan(head: Stretch, span: readonly Slot[]): number {
   const offMiddle = Math.abs(head.from + head.to - from - to) / 2;
   const offStart = 0.5 + 1.5 * Math.abs(head.from - from);
   const names = span.flatMap((slot) => (slot.heads.length > 0 ? [slot.heads.map(nameOf).join()] : []));
-  return Math.min(offMiddle, offStart) + REPEATED * (names.length - new Set(names).size);
+  const off = Math.min(offMiddle, offStart);
+  return off * Math.max(1, off / USUAL_OFFSET) + REPEATED * (names.length - new Set(names).size);
 }
 
 /** Equal for two readings of one header. 校内 and 県内 are equally far, so only their text tells them apart. */

@@ -1,12 +1,15 @@
 import { isKnownLabel, isTotalLabel } from '@grade/domain/catalog/match-label';
+import { sum } from '../statistics';
+import { seamOfHeaders } from './header-seam';
 import { LONE_SCORE_WORDS } from './header-words';
-import { findHeaderWords, type Header, type HeaderWord, readHeader, respellHeader } from './read-header';
+import { findHeaderWords, type Header, readHeader, respellHeader } from './read-header';
 import type { SubjectSpeller } from './subject-speller';
 import type { Text } from './token';
 import { chanceOf, partOf, textOf, type Word } from './word';
 
 const NO_HEADER: Header = { roles: [], distance: 0, aside: false, stub: false };
-const SIGNIFICANT = /[\p{L}\p{N}]/u;
+/** A rule between two cells is read as 丨. */
+const SIGNIFICANT = /(?!丨)[\p{L}\p{N}]|(?<=^\(?)%(?=\)?$)/u;
 /** What may stand before a paper's name: its subject area, and whether it was answered first. */
 const LEAD_IN =
   /^\W*?(?:(?:理科[①②]?|地理?歴史?・?(?:公民)?|地公|公民|社会|外国語|国語|数学[①②]?|情報) ?(?=..))?(?:\(?第 ?[12](?:解答)?(?:科目)?\)? ?)?/u;
@@ -22,7 +25,7 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
   const all = textOf(stretch.letters);
   const from = all.search(SIGNIFICANT);
   if (from < 0) return [];
-  const word = partOf(stretch, from, all.replace(/[^\p{L}\p{N})]+$/u, '').length);
+  const word = partOf(stretch, from, all.replace(/[^\p{L}\p{N})%]+$/u, '').length);
   const text = textOf(word.letters);
   const token: Text = { kind: 'text', ...word, text, chance: chanceOf(word.letters), header: NO_HEADER };
   const split = (at: number): Text[] => [
@@ -30,12 +33,16 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
     ...describeText(partOf(word, at, text.length), spell),
   ];
   const packed = text.replaceAll(' ', '');
-  if (TITLE.test(packed) && !/点$|値$/.test(text))
+  const headerWords = findHeaderWords(word.letters);
+  const mostlyHeaders = sum(headerWords.map(({ from, to }) => to - from)) > 0.6 * packed.length;
+  if (TITLE.test(packed) && !/点$|値$/.test(text) && !mostlyHeaders)
     return [{ ...token, title: true, header: { ...readHeader(word.letters), roles: [], distance: 0, stub: false } }];
+  const subject = subjectOf(word, spell);
+  // A sentence may lead up to a subject, and two subjects read as one may look like a third.
+  const start = subject?.cost === 0 ? undefined : startOfLastSubject(word, spell, subject);
+  if (start) return split(start);
   if (text.length > LONGEST_LABEL) return [token];
 
-  const headerWords = findHeaderWords(word.letters);
-  const subject = subjectOf(word, spell);
   const respelt = headerWords.length === 0 ? respellHeader(word.letters) : undefined;
   if (respelt && respelt.cost < (subject?.cost ?? Number.POSITIVE_INFINITY))
     return [{ ...token, header: readHeader(respelt.letters), respelt: true }];
@@ -62,10 +69,15 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
   return [{ ...token, header: LONE_SCORE_WORDS.test(text) ? { ...header, roles: ['raw'] } : header }];
 }
 
-/** In narrow columns the detector joins neighbours, as in 得点満点. The word before 得点 in 平均得点 is part of it. */
-function seamOfHeaders(text: string, [first, second]: readonly HeaderWord[]): number | undefined {
-  const roles = new Set([first, second].map((word) => word?.meaning.role ?? 'other'));
-  return roles.size === 2 && !roles.has('other') && !/[a-z]/i.test(text) ? second?.from : undefined;
+function startOfLastSubject(word: Word, spell: SubjectSpeller, whole: Text['subject']): number | undefined {
+  const text = textOf(word.letters);
+  const isOwn = (from: number, to: number): boolean => {
+    const subject = subjectOf(partOf(word, from, to), spell);
+    return subject?.own === true && subject.sure && subject.cost < (whole?.cost ?? 1);
+  };
+  if (!whole) return [...text.matchAll(/(?<=[ぁ-ん].*)[。,.]/g)].find(({ index }) => isOwn(index, text.length))?.index;
+  const seam = seamOfSubjects(word, spell);
+  return seam && isOwn(0, seam) && isOwn(seam, text.length) ? seam : undefined;
 }
 
 function seamOfSubjects({ letters }: Word, spell: SubjectSpeller): number | undefined {

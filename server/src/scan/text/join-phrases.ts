@@ -1,8 +1,9 @@
 import { centreY, heightOf, union } from '../geometry';
 import { median } from '../statistics';
-import type { Letter, Word } from './word';
+import { type Letter, textOf, type Word } from './word';
 
 const NARROW = /[!-~]/;
+const UNIT = /^(?:点(?![数差])|位|%)/;
 
 /** Joins words that follow each other closely, and puts a space wherever two letters stand apart. */
 export function joinPhrases(words: readonly Word[]): Word[] {
@@ -16,17 +17,20 @@ export function joinPhrases(words: readonly Word[]): Word[] {
     const letters = phrase.flatMap((word, at) => {
       // Boxes that overlap both read the letter between them.
       const end = phrase[at - 1]?.letters.at(-1)?.x ?? Number.NEGATIVE_INFINITY;
-      const own = spaced(word).filter(({ x }) => x > end + 0.2 * heightOf(word.box));
-      return at > 0 ? [space(word.box.left), ...own] : own;
+      const all = spaced(word);
+      const own = all.filter(({ x }) => x > end + 0.2 * heightOf(word.box));
+      return at > 0 && own.length === all.length ? [space(word.box.left), ...own] : own;
     });
     return { box: union(phrase.map((word) => word.box)), letters };
   });
 }
 
-function follows({ box: a }: Word, { box: b }: Word): boolean {
+function follows({ box: a, letters: before }: Word, { box: b, letters: after }: Word): boolean {
   const height = Math.min(heightOf(a), heightOf(b));
   const gap = b.left - a.right;
-  return Math.abs(centreY(a) - centreY(b)) < 0.4 * height && gap < 0.5 * height && gap > -1.5 * height;
+  // A form prints the unit outside the box that holds the number.
+  const reach = /\d$/.test(textOf(before)) && UNIT.test(textOf(after)) ? 1.5 : 0.5;
+  return Math.abs(centreY(a) - centreY(b)) < 0.4 * height && gap < reach * height && gap > -1.5 * height;
 }
 
 const space = (x: number): Letter => ({ text: ' ', x, chance: 1 });

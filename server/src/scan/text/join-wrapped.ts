@@ -61,7 +61,7 @@ export function joinWrappedHeaders(tokens: readonly Token[]): Token[] {
 
 /** Makes one label of a subject's name that wraps, as 数学Ⅱ，over 数学B，over 数学C does in a narrow column. */
 export function joinWrappedNames(tokens: readonly Token[], spell: SubjectSpeller): Token[] {
-  const figures = tokens.filter(isFigure);
+  const figures = tokens.filter(isFigure).filter(({ text }) => text.length > 1);
   // 英語 over リスニング is two labels when each has figures of its own.
   const headsRow = ({ box }: Text): boolean =>
     figures.some(

@@ -7,18 +7,22 @@ import { type Letter, UNREAD, type Word } from './word';
 
 const JAPANESE = /[\u3041-\u30ff\u4e00-\u9fff]/;
 const KANA = /[\u3041-\u30fa\u30fc]/;
+/** Only a particle stands alone. Tesseract reads a wide Ａ as ん. */
+const STRAY_HIRAGANA = /(?<![ぁ-ヺー])(?![のはとをがにで])[ぁ-ん](?![ぁ-ヺー])/g;
 
 /** Joins Tesseract's text into PP-OCRv4's word, letter by letter, and keeps both where they differ. */
 export function mergeReadings(word: Word, secondText: string): Word {
-  const second = [...secondText].map(foldLetter).filter((letter) => letter !== ' ');
+  const second = [...secondText.replace(STRAY_HIRAGANA, '')].map(foldLetter).filter((letter) => letter !== ' ');
   const first = word.letters;
   const { steps } = align(first, second, {
     pair: (letter, other) => (letter.text === other ? 0 : mismatch(letter, other)),
     onlyFirst: () => 1,
     onlySecond: (other) => (KANA.test(other) ? 0.6 : 1),
   });
-  // Figures are left alone unless they turn out to be a misread kana word.
-  if (isFigures(word) && second.filter((letter) => /[ァ-ヺ]/.test(letter)).length < 3) return word;
+  // Figures are left alone unless they turn out to be a misread kana word, or no letter at all.
+  const isWord =
+    second.filter((letter) => /[ァ-ヺ]/.test(letter)).length > 2 || (first.length === 0 && second.some(isCardKanji));
+  if (isFigures(word) && !isWord) return word;
 
   const letters = steps.flatMap(([letter, other]): Letter[] => {
     const telling = other !== undefined && (KANA.test(other) || isCardKanji(other));
@@ -67,6 +71,10 @@ function placeAdded(letters: readonly Letter[], { box }: Word): Letter[] {
     const after = found < 0 ? letters.length : found;
     const from = letters[before]?.x ?? box.left - 0.2 * height;
     const to = letters[after]?.x ?? box.right + 0.2 * height;
-    return to - from < 1.05 * height ? [] : [{ ...letter, x: from + ((to - from) * (at - before)) / (after - before) }];
+    // A run of kana is real, and it is the letter beside it that was paired with the wrong place.
+    const kana = letters.slice(before + 1, after).filter(({ text }) => KANA.test(text)).length;
+    return to - from < 1.05 * height && kana < 2
+      ? []
+      : [{ ...letter, x: from + ((to - from) * (at - before)) / (after - before) }];
   });
 }

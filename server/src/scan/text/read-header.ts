@@ -24,20 +24,26 @@ const LATIN = /[a-z]/i;
 export function findHeaderWords(letters: readonly Letter[]): HeaderWord[] {
   const found: HeaderWord[] = [];
   for (let from = 0; from < letters.length; from++) {
-    if (
-      LATIN.test(letters[from]?.text ?? '') &&
-      /[a-z]{2}|[A-Z]{2}|[A-Z][a-z]/.test(textOf(letters.slice(Math.max(0, from - 1), from + 1)))
-    )
-      continue;
-    for (const [word, meaning] of HEADER_WORDS) {
-      const to = endOfMatch(letters, from, word);
-      if (to === undefined) continue;
-      found.push({ from, to, meaning });
-      from = to - 1;
-      break;
-    }
+    const run = wordsFrom(letters, from);
+    // Only a long word is trusted in the middle of another, where a space was lost.
+    const inside = /[a-z]{2}|[A-Z]{2}|[A-Z][a-z]/.test(textOf(letters.slice(Math.max(0, from - 1), from + 1)));
+    if (inside && (run[0]?.to ?? 0) - from < 7) continue;
+    found.push(...run);
+    from = (run.at(-1)?.to ?? from + 1) - 1;
   }
   return found;
+}
+
+/** The header word that starts at a place. An English one must end there too, or run into more, as in Nationalrank. */
+function wordsFrom(letters: readonly Letter[], from: number): HeaderWord[] {
+  for (const [word, meaning] of HEADER_WORDS) {
+    const to = endOfMatch(letters, from, word);
+    if (to === undefined) continue;
+    const runsOn = LATIN.test(word) && /[a-z]/.test(letters[to]?.text ?? '');
+    const rest = runsOn ? wordsFrom(letters, to) : [];
+    if (!runsOn || rest.length > 0) return [{ from, to, meaning }, ...rest];
+  }
+  return [];
 }
 
 /** A word of three letters or more may have one weakly read letter wrong. */
@@ -61,7 +67,7 @@ function endOfMatch(letters: readonly Letter[], from: number, word: string): num
     )
       return undefined;
   }
-  return latin && /[a-z]/.test(letters[at]?.text ?? '') ? undefined : at;
+  return at;
 }
 
 /** Headers that nearly every card has, and that are worth knowing even when badly read. */

@@ -18,7 +18,9 @@ export type SubjectSpeller = (letters: readonly Letter[]) => Spelling | undefine
 
 /** Without these, a misread 英語+L would be nearest to 英語L. */
 const TOTALS =
-  '総合 合計 英語+L 英語R+L 英語計 英語合計 数学計 数学合計 数学①② 理科計 理科基礎計 5教科総合 6教科総合'.split(' ');
+  '総合 合計 英語+L 英語+リスニング 英語R+L 英語計 英語合計 数学計 数学合計 数学①② 理科計 理科基礎計 5教科総合 6教科総合'.split(
+    ' ',
+  );
 /** How much better another subject must fit before it beats one that the student takes. */
 const OWN_SUBJECT_LEAD = 0.45;
 

@@ -1,4 +1,5 @@
-import type { Box } from '../geometry';
+import { type Box, centreX, centreY, heightOf } from '../geometry';
+import { cheapest } from '../statistics';
 import type { Role } from './header-words';
 import type { Header } from './read-header';
 import type { Spelling } from './subject-speller';
@@ -44,6 +45,9 @@ export function describesFigures({ header }: Text): boolean {
   return header.roles.length > 0 || header.distance !== 0 || header.sitting !== undefined;
 }
 
+/** A note on what stands in brackets, or above and below in a cell. */
+export const isLegend = ({ text }: Text): boolean => /^[上下]段|内は/.test(text);
+
 export const isUnderstood = (text: Text): boolean =>
   namesLine(text) || describesFigures(text) || text.header.aside || text.header.stub;
 
@@ -53,3 +57,10 @@ export const isFullMarksOf = ({ text }: Text, figure: Figure): boolean =>
   figure.unit !== 'percent' &&
   /^\d+0$|^[1-9]5$/.test(figure.text) &&
   !/偏差|平均|順位/.test(text);
+
+export const nextInLine = <T extends Token>({ box }: Token, tokens: readonly T[]): T | undefined =>
+  cheapest(tokens, (other) =>
+    centreX(other.box) > box.right && Math.abs(centreY(other.box) - centreY(box)) < 0.4 * heightOf(box)
+      ? other.box.left
+      : Number.POSITIVE_INFINITY,
+  );

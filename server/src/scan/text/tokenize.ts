@@ -1,4 +1,6 @@
 import { describeText } from './describe-text';
+import { dropScales, dropSpecks, isProse } from './drop-clutter';
+import { joinPairs } from './join-pairs';
 import { joinPhrases } from './join-phrases';
 import { joinSpaced } from './join-spaced';
 import { joinFullMarks, joinWrappedHeaders, joinWrappedNames } from './join-wrapped';
@@ -7,7 +9,7 @@ import type { SubjectSpeller } from './subject-speller';
 import { type Figure, isFullMarksOf, type Token } from './token';
 import { chanceOf, partOf, textOf, type Word } from './word';
 
-const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
+const NUMBER = String.raw`\d+(?:[.,]\d+|(?: \. ?|\. )\d(?![\d.]))?`;
 /** Digits and capitals that are part of a name or a date. */
 const NAME = [
   String.raw`情報1(?=100|(?!00)\d\d)`,
@@ -15,7 +17,7 @@ const NAME = [
   String.raw`[Ⅰ-ⅢIl12]+[ ・,]?[AB][ ・,]?C?(?![a-z\d])`,
   String.raw`第 ?\d|(?<=[a-z])[01](?=[a-z]{2})`,
   String.raw`\d{4}[/.-]\d\d?[/.-]\d\d?|\d+:\d\d`,
-  String.raw`\d(?:-\d)?(?=[文理]系)|\d+ ?(?=[年月日回組番問間型限時]|教科|科目?(?! ?[\d平])|学期|段階評)`,
+  String.raw`\d(?:-\d)?(?=[文理]系)|\d+ ?(?=[年月日回組番問間型限時]|教科|科目?(?! ?[\d平])|学期|段階評)|(?:[59]|10)(?=段階)`,
   String.raw`(?:Test|Mock|Exam|Term|Round|Q|問) ?\d\b`,
 ].join('|');
 /** The readers drop most spaces, but 84/10061.0 and 8461.0 can only be a score and a figure with one decimal. */
@@ -23,20 +25,20 @@ const BEFORE_DECIMAL = String.raw`(?:\d+ ?/ ?(?:1000|[1-9]00|[12]?50)|\d+\.\d|\d
 const FIGURE = [
   BEFORE_DECIMAL,
   `${NUMBER} ?点? ?(?:.点|点.)? ?中 ?${NUMBER}`,
-  `(?:${NUMBER}|[-欠])[点.]? ?(?:/|out ?of)[. ]{0,2}${NUMBER}`,
+  `(?:${NUMBER}|[-欠])(?: ?点|\\.)? ?(?:/|(?:out ?)?of)[. ]{0,2}${NUMBER}`,
   String.raw`(?:/ ?|[+▲▼△¥$]|-(?=\d))?${NUMBER}`,
   String.raw`(?:(?<![A-Za-z・,+-])[SA-Gsc]|(?<=[a-z]{3}|\d,|GTZ)[SA-G])(?:[1-3Il+-])?(?![A-Za-z\d-]|ス|コ)`,
   String.raw`(?<!\S)(?:[-ー一*]+|欠席?(?! ?[課時日])|未受験?|absent|Absent)(?!\S)`,
 ].join('|');
 const UNITS: readonly (readonly [string, Figure['unit']])[] = [
   ['点?満点', 'full'],
-  ['点(?!数)|pts?|points', 'points'],
+  ['点(?![数差])|pts?|points', 'points'],
   ['%', 'percent'],
-  ['位|人中?(?!数)|名|分|円|個|単位', 'other'],
+  ['位|人中?(?!数)|名|分|円|個|単位|冊|枚|語|題|件|席|[問間回日]|[ペベへ][ー一]?[ジシ]|コマ|min|pages', 'other'],
   ['(?<=[A-GS])(?:判定|ランク|評価)', 'grade'],
 ];
 const UNIT = UNITS.map(([pattern]) => `(${pattern})`).join('|');
-const PIECE = new RegExp(`${NAME}|(\\( ?)?(${FIGURE})(?:${UNIT})?(\\))?`, 'gd');
+const PIECE = new RegExp(`\\(?(?:${NAME})|(\\( ?)?(${FIGURE})(?:(?: (?=[点位%]))?(?:${UNIT}))?(\\))?`, 'gd');
 
 /** Cuts the words of a page into figures and the texts between them. */
 export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[] {
@@ -57,7 +59,9 @@ export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[]
       const { box, letters } = partOf(phrase, ...span);
       const unit = /[¥$]/.test(match[0]) ? 'other' : UNITS.find((_, at) => match[at + 3] !== undefined)?.[1];
       const bracketed = match[1] !== undefined;
-      const text = textOf(letters).replace(/out ?of/, '/');
+      const text = textOf(letters)
+        .replace(/(?:out ?)?of/, '/')
+        .replace(/ ?([.点]) ?/g, '$1');
       const figure: Figure = { kind: 'figure', box, text, chance: chanceOf(letters), unit, bracketed };
       const before = tokens.at(-1);
       if (before?.kind === 'text' && isFullMarksOf(before, figure))
@@ -65,9 +69,11 @@ export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[]
       else tokens.push(figure);
     }
     addText(phrase.letters.length);
-    return tokens;
+    return isProse(tokens) ? [] : tokens;
   });
-  return joinWrappedHeaders(joinWrappedNames(joinFullMarks(restoreGrades(all)), spell));
+  return joinWrappedHeaders(
+    joinWrappedNames(joinFullMarks(restoreGrades(joinPairs(dropScales(dropSpecks(all))))), spell),
+  );
 }
 
 /** A misread name can hold what looks like a figure, as 数学和・B・C does. */

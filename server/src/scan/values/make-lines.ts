@@ -30,8 +30,9 @@ export function makeLines(all: readonly Values[], subjects: readonly string[]): 
     if (!sat(line) || (label.total && subject === null)) return [];
     const shaky = REPORTED.some((field) => {
       const [source, verdict] = [sources[field], line[field]];
-      if (verdict) return !verdict.sure || source?.doubt === 'contested' || (source?.doubt && !verdict.confirmed);
-      return !isNotSat(source) && (source?.figure || (source && field === 'raw') || isFilledElsewhere(field, all));
+      const filled = all.filter((other) => other[field]).length / all.length;
+      if (!verdict) return !isNotSat(source) && (source?.figure || (source && field === 'raw') || filled > 0.6);
+      return !verdict.sure || source?.doubt === 'contested' || (source?.doubt && !verdict.confirmed) || filled < 0.25;
     });
     const twice = all.some((other) => other !== line && sat(other) && meaningOf(other) === meaningOf(line));
     return [
@@ -48,6 +49,3 @@ export function makeLines(all: readonly Values[], subjects: readonly string[]): 
     ];
   });
 }
-
-const isFilledElsewhere = (field: (typeof REPORTED)[number], lines: readonly Values[]): boolean =>
-  lines.filter((line) => line[field]).length > 0.7 * lines.length;
