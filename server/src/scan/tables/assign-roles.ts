@@ -23,7 +23,7 @@ export function assignRoles(cells: readonly Cell[]): Fact[] {
   const series = new Map(groupBy(cells, (cell) => cell.series).map((group) => [group[0]?.series, group]));
   return cells.map((cell) => {
     const alike = series.get(cell.series) ?? [];
-    const told = toldRoles(cell, alike);
+    const told = toldRoles(cell, alike) ?? (isOverFullMarks(cell, cells) ? (['raw'] as const) : undefined);
     // Over pairs, the 平均点 of 得点/平均点 speaks only of the second figure.
     const [first, second] = cell.heads;
     const ofSecond = told?.[1] === 'other' && first && second && overlapY(first.box, second.box) > 0;
@@ -42,6 +42,12 @@ export function assignRoles(cells: readonly Cell[]): Fact[] {
       sitting: sittings.size > 1 && orders.length > 0 ? orders.reduce((a, b) => a + b) : undefined,
     };
   });
+}
+
+/** A gauge prints 78 over /100. */
+function isOverFullMarks(cell: Cell, cells: readonly Cell[]): boolean {
+  const own = cells.filter(({ label }) => label === cell.label);
+  return /^\/ ?(?:[12]00|50)$/.test(own[own.indexOf(cell) + 1]?.figure?.text ?? '');
 }
 
 function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefined {

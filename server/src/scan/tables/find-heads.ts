@@ -84,6 +84,20 @@ export function columnHeads({ rows, columns, above, beside, size }: Table): Text
   return slots.map((slot) => slot.heads);
 }
 
+/** Over plain lines, a line such as 科目/得点/偏差値 tells their figures by order and not by place. */
+export function headsInOrder({ above, rows, size }: Table): Text[][] {
+  const line = levelsOf(above, size).find((level) => level.filter(describesFigures).length > 1) ?? [];
+  const paired = rows[0]?.figures.map(({ figure }) => figure.text.includes('/')) ?? [];
+  const heads: Text[][] = [];
+  for (const text of line.filter(describesFigures)) {
+    const last = heads.at(-1);
+    const told = last?.filter(({ header }) => header.roles.length > 0).length;
+    if (last && (told === 0 || (told === 1 && paired[heads.length - 1] && text.trails))) last.push(text);
+    else heads.push([text]);
+  }
+  return heads;
+}
+
 const differ = ({ header: a }: Text, { header: b }: Text): boolean =>
   a.sitting !== undefined && b.sitting !== undefined && a.sitting !== b.sitting;
 
@@ -138,5 +152,10 @@ export function rowHeads({ rows, beside, size }: Table): Text[][] {
       slots,
     );
   }
-  return slots.map((slot) => slot.heads);
+  return slots.map(({ heads }) => {
+    const [near, far, ...rest] = heads;
+    return near?.trails && far?.header.roles[0] && overlapY(near.box, far.box) > 0.5 * size
+      ? [far, near, ...rest]
+      : heads;
+  });
 }

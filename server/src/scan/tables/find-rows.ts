@@ -1,4 +1,4 @@
-import { type Box, centreX, centreY, heightOf, union } from '../geometry';
+import { type Box, centreX, centreY, heightOf, overlapX, union } from '../geometry';
 import { cheapest } from '../statistics';
 import {
   describesFigures,
@@ -44,7 +44,8 @@ function chain(tokens: readonly Token[]): Token[][] {
   for (const token of tokens) {
     const before = cheapest(tokens, (other) => gap(other, token));
     const rival = before && next.get(before);
-    if (before && (!rival || gap(before, token) < gap(before, rival))) next.set(before, token);
+    if (before && !standsBetween(before, token, tokens) && (!rival || gap(before, token) < gap(before, rival)))
+      next.set(before, token);
   }
   const followers = new Set(next.values());
   return tokens
@@ -54,6 +55,16 @@ function chain(tokens: readonly Token[]): Token[][] {
       for (let token = next.get(first); token; token = next.get(token)) line.push(token);
       return line;
     });
+}
+
+/** Whether a cell spans the row of the text after it and another, as a score spans the rows 校内 and 全国. */
+function standsBetween({ box }: Token, next: Token, tokens: readonly Token[]): boolean {
+  const offOf = (other: Token): number => (centreY(other.box) - centreY(box)) / heightOf(next.box);
+  return (
+    isText(next) &&
+    Math.abs(offOf(next)) > 0.3 &&
+    tokens.some((other) => overlapX(other.box, next.box) > 0 && Math.abs(offOf(other) + offOf(next)) < 0.4)
+  );
 }
 
 /** A header misread as a figure must not turn its whole line into a row. */

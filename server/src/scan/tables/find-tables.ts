@@ -1,6 +1,6 @@
 import { type Box, centreX, centreY, heightOf, overlapX, union } from '../geometry';
 import { median } from '../statistics';
-import { isLegend, isText, namesLine, type Text, type Token } from '../text/token';
+import { describesFigures, isLegend, isText, namesLine, type Text, type Token } from '../text/token';
 import { findColumns } from './find-columns';
 import { findRows, type Row } from './find-rows';
 import { joinAcrossWords } from './join-stacks';
@@ -61,7 +61,11 @@ function textsBeside(rows: readonly Row[], others: readonly Row[], loose: readon
   const spanning = loose.filter(
     ({ box }) => level(box) && centreX(box) < start && box.left > Math.max(...walls) - size,
   );
-  return [...rows.flatMap((row) => row.head ?? []), ...spanning];
+  const own = [...rows.flatMap((row) => row.head ?? []), ...spanning];
+  // Rows headed only 校内 and 全国 share the subjects of the table at their left.
+  const scoped = rows.filter(({ head }) => head && describesFigures(head)).length;
+  const shared = others.flatMap(({ head, box }) => (head && level(box) && box.right < figures.left ? [head] : []));
+  return !own.some(namesLine) && scoped > 1.5 * shared.length && shared.length > 2 ? [...own, ...shared] : own;
 }
 
 function textsAbove(area: Box, others: readonly Row[], loose: readonly Text[], size: number): Text[] {
@@ -79,7 +83,7 @@ function namesUnder(rows: readonly Row[], above: readonly Text[], loose: readonl
   const gapOver = Math.min(...above.filter(namesLine).map(({ box }) => figures.top - centreY(box)));
   const names = loose.filter((text) => {
     const gap = centreY(text.box) - figures.bottom;
-    const near = gap > 0 && gap < Math.min(0.8 * gapOver, 2 * heightOf(text.box));
+    const near = gap > 0 && gap < Math.min(0.8 * gapOver, 3.5 * heightOf(text.box));
     return near && namesLine(text) && overlapX(text.box, figures) > 0;
   });
   return names.length > 1 && rows.every(({ head }) => !head) ? names : undefined;

@@ -1,7 +1,7 @@
 import { type Box, centreY, heightOf, overlapX, union } from '../geometry';
 import { cheapest } from '../statistics';
 import { describesFigures, isUnderstood, namesLine, type Text } from '../text/token';
-import { columnHeads, rowHeads } from './find-heads';
+import { columnHeads, headsInOrder, rowHeads } from './find-heads';
 import { type Place, placesAlong, placesIn } from './find-places';
 import type { Row } from './find-rows';
 import type { Table } from './find-tables';
@@ -28,8 +28,9 @@ export function listCells(table: Table, labels: readonly Text[]): Cell[] {
   const figures = table.rows.flatMap((row) => row.figures);
   const keyed = figures.filter(({ keys }) => keys.length > 0).length > 0.3 * figures.length;
   const across = !keyed && subjectsIn(ofColumns) > Math.max(1, subjectsIn(ofRows));
-  const ruled =
-    across || (!isBarChart(table) && (ofColumns.some((heads) => heads.some(describesFigures)) || isAligned(table)));
+  const inOrder = !across && !keyed && isRagged(table) ? headsInOrder(table) : [];
+  const headed = ofColumns.some((heads) => heads.some(describesFigures));
+  const ruled = across || (inOrder.length === 0 && !isBarChart(table) && (headed || isAligned(table)));
   const listed = subjectsIn(ofRows) > table.rows.length / 2;
 
   return table.rows.flatMap((row, rowAt) => {
@@ -47,7 +48,9 @@ export function listCells(table: Table, labels: readonly Text[]): Cell[] {
     return places.flatMap(({ column, keys, ...place }) => {
       // A figure in brackets shares the header of the figure before it, as in 偏差値(ランク).
       const shares = place.figure?.bracketed && ofColumns[column]?.length === 0;
-      const over = ruled ? (ofColumns[shares ? column - 1 : column] ?? []) : [];
+      const over =
+        (ruled ? ofColumns : places.length === inOrder.length ? inOrder : [])[ruled && shares ? column - 1 : column] ??
+        [];
       const ofColumn = tier ? headsOfTier(over, tier, table.legends) : over;
       const label = across
         ? labelAmong(ofColumn)
@@ -66,6 +69,12 @@ export function listCells(table: Table, labels: readonly Text[]): Cell[] {
 const isAligned = ({ rows, columns }: Table): boolean =>
   columns.length <= Math.max(...rows.map(({ figures }) => figures.length)) &&
   rows.every(({ figures }) => figures.every(({ figure }) => columns.some((box) => overlapX(box, figure.box) > 0)));
+
+/** Each row's figures start where its name ends, however long that is. */
+function isRagged({ rows, size }: Table): boolean {
+  const starts = rows.flatMap(({ head, box }) => (head && box.left - head.box.right < 2 * size ? [box.left] : []));
+  return starts.length > 0.8 * rows.length && Math.max(...starts) - Math.min(...starts) > 1.5 * size;
+}
 
 /** Each figure stands where its bar ends, so what stands over them is a legend. */
 const isBarChart = ({ rows }: Table): boolean =>

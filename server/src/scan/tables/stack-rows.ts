@@ -43,6 +43,7 @@ function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]):
     a?.head !== undefined && b?.head !== undefined && a.head.box.left > b.box.left;
   if (
     parted ||
+    startsAgain(stack, row) ||
     amid(row, stack[0]) ||
     amid(stack[0], row) ||
     gap > WIDEST_ROW_GAP * heightOf(row.box) ||
@@ -50,6 +51,17 @@ function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]):
   )
     return Number.POSITIVE_INFINITY;
   return gap - shared / 10;
+}
+
+/** After a wide gap, a subject that the table already has is the start of another. */
+function startsAgain(stack: readonly Row[], row: Row): boolean {
+  const [gap = 0, ...earlier] = stack
+    .map((each, at) => centreY((stack[at + 1] ?? row).box) - centreY(each.box))
+    .reverse();
+  const name = row.head?.subject?.name;
+  return (
+    earlier.length > 1 && gap > 1.8 * median(earlier) && stack.some(({ head }) => name && head?.subject?.name === name)
+  );
 }
 
 /** A subject between two rows heads what follows, unless it stands clear to their left and so spans them. */

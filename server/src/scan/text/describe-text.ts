@@ -25,9 +25,10 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
   const all = textOf(stretch.letters);
   const from = all.search(SIGNIFICANT);
   if (from < 0) return [];
-  const word = partOf(stretch, from, all.replace(/[^\p{L}\p{N})%]+$/u, '').length);
+  const word = partOf(stretch, from, all.replace(/(?:丨|[^\p{L}\p{N})%])+$/u, '').length);
   const text = textOf(word.letters);
-  const token: Text = { kind: 'text', ...word, text, chance: chanceOf(word.letters), header: NO_HEADER };
+  const trails = /[/(]/.test(all.slice(0, from));
+  const token: Text = { kind: 'text', ...word, text, chance: chanceOf(word.letters), header: NO_HEADER, trails };
   const split = (at: number): Text[] => [
     ...describeText(partOf(word, 0, at), spell),
     ...describeText(partOf(word, at, text.length), spell),

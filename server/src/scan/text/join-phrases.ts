@@ -21,7 +21,7 @@ export function joinPhrases(words: readonly Word[]): Word[] {
       const own = all.filter(({ x }) => x > end + 0.2 * heightOf(word.box));
       return at > 0 && own.length === all.length ? [space(word.box.left), ...own] : own;
     });
-    return { box: union(phrase.map((word) => word.box)), letters };
+    return { box: union(phrase.map((word) => word.box)), letters: withZeros(letters) };
   });
 }
 
@@ -31,6 +31,12 @@ function follows({ box: a, letters: before }: Word, { box: b, letters: after }: 
   // A form prints the unit outside the box that holds the number.
   const reach = /\d$/.test(textOf(before)) && UNIT.test(textOf(after)) ? 1.5 : 0.5;
   return Math.abs(centreY(a) - centreY(b)) < 0.4 * height && gap < reach * height && gap > -1.5 * height;
+}
+
+/** In a line of English, 100 is often read as 1o0. */
+function withZeros(letters: readonly Letter[]): Letter[] {
+  const text = textOf(letters).replace(/(?<=\d)o+(?![a-oq-z])/gi, (run) => '0'.repeat(run.length));
+  return letters.map((letter, at) => (letter.text === text[at] ? letter : { ...letter, text: '0' }));
 }
 
 const space = (x: number): Letter => ({ text: ' ', x, chance: 1 });

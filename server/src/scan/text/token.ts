@@ -25,6 +25,8 @@ export interface Text extends Printed {
   readonly header: Header;
   /** The name or date of an exam, or of the sheet. It heads no figures, whatever words it holds. */
   readonly title?: boolean;
+  /** It stands after a slash or in brackets, as the second header of 得点/配点 does. */
+  readonly trails?: boolean;
   /** It is only like a header, and may be a badly read name. */
   readonly respelt?: boolean;
   readonly subject?: Spelling;

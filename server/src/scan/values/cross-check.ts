@@ -8,7 +8,10 @@ import type { Verdict } from './vote';
 
 /** Uses what a card tells twice to confirm a value, to swap it for a rival reading, or to doubt it. */
 export function crossCheck(lines: readonly Values[]): Values[] {
-  return checkGrades(checkTotal(checkZeros(lines).map(checkRanges).map(checkPercent)));
+  // Written mocks, which have no line for リスニング, mark a paper out of up to twice what the common test does.
+  const scale = lines.some(({ entry }) => paperOfLabel(nameOf(entry.label))?.id === 'listening') ? 1 : 2;
+  const ranged = checkZeros(lines).map((line) => checkRanges(line, scale));
+  return checkGrades(checkTotal(ranged.map(checkPercent)));
 }
 
 /** Keeps a value that passes, else takes a rival that does. Either way a failed value is no longer sure. */
@@ -32,11 +35,11 @@ function checkZeros(lines: readonly Values[]): readonly Values[] {
   }));
 }
 
-function checkRanges(line: Values): Values {
+function checkRanges(line: Values, scale: number): Values {
   const full = mustPass(line.full, isFullMarks);
   const paper = paperOfLabel(nameOf(line.entry.label));
-  // Written mocks mark a paper out of up to twice what the common test does.
-  const most = full?.value ?? (paper ? 2 * paper.fullMarks : line.entry.label.total ? Number.POSITIVE_INFINITY : 200);
+  const most =
+    full?.value ?? (paper ? scale * paper.fullMarks : line.entry.label.total ? Number.POSITIVE_INFINITY : 200);
   return {
     ...line,
     full,
