@@ -21,7 +21,7 @@ const PAIR_WITHOUT_SLASH = /^1?\d\d[12]00$|^\d+ (?:[17] )?(?:[12]00|50)$/;
 export function assignRoles(cells: readonly Cell[]): Fact[] {
   const sittings = new Set(cells.flatMap(({ heads }) => heads.flatMap(({ header }) => header.sitting ?? [])));
   const series = new Map(groupBy(cells, (cell) => cell.series).map((group) => [group[0]?.series, group]));
-  return cells.map((cell) => {
+  const facts = cells.map((cell): Fact => {
     const alike = series.get(cell.series) ?? [];
     const told = toldRoles(cell, alike) ?? (isOverFullMarks(cell, cells) ? (['raw'] as const) : undefined);
     // Over pairs, the 平均点 of 得点/平均点 speaks only of the second figure.
@@ -42,6 +42,15 @@ export function assignRoles(cells: readonly Cell[]): Fact[] {
       sitting: sittings.size > 1 && orders.length > 0 ? orders.reduce((a, b) => a + b) : undefined,
     };
   });
+  return facts.map((fact, at) => (lostItsSlash(facts[at - 1], fact) ? { ...fact, roles: ['full'] } : fact));
+}
+
+/** In 得点 53 100, one word leads up to both figures. */
+function lostItsSlash(score: Fact | undefined, { label, roles, figure, heads: [head], box }: Fact): boolean {
+  const key = score?.heads[0];
+  const keyed = key && overlapY(key.box, box) > 0 && (!head || head.box.left <= key.box.left);
+  const scores = score?.label === label && [score.roles, roles].every((each) => each.join() === 'raw');
+  return Boolean(keyed && scores && /^(?:[12]00|50)$/.test(figure?.text ?? ''));
 }
 
 /** A gauge prints 78 over /100. */

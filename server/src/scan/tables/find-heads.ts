@@ -3,7 +3,7 @@ import { cheapest } from '../statistics';
 import { align } from '../text/align';
 import { describesFigures, isUnderstood, namesLine, type Text } from '../text/token';
 import type { Table } from './find-tables';
-import { belie } from './looks-of-figures';
+import { belie, most, PAIR } from './looks-of-figures';
 import { type Slot, spreadHeads } from './spread-heads';
 
 const MOST_LEVELS = 4;
@@ -32,7 +32,13 @@ export function columnHeads({ rows, columns, above, beside, size }: Table): Text
   const misfit = ({ header }: Text, { figures }: (typeof slots)[number]): number =>
     header.roles.length > 0 && header.roles.every((role) => belie(figures, role)) ? MISFIT : 0;
 
-  const touches = (a: Text, b: Text): boolean => a !== b && !namesLine(a) && overlapX(a.box, b.box) > -0.7 * size;
+  // 順位 and 人数 share a column only if it holds pairs. The slash between them may not have been read.
+  const overPairs = (a: Text, b: Text): boolean =>
+    slots.some(({ box, figures }) => overlapX(box, a.box) > 0 && overlapX(box, b.box) > 0 && most(figures, PAIR));
+  const touches = (a: Text, b: Text): boolean =>
+    a !== b && !namesLine(a) && overlapX(a.box, b.box) > (overPairs(a, b) ? -1.3 : -0.7) * size;
+  const costOfSharing = (a: Text, b: Text): number =>
+    a.header.roles[0] && b.header.roles[0] && !a.trails && !b.trails && !overPairs(a, b) ? 1.2 : 0.2;
 
   let lowest: readonly Text[] = [];
   for (const level of levelsOf(heads, size).slice(0, MOST_LEVELS)) {
@@ -45,7 +51,11 @@ export function columnHeads({ rows, columns, above, beside, size }: Table): Text
         !first && describesFigures(text) && text.header.roles.length === 0
           ? Number.POSITIVE_INFINITY
           : costOfHeading(text.box, slot.box, columns) / size + misfit(text, slot),
-      onlyFirst: (text) => (level.some((other) => touches(text, other)) ? 0.2 : first && isUnderstood(text) ? 5 : 2.5),
+      onlyFirst: (text) =>
+        Math.min(
+          first && isUnderstood(text) ? 5 : 2.5,
+          ...level.flatMap((other) => (touches(text, other) ? [costOfSharing(text, other)] : [])),
+        ),
       onlySecond: () => 0.8,
     });
     const placed = steps.flatMap(([text, slot]) => (text && slot ? [{ text, slot }] : []));
@@ -110,11 +120,14 @@ function costOfHeading(head: Box, column: Box, columns: readonly Box[]): number 
   return beyond ? Number.POSITIVE_INFINITY : gap + 0.1 * Math.abs(centreX(head) - centreX(column));
 }
 
-function levelsOf(lowestFirst: readonly Text[], size: number): Text[][] {
+/** The lines of headers, lowest first. A name that wraps goes by its last line. */
+function levelsOf(texts: readonly Text[], size: number): Text[][] {
+  const placeOf = ({ box, subject }: Text): number =>
+    Math.max(centreY(box), subject ? box.bottom - 0.6 * size : box.top);
   const levels: Text[][] = [];
-  for (const text of lowestFirst) {
+  for (const text of texts.toSorted((a, b) => placeOf(b) - placeOf(a))) {
     const level = levels.at(-1);
-    if (level?.[0] && centreY(level[0].box) - centreY(text.box) < 0.42 * size) level.push(text);
+    if (level?.[0] && placeOf(level[0]) - placeOf(text) < 0.42 * size) level.push(text);
     else levels.push([text]);
   }
   return levels.map((level) => level.sort((a, b) => a.box.left - b.box.left));

@@ -16,12 +16,15 @@ export interface Place {
 /** The row's figures and gaps, each under its column. */
 export function placesIn(row: Row, { columns, size }: Table): Place[] {
   const places: Place[] = [];
-  for (const { figure, keys } of row.figures) {
-    const nearest = cheapest(
-      columns,
-      (box) => Math.abs(centreX(box) - centreX(figure.box)) / 100 - overlapX(box, figure.box),
-    );
-    const column = nearest && overlapX(nearest, figure.box) > 0 ? columns.indexOf(nearest) : -1;
+  const columnOf = (figure: Box): number => {
+    const nearest = cheapest(columns, (box) => Math.abs(centreX(box) - centreX(figure)) / 100 - overlapX(box, figure));
+    return nearest && overlapX(nearest, figure) > 0 ? columns.indexOf(nearest) : -1;
+  };
+  for (const [at, { figure, keys }] of row.figures.entries()) {
+    // The brackets of 53 (100) push the score out of a column of centred figures.
+    const next = row.figures[at + 1]?.figure;
+    const pushed = columnOf(figure.box) < 0 && next?.bracketed && next.box.left - figure.box.right < size;
+    const column = columnOf(pushed ? next.box : figure.box);
     if (column < 0 && keys.length === 0 && !figure.unit) continue;
     const last = places.at(-1);
     const before = last?.column === column && keys.length === 0 ? last.figure : undefined;

@@ -1,4 +1,4 @@
-import { type Box, centreX, centreY, heightOf, overlapX, union } from '../geometry';
+import { type Box, centreX, centreY, heightOf, overlapX, overlapY, union } from '../geometry';
 import { median } from '../statistics';
 import { describesFigures, isLegend, isText, namesLine, type Text, type Token } from '../text/token';
 import { findColumns } from './find-columns';
@@ -29,10 +29,10 @@ export function findTables(tokens: readonly Token[]): Table[] {
   const legends = tokens.filter(isText).filter(isLegend);
   const loose = tokens.filter(isText).filter((text) => !used.has(text) && !legends.includes(text));
 
-  const stacks = joinAcrossWords(stackRows(rows, loose), loose);
+  const stacks = joinAcrossWords(stackRows(rows, loose).map(withoutHeadingFigures), loose);
   return stacks.map((stack) => {
     const size = median(stack.map((row) => heightOf(row.box)));
-    const others = stacks.filter((other) => other !== stack).flat();
+    const others = stacks.filter((other) => other !== stack && !isStray(other)).flat();
     // A figure by itself, such as a room's number under a name, hides nothing that stands beyond it.
     const walls = stacks.filter((other) => other !== stack && (other.length > 1 || other[0]?.head?.subject));
     const beside = textsBeside(stack, walls.flat(), loose, size);
@@ -53,13 +53,29 @@ export function findTables(tokens: readonly Token[]): Table[] {
   });
 }
 
+/** Figures may head some columns, as 0~19 does in a distribution. They have no name, and stand clear of the first column. */
+function withoutHeadingFigures(stack: readonly Row[]): readonly Row[] {
+  const start = stack.findIndex(({ head }) => head);
+  const end = stack[start]?.figures[0]?.figure.box.right ?? 0;
+  return start > 0 && stack.slice(0, start).every(({ box }) => box.left > end) ? stack.slice(start) : stack;
+}
+
+const isStray = ([row, ...more]: readonly Row[]): boolean =>
+  more.length === 0 && row?.figures.length === 1 && !row.head && !row.figures[0]?.figure.text.includes('/');
+
 function textsBeside(rows: readonly Row[], others: readonly Row[], loose: readonly Text[], size: number): Text[] {
   const figures = union(rows.map(({ box }) => box));
   const level = (box: Box): boolean => centreY(box) > figures.top - 0.25 * size && centreY(box) < figures.bottom;
   const walls = others.filter(({ box }) => level(box) && box.right < figures.left).map(({ box }) => box.right);
   const start = Math.max(...rows.map(({ box }) => box.left));
+  // In a list, the lines under a subject may come between it and a figure that is set far to its right.
+  const leads = ({ box, subject }: Text): boolean =>
+    subject !== undefined &&
+    rows.some(({ head }) => head && describesFigures(head) && overlapY(head.box, box) > 0.6 * size) &&
+    others.every((other) => overlapY(other.box, box) < 0.2 * size);
   const spanning = loose.filter(
-    ({ box }) => level(box) && centreX(box) < start && box.left > Math.max(...walls) - size,
+    (text) =>
+      level(text.box) && centreX(text.box) < start && (text.box.left > Math.max(...walls) - size || leads(text)),
   );
   const own = [...rows.flatMap((row) => row.head ?? []), ...spanning];
   // Rows headed only 校内 and 全国 share the subjects of the table at their left.
@@ -86,5 +102,5 @@ function namesUnder(rows: readonly Row[], above: readonly Text[], loose: readonl
     const near = gap > 0 && gap < Math.min(0.8 * gapOver, 3.5 * heightOf(text.box));
     return near && namesLine(text) && overlapX(text.box, figures) > 0;
   });
-  return names.length > 1 && rows.every(({ head }) => !head) ? names : undefined;
+  return names.length > (Number.isFinite(gapOver) ? 0 : 1) && rows.every(({ head }) => !head) ? names : undefined;
 }

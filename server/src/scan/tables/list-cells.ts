@@ -73,7 +73,7 @@ const isAligned = ({ rows, columns }: Table): boolean =>
 /** Each row's figures start where its name ends, however long that is. */
 function isRagged({ rows, size }: Table): boolean {
   const starts = rows.flatMap(({ head, box }) => (head && box.left - head.box.right < 2 * size ? [box.left] : []));
-  return starts.length > 0.8 * rows.length && Math.max(...starts) - Math.min(...starts) > 1.5 * size;
+  return starts.length > 0.7 * rows.length && Math.max(...starts) - Math.min(...starts) > 1.5 * size;
 }
 
 /** Each figure stands where its bar ends, so what stands over them is a legend. */

@@ -32,6 +32,7 @@ function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]):
     (text) =>
       centreY(text.box) > figures.bottom &&
       centreY(text.box) < row.box.top &&
+      text.box.left < row.box.right + heightOf(row.box) &&
       (text.header.aside ||
       text.header.stub ||
       (namesLine(text) && !(row.head && (namesLine(row.head) || stack.length > 1)))

@@ -1,6 +1,16 @@
-import { heightOf } from '../geometry';
+import { heightOf, overlapY } from '../geometry';
 import { median, sum } from '../statistics';
-import { type Figure, isFigure, isLegend, isText, isUnderstood, namesLine, nextInLine, type Token } from './token';
+import {
+  describesFigures,
+  type Figure,
+  isFigure,
+  isLegend,
+  isText,
+  isUnderstood,
+  namesLine,
+  nextInLine,
+  type Token,
+} from './token';
 
 /** In letters of Japanese, each of which says as much as two of English. */
 const LEAST_PROSE = 10;
@@ -15,10 +25,12 @@ export function isProse(tokens: readonly Token[]): boolean {
   return tokens.length > 1 && !telling && unknown >= Math.max(LEAST_PROSE, lengthOf(tokens) / 2);
 }
 
+export const dropClutter = (tokens: readonly Token[]): Token[] => dropScales(dropTabs(dropSpecks(tokens)));
+
 const LEAST_TICKS = 4;
 
 /** Drops a chart's scale, 30 40 50 60, and the numbers of questions, 1 2 3 4. They would pass for a row amid the headers. */
-export function dropScales(tokens: readonly Token[]): Token[] {
+function dropScales(tokens: readonly Token[]): Token[] {
   const figures = tokens.filter(isFigure);
   const after = (figure: Figure): Figure | undefined => nextInLine(figure, figures);
   const ticks = figures
@@ -34,8 +46,20 @@ export function dropScales(tokens: readonly Token[]): Token[] {
   return tokens.filter((token) => !ticks.some((tick) => tick === token));
 }
 
+/** Drops an app's row of tabs, where 志望校 names another screen and not what follows. */
+function dropTabs(tokens: readonly Token[]): Token[] {
+  const tabs = tokens
+    .filter(({ text }) => /^(?:科目別|教科別|ホーム|トップ|Home)$/.test(text))
+    .map(({ box }) => tokens.filter((token) => overlapY(token.box, box) > heightOf(box) / 2))
+    .filter(
+      (line) => line.length > 2 && line.every((token) => isText(token) && !token.subject && !describesFigures(token)),
+    )
+    .flat();
+  return tokens.filter((token) => !tabs.includes(token));
+}
+
 /** Drops what was read in a leader or a speck, which is far lower than any line of text. */
-export function dropSpecks(tokens: readonly Token[]): Token[] {
+function dropSpecks(tokens: readonly Token[]): Token[] {
   const size = median(tokens.map(({ box }) => heightOf(box)));
   return tokens.filter((token) => isFigure(token) || heightOf(token.box) > 0.35 * size);
 }

@@ -1,5 +1,5 @@
 import { describeText } from './describe-text';
-import { dropScales, dropSpecks, isProse } from './drop-clutter';
+import { dropClutter, isProse } from './drop-clutter';
 import { joinPairs } from './join-pairs';
 import { joinPhrases } from './join-phrases';
 import { joinSpaced } from './join-spaced';
@@ -16,7 +16,7 @@ const NAME = [
   String.raw`(?:数学?|Math[a-z]*|情報|表現|コミュ(?:ニケーション)?|Information|[史理](?=[AB]))(?:[ ・,.:]{0,3}(?:[Ⅰ-ⅢIl|]|[ABC](?![\d判a-z])|数学|(?<![ABC] ?)(?:11?1?|[23])(?![\d/点]|\.\d)))+`,
   String.raw`[Ⅰ-ⅢIl12]+[ ・,]?[AB][ ・,]?C?(?![a-z\d])`,
   String.raw`第 ?\d|(?<=[a-z])[01](?=[a-z]{2})`,
-  String.raw`\d{4}[/.-]\d\d?[/.-]\d\d?|\d+:\d\d`,
+  String.raw`\d{4}[/.-]\d\d?[/.-]\d\d?|\d+:\d\d|\d+ ?[~〜](?: ?\d+)?点?|\d+点?(?=以[上下]|未満|台)`,
   String.raw`\d(?:-\d)?(?=[文理]系)|\d+ ?(?=[年月日回組番問間型限時]|教科|科目?(?! ?[\d平])|学期|段階評)|(?:[59]|10)(?=段階)`,
   String.raw`(?:Test|Mock|Exam|Term|Round|Q|問) ?\d\b`,
 ].join('|');
@@ -71,9 +71,7 @@ export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[]
     addText(phrase.letters.length);
     return isProse(tokens) ? [] : tokens;
   });
-  return joinWrappedHeaders(
-    joinWrappedNames(joinFullMarks(restoreGrades(joinPairs(dropScales(dropSpecks(all))))), spell),
-  );
+  return joinWrappedHeaders(joinWrappedNames(joinFullMarks(restoreGrades(joinPairs(dropClutter(all)))), spell));
 }
 
 /** A misread name can hold what looks like a figure, as 数学和・B・C does. */
