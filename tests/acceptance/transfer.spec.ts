@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { AnyRecord } from '@grade/domain/records/record';
 import type { Page } from '@playwright/test';
 import Encoding from 'encoding-japanese';
@@ -107,7 +108,7 @@ test.describe('import and export', { tag: '@analysis' }, () => {
     await expect(page.getByRole('alert')).toContainText('Use Save As and pick CSV');
     for (const [content, message] of [
       ['', 'It is empty.'],
-      ['試験名,日付,国語\n模試,2026/5/3,1\x0050', 'This does not look like a table'],
+      [readFileSync('tests/fixtures/report-card.jpg'), 'This does not look like a table'],
       ['\n \n', 'It is empty.'],
       ['\x1b[32m試験名,日付,国語\x1b[0m\n\x1b[32m模試,2026/5/3,150\x1b[0m', 'This does not look like a table'],
     ]) {

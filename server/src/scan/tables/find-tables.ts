@@ -29,7 +29,7 @@ export function findTables(tokens: readonly Token[]): Table[] {
   const legends = tokens.filter(isText).filter(isLegend);
   const loose = tokens.filter(isText).filter((text) => !used.has(text) && !legends.includes(text));
 
-  const stacks = joinAcrossWords(stackRows(rows, loose).map(withoutHeadingFigures), loose);
+  const stacks = joinAcrossWords(stackRows(rows, loose), loose);
   return stacks.map((stack) => {
     const size = median(stack.map((row) => heightOf(row.box)));
     const others = stacks.filter((other) => other !== stack && !isStray(other)).flat();
@@ -51,13 +51,6 @@ export function findTables(tokens: readonly Token[]): Table[] {
       size,
     };
   });
-}
-
-/** Figures may head some columns, as 0~19 does in a distribution. They have no name, and stand clear of the first column. */
-function withoutHeadingFigures(stack: readonly Row[]): readonly Row[] {
-  const start = stack.findIndex(({ head }) => head);
-  const end = stack[start]?.figures[0]?.figure.box.right ?? 0;
-  return start > 0 && stack.slice(0, start).every(({ box }) => box.left > end) ? stack.slice(start) : stack;
 }
 
 const isStray = ([row, ...more]: readonly Row[]): boolean =>

@@ -13,7 +13,22 @@ export function stackRows(rows: readonly Row[], loose: readonly Text[]): Row[][]
     if (stack) stack.push(row);
     else stacks.push([row]);
   }
-  return stacks;
+  return stacks.map(withoutHeadingFigures).flatMap(partFooter);
+}
+
+/** Figures may head some columns, as 0~19 does in a distribution. They have no name, and stand clear of the first column. */
+function withoutHeadingFigures(stack: Row[]): Row[] {
+  const start = stack.findIndex(({ head }) => head);
+  const end = stack[start]?.figures[0]?.figure.box.right ?? 0;
+  return start > 0 && stack.slice(0, start).every(({ box }) => box.left > end) ? stack.slice(start) : stack;
+}
+
+/** A short line under a wide table, such as 総合得点 678/1000, is no row of it. */
+function partFooter(stack: Row[]): Row[][] {
+  const usual = median(stack.map(({ figures }) => figures.length));
+  const listsSubjects = stack.some(({ head }) => head?.subject);
+  const end = stack.findLastIndex(({ figures }) => listsSubjects || figures.length > usual / 3) + 1;
+  return [stack.slice(0, end), ...stack.slice(end).map((row) => [row])];
 }
 
 const extentOf = (row: Row): Box => union(row.head ? [row.head.box, row.box] : [row.box]);

@@ -76,7 +76,10 @@ function startOfLastSubject(word: Word, spell: SubjectSpeller, whole: Text['subj
     const subject = subjectOf(partOf(word, from, to), spell);
     return subject?.own === true && subject.sure && subject.cost < (whole?.cost ?? 1);
   };
-  if (!whole) return [...text.matchAll(/(?<=[ぁ-ん].*)[。,.]/g)].find(({ index }) => isOwn(index, text.length))?.index;
+  if (!whole)
+    return [...text.matchAll(/(?<=[ぁ-ん].*)[。,.]| (?=..)/g)].find(
+      ({ 0: mark, index }) => isOwn(index, text.length) && (mark !== ' ' || isOwn(0, index)),
+    )?.index;
   const seam = seamOfSubjects(word, spell);
   return seam && isOwn(0, seam) && isOwn(seam, text.length) ? seam : undefined;
 }

@@ -33,13 +33,17 @@ const LEAST_TICKS = 4;
 function dropScales(tokens: readonly Token[]): Token[] {
   const figures = tokens.filter(isFigure);
   const after = (figure: Figure): Figure | undefined => nextInLine(figure, figures);
+  const numbered = tokens
+    .filter(({ text }) => /^[設大][問間]$|番号$/.test(text))
+    .map((text) => nextInLine(text, tokens));
   const ticks = figures
-    .filter(({ text }) => /^(?:\d*[05]|1)$/.test(text))
+    .filter((first) => /^(?:\d*[05]|1)$/.test(first.text) || numbered.includes(first))
     .flatMap((first) => {
       const run = [first];
       const step = Number(after(first)?.text) - Number(first.text);
       const isNext = ({ text }: Figure): boolean => Number(text) === Number(first.text) + step * run.length;
       for (let next = after(first); next && isNext(next); next = after(next)) run.push(next);
+      if (numbered.includes(first) && step === 1) return run;
       const even = first.text === '1' ? step === 1 : step > 0 && step % 5 === 0;
       return even && run.length >= LEAST_TICKS ? run : [];
     });
@@ -52,7 +56,9 @@ function dropTabs(tokens: readonly Token[]): Token[] {
     .filter(({ text }) => /^(?:科目別|教科別|ホーム|トップ|Home)$/.test(text))
     .map(({ box }) => tokens.filter((token) => overlapY(token.box, box) > heightOf(box) / 2))
     .filter(
-      (line) => line.length > 2 && line.every((token) => isText(token) && !token.subject && !describesFigures(token)),
+      (line) =>
+        line.length > 2 &&
+        line.every((token) => isText(token) && !token.subject && (token.header.aside || !describesFigures(token))),
     )
     .flat();
   return tokens.filter((token) => !tabs.includes(token));
