@@ -4,7 +4,7 @@ import { FOREIGN, LONE_SCORE_WORDS, type Role } from '../text/header-words';
 import { describesFigures, isUnderstood, type Text } from '../text/token';
 import { isFullMarks } from '../values/parse-figure';
 import type { Cell } from './list-cells';
-import { belie, endsInFullMarks, LETTER_GRADE, most, PAIR, startsWithLarger } from './looks-of-figures';
+import { areFullMarks, belie, endsInFullMarks, LETTER_GRADE, most, PAIR, startsWithLarger } from './looks-of-figures';
 
 /** A cell, and what it holds. */
 export interface Fact extends Cell {
@@ -89,6 +89,7 @@ function suits(role: Role, { figure }: Cell, alike: readonly Cell[]): boolean {
   const belied = (pattern: RegExp): boolean => pattern.test(figure?.text ?? '') || (!figure && most(alike, pattern));
   if (role === 'full' || role === 'percent')
     return !belie(alike, role) || (figure !== undefined && !belie([{ figure }], role) && !most(alike, /\.|^\D/));
+  if (role === 'raw') return !areFullMarks(alike);
   if (role === 'deviation') return !endsInFullMarks(figure?.text ?? '') || /\./.test(figure?.text ?? '');
   return role !== 'grade' || !belied(/^\/? ?\d\d[.,]?\d|\d\d ?\/ ?\d\d/);
 }

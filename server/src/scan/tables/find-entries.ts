@@ -46,6 +46,7 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
         )
       );
     });
+    const current = facts.some(({ heads, roles }) => roles[0] === 'raw' && heads.some(({ text }) => text === '今回'));
     const rounds = captions.flatMap(({ header, text }) => (text.includes('回') ? (header.sitting ?? []) : []));
     return subjects.length === 0
       ? []
@@ -54,7 +55,7 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
             entries,
             scored: subjects.filter(({ sources }) => sources.raw?.figure).length,
             aside:
-              captions.some(({ header }) => header.aside) ||
+              captions.some(({ header, text }) => header.aside && !(current && /推移|履歴/.test(text))) ||
               titles.some(({ text }) => text.length > 4 && /換算|傾斜|目標/.test(text)),
             round: rounds.length > 0 ? Math.max(...rounds) : undefined,
           },

@@ -115,6 +115,8 @@ const differ = ({ header: a }: Text, { header: b }: Text): boolean =>
 function costOfHeading(head: Box, column: Box, columns: readonly Box[]): number {
   const at = columns.indexOf(column);
   const [before, after] = [columns[at - 1], columns[at + 1]];
+  const inside = (other?: Box): boolean => other !== undefined && head.left >= other.left && head.right <= other.right;
+  if (inside(before) || inside(after)) return Number.POSITIVE_INFINITY;
   const beyond = (before && centreX(head) < centreX(before)) || (after && centreX(head) > centreX(after));
   const gap = Math.max(0, -overlapX(head, column)) * (centreX(head) > centreX(column) ? 1.5 : 1);
   return beyond ? Number.POSITIVE_INFINITY : gap + 0.1 * Math.abs(centreX(head) - centreX(column));
@@ -145,7 +147,10 @@ export function rowHeads({ rows, beside, size }: Table): Text[][] {
     heads: head && !spans(head) ? [head] : [],
   }));
   const inner = slots.flatMap(({ heads }) => heads);
-  let outer = beside.filter((text) => !inner.includes(text));
+  const listEnd = rows.every(({ head }) => head?.subject)
+    ? Math.max(...inner.map(({ box }) => box.left)) + size
+    : Number.POSITIVE_INFINITY;
+  let outer = beside.filter((text) => !inner.includes(text) && text.box.left < listEnd);
 
   // A name among the rows' own heads is a row without figures, or half of a name that wraps.
   outer = outer.filter((text) => {

@@ -73,6 +73,7 @@ function isHeaderLine(line: readonly Token[]): boolean {
   const texts = line.filter(isText);
   const outnumbered = texts.filter(describesFigures).length > 2 * figures.length;
   const slight = figures.every(({ text, chance }) => (outnumbered || chance < 0.9) && text.length < 3);
+  if (texts.filter(namesLine).length > 3 * figures.length + 1) return true;
   return slight && texts.length > 2 * figures.length && texts.some(isUnderstood) && !texts.slice(0, 2).some(namesLine);
 }
 

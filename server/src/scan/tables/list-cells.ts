@@ -27,7 +27,8 @@ export function listCells(table: Table, labels: readonly Text[]): Cell[] {
   // Where figures carry their own words, the names over them head blocks and not columns.
   const figures = table.rows.flatMap((row) => row.figures);
   const keyed = figures.filter(({ keys }) => keys.length > 0).length > 0.3 * figures.length;
-  const across = !keyed && subjectsIn(ofColumns) > Math.max(1, subjectsIn(ofRows));
+  const namedUnder = table.above.some(({ box }) => table.rows.every((row) => centreY(box) > row.box.bottom));
+  const across = !keyed && subjectsIn(ofColumns) > Math.max(namedUnder ? 0 : 1, subjectsIn(ofRows));
   const inOrder = !across && !keyed && isRagged(table) ? headsInOrder(table) : [];
   const headed = ofColumns.some((heads) => heads.some(describesFigures));
   const ruled = across || (inOrder.length === 0 && !isBarChart(table) && (headed || isAligned(table)));

@@ -25,4 +25,11 @@ const UNLIKE: Readonly<Record<Role, RegExp>> = {
 };
 
 /** Whether the figures of a column show that they are not what a header says. */
-export const belie = (places: Places, role: Role): boolean => most(places, UNLIKE[role]);
+export const belie = (places: Places, role: Role): boolean =>
+  most(places, UNLIKE[role]) || (role === 'raw' && areFullMarks(places));
+
+/** Nobody has full marks in each of so many papers. */
+export function areFullMarks(places: Places): boolean {
+  const texts = places.flatMap(({ figure }) => (figure && /^\d+$/.test(figure.text) ? [figure.text] : []));
+  return texts.length > 4 && texts.every((text) => /^(?:50|\d+00)$/.test(text));
+}

@@ -26,8 +26,8 @@ function withoutHeadingFigures(stack: Row[]): Row[] {
 /** A short line under a wide table, such as 総合得点 678/1000, is no row of it. */
 function partFooter(stack: Row[]): Row[][] {
   const usual = median(stack.map(({ figures }) => figures.length));
-  const listsSubjects = stack.some(({ head }) => head?.subject);
-  const end = stack.findLastIndex(({ figures }) => listsSubjects || figures.length > usual / 3) + 1;
+  const across = stack.filter(({ head }) => head && describesFigures(head)).length > stack.length / 2;
+  const end = stack.findLastIndex(({ figures }) => !across || figures.length > usual / 3) + 1;
   return [stack.slice(0, end), ...stack.slice(end).map((row) => [row])];
 }
 

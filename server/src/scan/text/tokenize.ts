@@ -28,7 +28,7 @@ const FIGURE = [
   `(?:${NUMBER}|[-欠])(?: ?点|\\.)? ?(?:/|(?:out ?)?of)[. ]{0,2}${NUMBER}`,
   String.raw`(?:/ ?|[+▲▼△¥$]|-(?=\d))?${NUMBER}`,
   String.raw`(?:(?<![A-Za-z・,+-])[SA-Gsc]|(?<=[a-z]{3}|\d,|GTZ)[SA-G])(?:[1-3Il+-])?(?![A-Za-z\d-]|ス|コ)`,
-  String.raw`(?<!\S)(?:[-ー一*]+|欠席?(?! ?[課時日])|未受験?|absent|Absent)(?!\S)`,
+  String.raw`(?<!\S)(?:[-ー一二*]+|欠席?(?! ?[課時日])|未受験?|absent|Absent)(?!\S)`,
 ].join('|');
 const UNITS: readonly (readonly [string, Figure['unit']])[] = [
   ['点?満点', 'full'],

@@ -23,7 +23,7 @@ export interface Values {
 /** Every look that was taken at a source. */
 export type ReadingsOf = (source: Source) => readonly Reading[];
 
-const NOT_SAT = /^(?:[-ー一*欠未]|absent)/i;
+const NOT_SAT = /^(?:[-ー一二*欠未]|absent)/i;
 
 export const isNotSat = (source: Source | undefined): boolean => NOT_SAT.test(source?.figure?.text ?? '');
 
