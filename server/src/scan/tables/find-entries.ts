@@ -13,6 +13,8 @@ interface Part {
   readonly entries: readonly Entry[];
   /** How many of its subjects have a score. */
   readonly scored: number;
+  /** Whether a header or a unit vouches for any of them. */
+  readonly vouched: boolean;
   readonly aside: boolean;
   /** The n of a caption 第n回. */
   readonly round?: number;
@@ -54,6 +56,7 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
           {
             entries,
             scored: subjects.filter(({ sources }) => sources.raw?.figure).length,
+            vouched: subjects.some(({ sources }) => sources.raw?.figure && !sources.raw.doubt),
             aside:
               captions.some(({ header, text }) => header.aside && !(current && /推移|履歴/.test(text))) ||
               titles.some(({ text }) => text.length > 4 && /換算|傾斜|目標/.test(text)),
@@ -65,10 +68,15 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
   return isReportCard(entries, tokens) ? entries : [];
 }
 
+const weightOf = ({ scored, vouched }: Part): number => scored * (vouched ? 2 : 1);
+
 function mainFirst(a: Part, b: Part): number {
   const later = a.round !== undefined && b.round !== undefined ? b.round - a.round : 0;
   return (
-    Number(b.scored > 0) - Number(a.scored > 0) || Number(a.aside) - Number(b.aside) || later || b.scored - a.scored
+    Number(b.scored > 0) - Number(a.scored > 0) ||
+    Number(a.aside) - Number(b.aside) ||
+    later ||
+    weightOf(b) - weightOf(a)
   );
 }
 

@@ -45,7 +45,7 @@ export function findTables(tokens: readonly Token[]): Table[] {
     return {
       rows: stack,
       columns: findColumns(stack),
-      above: namesUnder(stack, above, loose) ?? above,
+      above: namesUnder(stack, above, loose) ?? above.filter((text) => !isAboutBlocks(text, above)),
       beside,
       legends,
       size,
@@ -86,6 +86,11 @@ function textsAbove(area: Box, others: readonly Row[], loose: readonly Text[], s
   return loose.filter(({ box }) => over(box) && centreY(box) > ceiling).sort((a, b) => centreY(b.box) - centreY(a.box));
 }
 
+/** A word such as 大問別 that stands over a subject's name is not about the first figures under that name. */
+const isAboutBlocks = ({ text, box }: Text, above: readonly Text[]): boolean =>
+  /[設大][問間]|分野/.test(text) &&
+  (text.includes('科目') || above.some((name) => name.subject && name.box.top > box.bottom));
+
 /** Tiles may print each subject under its figures. Such names stand nearer to them than any names over them do. */
 function namesUnder(rows: readonly Row[], above: readonly Text[], loose: readonly Text[]): Text[] | undefined {
   const figures = union(rows.map(({ box }) => box));
@@ -95,5 +100,6 @@ function namesUnder(rows: readonly Row[], above: readonly Text[], loose: readonl
     const near = gap > 0 && gap < Math.min(0.8 * gapOver, 3.5 * heightOf(text.box));
     return near && namesLine(text) && overlapX(text.box, figures) > 0;
   });
+  if (above.filter(({ header }) => header.roles.length > 0).length > 1) return undefined;
   return names.length > (Number.isFinite(gapOver) ? 0 : 1) && rows.every(({ head }) => !head) ? names : undefined;
 }

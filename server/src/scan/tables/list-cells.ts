@@ -23,16 +23,18 @@ export function listCells(table: Table, labels: readonly Text[]): Cell[] {
   const ofColumns = withSubjectSums(columnHeads(table));
   const tiers = findTiers(table);
   const ofRows = withSubjectSums(withoutNotes(rowHeads(table)));
-  const subjectsIn = (heads: typeof ofRows): number => heads.filter((each) => each.some((text) => text.subject)).length;
+  const subjectsIn = (heads: typeof ofRows): number =>
+    new Set(heads.flatMap((each) => each.find((text) => text.subject) ?? [])).size;
   // Where figures carry their own words, the names over them head blocks and not columns.
   const figures = table.rows.flatMap((row) => row.figures);
   const keyed = figures.filter(({ keys }) => keys.length > 0).length > 0.3 * figures.length;
   const namedUnder = table.above.some(({ box }) => table.rows.every((row) => centreY(box) > row.box.bottom));
   const across = !keyed && subjectsIn(ofColumns) > Math.max(namedUnder ? 0 : 1, subjectsIn(ofRows));
-  const inOrder = !across && !keyed && isRagged(table) ? headsInOrder(table) : [];
+  const ragged = isRagged(table);
+  const inOrder = ragged && !keyed ? headsInOrder(table) : [];
   const headed = ofColumns.some((heads) => heads.some(describesFigures));
-  const ruled = across || (inOrder.length === 0 && !isBarChart(table) && (headed || isAligned(table)));
-  const listed = subjectsIn(ofRows) > table.rows.length / 2;
+  const ruled = across || (!ragged && !isBarChart(table) && (headed || isAligned(table)));
+  const listed = ofRows.filter((heads) => heads.some((text) => text.subject)).length > table.rows.length / 2;
 
   return table.rows.flatMap((row, rowAt) => {
     const tier = across ? undefined : tiers.get(rowAt);

@@ -16,6 +16,7 @@ export interface Slot extends Stretch {
 const UNCOVERED = 0.8;
 const UNUSED = 2.5;
 const REPEATED = 5;
+const STRADDLING = 3;
 /** Figures set right in their cells put a centred head this far off. Farther is ever less likely. */
 const USUAL_OFFSET = 2;
 
@@ -29,6 +30,11 @@ interface Plan {
  * the middle or the start of its span, and no span holds the same header twice.
  */
 export function spreadHeads(heads: readonly (Stretch & { readonly text: Text })[], slots: readonly Slot[]): void {
+  const names = slots.map(nameOfSlot);
+  const repeated = names.filter((name, at) => name && names.lastIndexOf(name) > at);
+  // Where headers repeat in groups, as 得点 偏差値 得点 偏差値 do, a span does not run from one group into the next.
+  const straddles = (from: number, to: number): boolean =>
+    names.some((name, at) => at > from && at < to && name === repeated[0] && repeated.includes(names[at - 1] ?? ''));
   const plans = new Map<number, Plan>();
   function plan(headAt: number, slotAt: number): Plan {
     const head = heads[headAt];
@@ -49,7 +55,10 @@ export function spreadHeads(heads: readonly (Stretch & { readonly text: Text })[
     for (let end = slotAt + 1; end <= Math.min(slots.length, slotAt + 12) && !slots[end - 1]?.closed; end++) {
       const span = slots.slice(slotAt, end);
       const rest = plan(headAt + 1, end);
-      options.push({ cost: costOfSpan(head, span) + rest.cost, spans: [[head.text, span], ...rest.spans] });
+      options.push({
+        cost: costOfSpan(head, span) + (straddles(slotAt, end) ? STRADDLING : 0) + rest.cost,
+        spans: [[head.text, span], ...rest.spans],
+      });
     }
     const best = options.reduce((a, b) => (b.cost < a.cost ? b : a));
     plans.set(headAt * slots.length + slotAt, best);
@@ -63,10 +72,12 @@ function costOfSpan(head: Stretch, span: readonly Slot[]): number {
   const to = span.at(-1)?.to ?? 0;
   const offMiddle = Math.abs(head.from + head.to - from - to) / 2;
   const offStart = 0.5 + 1.5 * Math.abs(head.from - from);
-  const names = span.flatMap((slot) => (slot.heads.length > 0 ? [slot.heads.map(nameOf).join()] : []));
+  const names = span.map(nameOfSlot).filter(Boolean);
   const off = Math.min(offMiddle, offStart);
   return off * Math.max(1, off / USUAL_OFFSET) + REPEATED * (names.length - new Set(names).size);
 }
+
+const nameOfSlot = ({ heads }: Slot): string => heads.map(nameOf).join();
 
 /** Equal for two readings of one header. 校内 and 県内 are equally far, so only their text tells them apart. */
 function nameOf({ header: { roles, distance, aside }, text }: Text): string {

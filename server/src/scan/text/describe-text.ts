@@ -1,6 +1,6 @@
 import { isTotalLabel } from '@grade/domain/catalog/match-label';
 import { sum } from '../statistics';
-import { endOfSentence, seamOfSubjects, subjectOf } from './find-subjects';
+import { endOfSentence, type NameOf, seamOfSubjects, subjectOf } from './find-subjects';
 import { seamOfHeaders } from './header-seam';
 import { LONE_SCORE_WORDS } from './header-words';
 import { findHeaderWords, type Header, readHeader, respellHeader } from './read-header';
@@ -34,16 +34,17 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
   if (TITLE.test(packed) && !/点$|値$/.test(text) && !mostlyHeaders)
     return [{ ...token, title: true, header: { ...readHeader(word.letters), roles: [], distance: 0, stub: false } }];
   const subject = subjectOf(word.letters, spell);
-  const isOwn = (letters: Word['letters']): boolean => {
+  const ownName: NameOf = (letters) => {
     const part = subjectOf(letters, spell);
-    return part?.own === true && part.sure && part.cost < (subject?.cost ?? 1);
+    const own = part?.sure && (part.own || (part.name.length > 2 && isTotalLabel(part.name)));
+    return own && part.cost < (subject?.cost ?? 1) ? part.name : undefined;
   };
-  const stop = subject ? undefined : endOfSentence(word.letters, isOwn);
+  const stop = subject ? undefined : endOfSentence(word.letters, ownName);
   if (stop) return split(stop);
-  if (text.length > LONGEST_LABEL) return [token];
   // Two subjects read as one may look like a third, or like their total.
-  const ownSeam = subject?.cost === 0 || text.includes('+') ? undefined : seamOfSubjects(word.letters, isOwn);
+  const ownSeam = subject?.cost === 0 ? undefined : seamOfSubjects(word.letters, ownName);
   if (ownSeam) return split(ownSeam);
+  if (text.length > LONGEST_LABEL) return [token];
 
   const respelt = headerWords.length === 0 ? respellHeader(word.letters) : undefined;
   if (respelt && respelt.cost < (subject?.cost ?? Number.POSITIVE_INFINITY))
@@ -64,7 +65,9 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
     const parts = split(gap);
     if (parts.some((part) => part.subject || part.total) || headerWords.length > 0) return parts;
   }
-  const seam = seamOfHeaders(text, headerWords) ?? seamOfSubjects(word.letters, (part) => spell(part)?.sure === true);
+  const seam =
+    seamOfHeaders(text, headerWords) ??
+    seamOfSubjects(word.letters, (part) => (spell(part)?.sure ? textOf(part) : undefined));
   if (seam) return split(seam);
   const header = readHeader(word.letters);
   if (isSmudge(token) && header.roles.length === 0 && !header.aside) return [];

@@ -1,4 +1,4 @@
-import { isKnownLabel } from '@grade/domain/catalog/match-label';
+import { isKnownLabel, meaningOfLabel } from '@grade/domain/catalog/match-label';
 import type { Spelling, SubjectSpeller } from './subject-speller';
 import { type Letter, textOf } from './word';
 
@@ -19,25 +19,34 @@ export function subjectOf(letters: readonly Letter[], spell: SubjectSpeller): Sp
   return rest && (!whole || rest.cost < whole.cost) ? rest : whole;
 }
 
+/** The name that some letters are, if they are of the kind that is looked for. */
+export type NameOf = (letters: readonly Letter[]) => string | undefined;
+
+const LONGEST_NAME = 20;
+
 /** Where the first of several names ends. In narrow columns the detector joins neighbours. */
-export function seamOfSubjects(
-  letters: readonly Letter[],
-  isName: (part: readonly Letter[]) => boolean,
-  most = 5,
-): number | undefined {
-  for (let at = letters.length - 2; at >= 2; at--) {
-    const [first, rest] = [letters.slice(0, at), letters.slice(at)];
-    const likely = rest[0]?.text === ' ' || isKnownLabel(textOf(first)) || isKnownLabel(textOf(rest));
-    if (likely && isName(first) && (isName(rest) || (most > 2 && seamOfSubjects(rest, isName, most - 1)))) return at;
+export function seamOfSubjects(letters: readonly Letter[], nameOf: NameOf): number | undefined {
+  for (const first of namesAtStart(letters, nameOf)) {
+    const rest = letters.slice(first.end);
+    if (/\+ ?$/.test(textOf(letters.slice(0, first.end))) || /^ ?\+/.test(textOf(rest))) continue;
+    for (const { name } of namesAtStart(rest, nameOf))
+      if (meaningOfLabel(name) !== meaningOfLabel(first.name)) return first.end;
   }
   return undefined;
 }
 
+/** Longest first. Spelling is slow, so it is tried only at a space or beside a name that was read exactly. */
+function* namesAtStart(letters: readonly Letter[], nameOf: NameOf): Generator<{ name: string; end: number }> {
+  const text = textOf(letters);
+  for (let end = Math.min(LONGEST_NAME, text.length); end >= 2; end--) {
+    const likely = (text[end] ?? ' ') === ' ' || isKnownLabel(text.slice(0, end)) || isKnownLabel(text.slice(end));
+    const name = likely && nameOf(letters.slice(0, end));
+    if (name) yield { name, end };
+  }
+}
+
 /** Where a sentence ends that leads up to a name. */
-export function endOfSentence(
-  letters: readonly Letter[],
-  isName: (part: readonly Letter[]) => boolean,
-): number | undefined {
-  return [...textOf(letters).matchAll(/(?<=[ぁ-ん].*)[。,.]/g)].find(({ index }) => isName(letters.slice(index)))
+export function endOfSentence(letters: readonly Letter[], nameOf: NameOf): number | undefined {
+  return [...textOf(letters).matchAll(/(?<=[ぁ-ん].*)[。,.]/g)].find(({ index }) => nameOf(letters.slice(index)))
     ?.index;
 }

@@ -1,5 +1,7 @@
-import { heightOf, overlapX, union, widthOf } from '../geometry';
+import { heightOf, overlapX, overlapY, union, widthOf } from '../geometry';
 import { type Figure, isFigure, nextInLine, type Token } from './token';
+
+type Halves = readonly [Figure, Figure];
 
 const FULL_MARKS = /^(?:[12]00|50)$/;
 
@@ -12,22 +14,19 @@ export function joinFigures(first: Figure, second: Figure, between = ' '): Figur
 export function joinPairs(tokens: readonly Token[]): Token[] {
   const figures = tokens.filter(isFigure);
   const pairs = figures.filter(({ text }) => FULL_MARKS.test(text.split(/\d ?\/ ?/)[1] ?? ''));
-  const likely = figures.flatMap((first) => {
+  const possible = figures.flatMap((first): Halves[] => {
     const second = /^\d+$/.test(first.text) && !first.unit ? nextInLine(first, tokens) : undefined;
-    if (second?.kind !== 'figure' || second.bracketed || !FULL_MARKS.test(second.text)) return [];
-    return second.box.left - first.box.right < heightOf(first.box) ? [[first, second] as const] : [];
+    return second?.kind === 'figure' && !second.bracketed && FULL_MARKS.test(second.text) ? [[first, second]] : [];
   });
-  const halves = likely.filter(
-    (both) =>
-      likely.length < pairs.length ||
-      pairs.some((pair) =>
-        both.every(
-          ({ box }) =>
-            overlapX(box, pair.box) > 0.5 * widthOf(box) &&
-            Math.abs(pair.box.right - both[1].box.right) < heightOf(box),
-        ),
-      ),
+  const close = possible.filter(([a, b]) => b.box.left - a.box.right < heightOf(a.box));
+  const halves = possible.filter(
+    (both) => (close.includes(both) && close.length < pairs.length) || pairs.some((pair) => linesUp(both, pair)),
   );
   const taken = new Set<Token>(halves.flat());
   return [...tokens.filter((token) => !taken.has(token)), ...halves.map((pair) => joinFigures(...pair, '/'))];
 }
+
+const linesUp = ([{ box: first }, { box: second }]: Halves, { box }: Figure): boolean =>
+  overlapX(first, box) > 0.5 * widthOf(first) &&
+  Math.abs(box.right - second.right) < heightOf(box) &&
+  -overlapY(first, box) < 12 * heightOf(box);

@@ -1,6 +1,6 @@
 import { centreY, heightOf } from '../geometry';
-import { median } from '../statistics';
-import { type Figure, isText, nextInLine, type Token } from './token';
+import { groupBy, median } from '../statistics';
+import { type Figure, isText, nextInLine, type Text, type Token } from './token';
 import { UNREAD } from './word';
 
 /**
@@ -9,11 +9,15 @@ import { UNREAD } from './word';
  */
 export function restoreGrades(tokens: readonly Token[]): Token[] {
   const keys = tokens.filter(isText).filter(({ header }) => header.roles[0] === 'grade' && !header.aside);
+  return groupBy(keys, ({ text }) => /[ァ-ヺ]/.test(text) || text).reduce(restoreAfter, [...tokens]);
+}
+
+function restoreAfter(tokens: Token[], keys: readonly Text[]): Token[] {
   const graded = keys.flatMap((key) => {
     const next = nextInLine(key, tokens);
     return next?.kind === 'figure' && next.text.length < 3 ? [{ key, box: next.box }] : [];
   });
-  if (graded.length < Math.max(2, keys.length / 3)) return [...tokens];
+  if (graded.length < Math.max(2, keys.length / 3)) return tokens;
 
   const from = median(graded.map(({ key, box }) => box.left - key.box.left));
   const to = median(graded.map(({ key, box }) => box.right - key.box.left));
