@@ -25,7 +25,7 @@ export function placesIn(row: Row, { columns, size }: Table): Place[] {
     const next = row.figures[at + 1]?.figure;
     const pushed = columnOf(figure.box) < 0 && next?.bracketed && next.box.left - figure.box.right < size;
     const column = columnOf(pushed ? next.box : figure.box);
-    if (column < 0 && keys.length === 0 && !figure.unit) continue;
+    if (column < 0 && keys.length === 0 && (!figure.unit || places.length > 2)) continue;
     const last = places.at(-1);
     const before = last?.column === column && keys.length === 0 ? last.figure : undefined;
     if (last && before && isHalfOf(before, figure)) places[places.length - 1] = { ...last, ...joined(before, figure) };

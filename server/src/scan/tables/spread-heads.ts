@@ -32,9 +32,11 @@ interface Plan {
 export function spreadHeads(heads: readonly (Stretch & { readonly text: Text })[], slots: readonly Slot[]): void {
   const names = slots.map(nameOfSlot);
   const repeated = names.filter((name, at) => name && names.lastIndexOf(name) > at);
-  // Where headers repeat in groups, as 得点 偏差値 得点 偏差値 do, a span does not run from one group into the next.
+  // Where headers repeat in groups, as 得点 偏差値 得点 偏差値 do, a span keeps to one group.
   const straddles = (from: number, to: number): boolean =>
     names.some((name, at) => at > from && at < to && name === repeated[0] && repeated.includes(names[at - 1] ?? ''));
+  const stopsShort = (from: number, to: number): boolean =>
+    names[from] === repeated[0] && names[to] !== repeated[0] && repeated.includes(names[to] ?? '');
   const plans = new Map<number, Plan>();
   function plan(headAt: number, slotAt: number): Plan {
     const head = heads[headAt];
@@ -56,7 +58,8 @@ export function spreadHeads(heads: readonly (Stretch & { readonly text: Text })[
       const span = slots.slice(slotAt, end);
       const rest = plan(headAt + 1, end);
       options.push({
-        cost: costOfSpan(head, span) + (straddles(slotAt, end) ? STRADDLING : 0) + rest.cost,
+        cost:
+          costOfSpan(head, span) + (straddles(slotAt, end) ? STRADDLING : Number(stopsShort(slotAt, end))) + rest.cost,
         spans: [[head.text, span], ...rest.spans],
       });
     }

@@ -1,4 +1,5 @@
 import { isTotalLabel } from '@grade/domain/catalog/match-label';
+import { heightOf } from '../geometry';
 import { sum } from '../statistics';
 import { endOfSentence, type NameOf, seamOfSubjects, subjectOf } from './find-subjects';
 import { seamOfHeaders } from './header-seam';
@@ -37,7 +38,10 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
   const ownName: NameOf = (letters) => {
     const part = subjectOf(letters, spell);
     const own = part?.sure && (part.own || (part.name.length > 2 && isTotalLabel(part.name)));
-    return own && part.cost < (subject?.cost ?? 1) ? part.name : undefined;
+    if (own && part.cost < (subject?.cost ?? 1)) return part.name;
+    return !subject && /^ \S{3,6}$/.test(textOf(letters)) && isTotalLabel(textOf(letters))
+      ? textOf(letters)
+      : undefined;
   };
   const stop = subject ? undefined : endOfSentence(word.letters, ownName);
   if (stop) return split(stop);
@@ -57,9 +61,12 @@ export function describeText(stretch: Word, spell: SubjectSpeller): Text[] {
 
   const [first] = headerWords;
   if (first && first.from > 1 && subjectOf(word.letters.slice(0, first.from), spell)) return split(first.from);
-  // Spaces in English part the words of one header; in Japanese they part two.
-  const gap = [...text.matchAll(/(?<![A-Za-z.]) | (?![A-Za-z])|(?<=.)[/(]/g)].find(
-    ({ index }) => !headerWords.some(({ from, to }) => from < index && index < to),
+  // Narrow spaces in English part the words of one header; in Japanese they part two.
+  const isWide = (at: number): boolean =>
+    (word.letters[at + 1]?.x ?? 0) - (word.letters[at - 1]?.x ?? 0) > 1.1 * heightOf(word.box);
+  const gap = [...text.matchAll(/(?<![A-Za-z.]) | (?![A-Za-z])|(?<=.)[/(]|( )/g)].find(
+    ({ index, 1: english }) =>
+      (!english || isWide(index)) && !headerWords.some(({ from, to }) => from < index && index < to),
   )?.index;
   if (gap) {
     const parts = split(gap);

@@ -1,4 +1,4 @@
-import { heightOf, overlapY } from '../geometry';
+import { heightOf, overlapY, union, widthOf } from '../geometry';
 import { median, sum } from '../statistics';
 import {
   describesFigures,
@@ -50,11 +50,19 @@ function dropScales(tokens: readonly Token[]): Token[] {
   return tokens.filter((token) => !ticks.some((tick) => tick === token));
 }
 
+const TAB = /^(?:科目別|教科別|ホーム|トップ|Home)$/;
+
 /** Drops an app's row of tabs, where 志望校 names another screen and not what follows. */
 function dropTabs(tokens: readonly Token[]): Token[] {
   const tabs = tokens
-    .filter(({ text }) => /^(?:科目別|教科別|ホーム|トップ|Home)$/.test(text))
+    .filter(({ text }) => TAB.test(text) || /^(?:志望校|[設大][問間]別)/.test(text))
     .map(({ box }) => tokens.filter((token) => overlapY(token.box, box) > heightOf(box) / 2))
+    // Captions of tables side by side stand far apart.
+    .filter(
+      (line) =>
+        line.some(({ text }) => TAB.test(text)) ||
+        sum(line.map(({ box }) => widthOf(box))) > 0.6 * widthOf(union(line.map(({ box }) => box))),
+    )
     .filter(
       (line) =>
         line.length > 2 &&

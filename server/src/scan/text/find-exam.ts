@@ -40,6 +40,7 @@ const tidy = (text: string): string =>
       const seen = run.replaceAll('一', 'ー');
       return KATAKANA_WORDS.find((word) => slips(seen, word) <= 1) ?? run;
     })
+    .replace(/[一ー]{2}(?=模試)/, 'マーク')
     .replace(/ +/g, ' ')
     .trim();
 

@@ -1,4 +1,4 @@
-import { centreY, heightOf, overlapX, overlapY, union } from '../geometry';
+import { centreY, heightOf, overlapX, overlapY, union, widthOf } from '../geometry';
 import { cheapest } from '../statistics';
 import { findHeaderWords, readHeader } from './read-header';
 import type { SubjectSpeller } from './subject-speller';
@@ -10,7 +10,10 @@ const MOST_LINES = 3;
 const under = <T extends Token>({ box }: Text, texts: Iterable<T>): T | undefined =>
   cheapest(texts, (text) => {
     const gap = -overlapY(box, text.box) / heightOf(box);
-    const follows = centreY(text.box) > box.bottom && overlapX(box, text.box) > 0 && gap < 0.6;
+    const follows =
+      centreY(text.box) > box.bottom &&
+      overlapX(box, text.box) > 0.5 * Math.min(widthOf(box), widthOf(text.box)) &&
+      gap < 0.6;
     return follows ? gap : Number.POSITIVE_INFINITY;
   });
 
@@ -47,7 +50,9 @@ export function joinWrappedHeaders(tokens: readonly Token[]): Token[] {
     for (let next = under(text, open); next; next = under(text, open)) {
       const whole = stacked(text, [next]);
       const breakAt = text.letters.length;
-      if (!findHeaderWords(whole.letters).some(({ from, to }) => from < breakAt && to > breakAt)) break;
+      // 考査 over 点数 is not the word 考査点.
+      const least = breakAt + (findHeaderWords(next.letters).find(({ from }) => from === 0)?.to ?? 1);
+      if (!findHeaderWords(whole.letters).some(({ from, to }) => from < breakAt && to >= least)) break;
       joined.delete(text);
       joined.delete(next);
       open.delete(next);
@@ -58,6 +63,11 @@ export function joinWrappedHeaders(tokens: readonly Token[]): Token[] {
   }
   return [...joined];
 }
+
+const isStrayIn = ({ box }: Text, token: Token): boolean =>
+  token.text.length === 1 &&
+  overlapX(box, token.box) > widthOf(token.box) / 2 &&
+  overlapY(box, token.box) > heightOf(token.box) / 2;
 
 /** Makes one label of a subject's name that wraps, as 数学Ⅱ，over 数学B，over 数学C does in a narrow column. */
 export function joinWrappedNames(tokens: readonly Token[], spell: SubjectSpeller): Token[] {
@@ -83,7 +93,7 @@ export function joinWrappedNames(tokens: readonly Token[], spell: SubjectSpeller
       const subject = spell(letters);
       if (!subject || subject.cost > 0.5 + Math.min(...lines.map((line) => line.subject?.cost ?? 1))) continue;
       const label = { ...stacked(first, lines.slice(1)), subject };
-      joined = [...joined.filter((token) => !lines.some((line) => line === token)), label];
+      joined = [...joined.filter((token) => !lines.some((line) => line === token) && !isStrayIn(label, token)), label];
       for (const line of lines) open.delete(line);
       break;
     }
