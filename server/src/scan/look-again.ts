@@ -7,7 +7,7 @@ import type { Reading } from './values/vote';
 
 /** Margins, in heights of the line, and widths that differ enough to make different mistakes. */
 const LOOKS = [
-  { x: 0.12, y: 0.08, stretch: 1.35 },
+  { x: 0.08, y: 0.06, stretch: 1.05 },
   { x: 0, y: -0.06, stretch: 1, soft: true },
   { x: 0.05, y: 0, stretch: 1.7, soft: true },
 ];

@@ -3,7 +3,7 @@ import { type Box, cornersOf } from './geometry';
 import { decodePhoto } from './image/decode-photo';
 import { levelLight } from './image/level-light';
 import { readLines } from './read-lines';
-import { type Readers, wordReader } from './read-words';
+import { pageReader, type Readers } from './read-words';
 import { ScanError } from './scan-recognizer';
 import { straighten } from './straighten';
 import { findExam } from './text/find-exam';
@@ -18,8 +18,8 @@ export async function readCard(readers: Readers, file: Uint8Array, subjects: rea
   if (!page) throw noLines();
 
   const spell = subjectSpeller(subjects);
-  const read = wordReader(readers, photo, page.toPhoto, spell);
-  const words = await read(page.boxes.map((box) => ({ box })));
+  const { skim, read } = pageReader(readers, photo, page.toPhoto, spell);
+  const words = await skim(page.boxes);
   const lines = await readLines(words, read, spell, subjects);
   if (lines.length === 0) throw noLines();
 

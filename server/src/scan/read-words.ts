@@ -1,4 +1,4 @@
-import type { Mapping } from './geometry';
+import { type Box, heightOf, type Mapping, widthOf } from './geometry';
 import { type GrayImage, soften } from './image/gray-image';
 import type { JapaneseReader } from './ocr/japanese-reader';
 import type { PaddleModels } from './ocr/paddle-models';
@@ -6,7 +6,7 @@ import { type Crop, textReader } from './ocr/read-text';
 import { mergeReadings } from './text/merge-readings';
 import { needsSecondReader, stretchesOf } from './text/second-reading';
 import type { SubjectSpeller } from './text/subject-speller';
-import type { Word } from './text/word';
+import { chanceOf, type Word } from './text/word';
 
 export interface Readers {
   readonly paddle: PaddleModels;
@@ -16,25 +16,46 @@ export interface Readers {
 /** A `soft` look is at a softened photo. */
 export type WordReader = (crops: readonly Omit<Crop, 'toImage'>[], soft?: boolean) => Promise<Word[]>;
 
+export interface PageReader {
+  /** Reads every box quickly, and the short ones that came out weak again closely. */
+  readonly skim: (boxes: readonly Box[]) => Promise<Word[]>;
+  readonly read: WordReader;
+}
+
+/** A longer word is weak for its kana, which a closer look does not mend. */
+const isWeak = ({ letters, box }: Word): boolean => chanceOf(letters) < 0.8 && widthOf(box) < 4.5 * heightOf(box);
+
 /** Reads crops of the flattened page with PP-OCRv4, and their kana and doubtful letters with Tesseract too. */
-export function wordReader(
+export function pageReader(
   { paddle, japanese }: Readers,
   photo: GrayImage,
   toImage: Mapping,
   spell: SubjectSpeller,
-): WordReader {
-  return (crops, soft) => {
-    const image = soft && crops.length > 0 ? soften(photo) : photo;
+): PageReader {
+  let softened: GrayImage | undefined;
+
+  async function withKana(word: Word, image: GrayImage): Promise<Word> {
     const reread = async (stretch: Word): Promise<Word> =>
       needsSecondReader(stretch, spell) ? mergeReadings(stretch, await japanese(image, toImage, stretch.box)) : stretch;
+    const stretches = await Promise.all(stretchesOf(word).map(reread));
+    return { ...word, letters: stretches.flatMap(({ letters }) => letters) };
+  }
+
+  const read: WordReader = (crops, soft) => {
+    if (soft && crops.length > 0) softened ??= soften(photo);
+    const image = (soft && softened) || photo;
     const words = textReader(paddle, image)(crops.map((crop) => ({ ...crop, toImage })));
-    return Promise.all(
-      words.map(async (reading, at) => {
-        const word = await reading;
-        if (crops[at]?.only) return word;
-        const stretches = await Promise.all(stretchesOf(word).map(reread));
-        return { ...word, letters: stretches.flatMap(({ letters }) => letters) };
-      }),
-    );
+    return Promise.all(words.map(async (word, at) => (crops[at]?.only ? word : withKana(await word, image))));
   };
+
+  function skim(boxes: readonly Box[]): Promise<Word[]> {
+    const quick = textReader(paddle, photo)(boxes.map((box) => ({ box, toImage, quick: true })));
+    const closer = Promise.all(quick).then((words) => read(words.filter(isWeak).map(({ box }) => ({ box }))));
+    const clear = Promise.all(
+      quick.map((reading) => reading.then(async (word) => (isWeak(word) ? [] : withKana(word, photo)))),
+    );
+    return Promise.all([clear, closer]).then((words) => words.flat(2));
+  }
+
+  return { skim, read };
 }

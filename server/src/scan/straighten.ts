@@ -73,7 +73,7 @@ async function uprightAngle(read: TextReader, patches: readonly Patch[]): Promis
   const legibility = async (some: readonly Patch[], turn: number): Promise<number> => {
     const crops = some.map((line): Crop => {
       const angle = rough + offOf(line) + turn;
-      return { box: boxOf(line, angle), toImage: (point) => rotate(point, angle) };
+      return { box: boxOf(line, angle), toImage: (point) => rotate(point, angle), quick: true };
     });
     return sum((await Promise.all(read(crops))).flatMap(({ letters }) => letters.map(({ chance }) => chance ** 4)));
   };

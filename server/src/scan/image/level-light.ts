@@ -19,9 +19,14 @@ export function levelLight(photo: GrayImage): GrayImage {
   // Spreading the light and drawing it back fills dark bands, and leaves the edge of a shadow where it was.
   const paper = spread(spread({ width, height, pixels: brightest }, Math.max), Math.min);
   const whole = { left: 0, top: 0, right: photo.width / TILE, bottom: photo.height / TILE };
-  const { pixels } = cut(paper, (point) => point, whole, photo.width, photo.height);
-  for (let at = 0; at < pixels.length; at++)
-    pixels[at] = Math.min(255, (250 * (photo.pixels[at] ?? 0)) / (pixels[at] ?? 255));
+  const light = cut(paper, (point) => point, whole, Math.ceil(photo.width / 2), Math.ceil(photo.height / 2));
+  const pixels = new Uint8Array(photo.pixels.length);
+  for (let y = 0, at = 0; y < photo.height; y++)
+    for (let x = 0; x < photo.width; x++, at++)
+      pixels[at] = Math.min(
+        255,
+        (250 * (photo.pixels[at] ?? 0)) / (light.pixels[(y >> 1) * light.width + (x >> 1)] ?? 255),
+      );
   return { ...photo, pixels };
 }
 

@@ -12,7 +12,7 @@ export type Network = (images: readonly GrayImage[]) => Promise<Float32Array[]>;
 export interface PaddleModels {
   /** Gives each pixel's chance of being the core of a line of text. Sides must be multiples of 32. */
   readonly detect: Network;
-  /** Gives each letter's chance at each step along a line that is 48 pixels high. */
+  /** Gives each letter's chance at each step along a line that is 32 or 48 pixels high. */
   readonly recognize: Network;
   readonly decode: LetterDecoder;
 }

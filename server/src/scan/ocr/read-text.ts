@@ -5,7 +5,6 @@ import { groupBy } from '../statistics';
 import type { Word } from '../text/word';
 import type { PaddleModels } from './paddle-models';
 
-const LINE_HEIGHT = 48;
 const STEP = 8;
 const WIDEST = 1600;
 /** Two threads share a batch well, and a single crop hardly at all. Past this width there is no more to gain. */
@@ -18,6 +17,8 @@ export interface Crop {
   readonly toImage: Mapping;
   /** Widens the crop. Another width makes other mistakes, and parts narrow letters. */
   readonly stretch?: number;
+  /** Reads a smaller picture of it in under half the time, which is enough for clear print. */
+  readonly quick?: boolean;
   /** Only these letters can be answered. */
   readonly only?: string;
 }
@@ -30,7 +31,7 @@ export function textReader(models: PaddleModels, image: GrayImage): TextReader {
   const inTurn = pLimit(1);
   async function readBatch(batch: readonly Crop[]): Promise<Word[]> {
     const outputs = await models.recognize(
-      batch.map((crop) => inkOnWhite(cut(image, crop.toImage, crop.box, widthToRead(crop), LINE_HEIGHT))),
+      batch.map((crop) => inkOnWhite(cut(image, crop.toImage, crop.box, widthToRead(crop), heightToRead(crop)))),
     );
     return batch.map(({ box, only }, at) => ({
       box,
@@ -42,7 +43,7 @@ export function textReader(models: PaddleModels, image: GrayImage): TextReader {
     const words = new Map<Crop, Promise<Word>>();
     // Names are wider than figures, and the second reader can start on them meanwhile.
     const widestFirst = crops.toSorted((a, b) => widthToRead(b) - widthToRead(a));
-    for (const alike of groupBy(widestFirst, widthToRead))
+    for (const alike of groupBy(widestFirst, (crop) => `${widthToRead(crop)} ${heightToRead(crop)}`))
       for (let first = alike[0]; first; first = alike[0]) {
         const batch = alike.splice(0, Math.ceil(BATCH_WIDTH / widthToRead(first)));
         const read = inTurn(readBatch, batch);
@@ -56,9 +57,12 @@ export function textReader(models: PaddleModels, image: GrayImage): TextReader {
   };
 }
 
+const heightToRead = ({ quick }: Crop): number => (quick ? 32 : 48);
+
 /** The natural width, moved by up to an eighth so that there are only four widths to each doubling. */
-function widthToRead({ box, stretch = 1 }: Crop): number {
-  const natural = Math.min(WIDEST, Math.max(2 * STEP, (stretch * LINE_HEIGHT * widthOf(box)) / heightOf(box)));
+function widthToRead(crop: Crop): number {
+  const { box, stretch = 1 } = crop;
+  const natural = Math.min(WIDEST, Math.max(2 * STEP, (stretch * heightToRead(crop) * widthOf(box)) / heightOf(box)));
   const unit = Math.max(STEP, 2 ** Math.floor(Math.log2(natural)) / 4);
   return Math.round(natural / unit) * unit;
 }

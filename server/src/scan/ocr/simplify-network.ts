@@ -10,7 +10,7 @@ import {
 
 /**
  * Rewrites two runs of arithmetic in PP-OCRv4 as single operators that give the same numbers. The runtime can merge
- * those with the convolutions round them, which saves about a third of its time. Anything else is left as it is.
+ * those with the convolutions round them, which saves about a third of its time. It also frees the input's height.
  */
 export function simplifyNetwork(file: Uint8Array): Uint8Array {
   const model = fromBinary(ModelProtoSchema, file);
@@ -52,16 +52,39 @@ export function simplifyNetwork(file: Uint8Array): Uint8Array {
         operator('Mul', third?.input, fourth?.output),
       );
       steps.splice(0, 3);
+    } else if (node.opType === 'AveragePool') {
+      simplified.push(...poolOfAnyHeight(node));
     } else {
       channels = node.opType === 'Conv' ? Number(constants.get(node.input[1])?.dims[0] ?? 0) : 0;
       simplified.push(node);
     }
   }
   graph.node = [...graph.node.filter(isConstant), ...simplified];
+  const input = graph.input[0]?.type?.value;
+  const height = input?.case === 'tensorType' ? input.value.shape?.dim[2] : undefined;
+  if (height) height.value = { case: 'dimParam', value: 'height' };
   return toBinary(ModelProtoSchema, model);
 }
 
-function operator(opType: string, input?: string[], output?: string[], floats: Record<string, number> = {}): NodeProto {
-  const attribute = Object.entries(floats).map(([name, f]) => ({ name, f, type: AttributeProto_AttributeType.FLOAT }));
+/** The reader was trained on lines 32 to 64 pixels high. Only this step ties the published file to 48. */
+function poolOfAnyHeight({ input, output }: NodeProto): NodeProto[] {
+  const flat = [`${output[0]}.flat`];
+  return [
+    operator('ReduceMean', input, flat, { axes: [2] }),
+    operator('AveragePool', flat, output, { kernel_shape: [1, 2], strides: [1, 2] }),
+  ];
+}
+
+function operator(
+  opType: string,
+  input?: string[],
+  output?: string[],
+  settings: Record<string, number | number[]> = {},
+): NodeProto {
+  const attribute = Object.entries(settings).map(([name, value]) =>
+    Array.isArray(value)
+      ? { name, ints: value.map(BigInt), type: AttributeProto_AttributeType.INTS }
+      : { name, f: value, type: AttributeProto_AttributeType.FLOAT },
+  );
   return create(NodeProtoSchema, { opType, input, output, attribute });
 }

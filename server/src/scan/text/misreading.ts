@@ -36,10 +36,19 @@ export function shapeOf(letters: readonly Letter[]): Letter[] {
 export const shapeOfName = (name: string): string[] =>
   shapeOf([...name].map((letter) => ({ text: foldLetter(letter), x: 0, chance: 1 }))).map(({ text }) => text);
 
-/** How unlikely it is that a name was read as these letters: about 1 for each clearly wrong letter. */
-export function costOfMisreading(seen: readonly Letter[], name: readonly string[]): number {
-  const related = name.some((wanted) => seen.some(({ text, others }) => text === wanted || others?.[wanted]));
-  return related && Math.abs(name.length - seen.length) < 9 ? align(seen, name, COSTS).cost : Number.POSITIVE_INFINITY;
+/** How unlikely it is that a name was read as these letters: about 1 for each wrong letter, and infinite past `most`. */
+export function misreadingCosts(seen: readonly Letter[]): (name: readonly string[], most: number) => number {
+  const possible = new Set(seen.flatMap(({ text, others }) => [text, ...Object.keys(others ?? {})]));
+  return (name, most) => {
+    // Aligning is slow, and most names are ruled out by the least that their missing and extra letters can cost.
+    const missing = name.filter((wanted) => !possible.has(wanted));
+    const least =
+      0.4 * missing.filter((wanted) => !NUMERALS.includes(wanted)).length +
+      0.25 * Math.max(0, seen.length - name.length);
+    const cost =
+      missing.length < name.length && least <= most ? align(seen, name, COSTS).cost : Number.POSITIVE_INFINITY;
+    return cost <= most ? cost : Number.POSITIVE_INFINITY;
+  };
 }
 
 export function toleranceFor(name: readonly string[]): number {

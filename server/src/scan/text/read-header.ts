@@ -1,6 +1,6 @@
 import { cheapest, sum } from '../statistics';
 import { FOREIGN, HEADER_WORDS, type HeaderMeaning, type Role } from './header-words';
-import { costOfMisreading, shapeOf, shapeOfName, toleranceFor } from './misreading';
+import { misreadingCosts, shapeOf, shapeOfName, toleranceFor } from './misreading';
 import { type Letter, textOf } from './word';
 
 /** All that some header text says about the figures that it heads. */
@@ -36,7 +36,13 @@ export function findHeaderWords(letters: readonly Letter[]): HeaderWord[] {
 
 /** The header word that starts at a place. An English one must end there too, or run into more, as in Nationalrank. */
 function wordsFrom(letters: readonly Letter[], from: number): HeaderWord[] {
+  // With one slip at most, the first or the second letter of a word must be among these.
+  const start = letters
+    .slice(from, from + 4)
+    .map(({ text, others }) => text.toLowerCase() + Object.keys(others ?? {}).join(''))
+    .join('');
   for (const [word, meaning] of HEADER_WORDS) {
+    if (!start.includes(word.charAt(0)) && !start.includes(word.charAt(1))) continue;
     const to = endOfMatch(letters, from, word);
     if (to === undefined) continue;
     const runsOn = LATIN.test(word) && /[a-z]/.test(letters[to]?.text ?? '');
@@ -77,12 +83,9 @@ const USUAL =
     .map((name) => ({ name, shape: shapeOfName(name) }));
 
 export function respellHeader(letters: readonly Letter[]): { letters: Letter[]; cost: number } | undefined {
-  const seen = shapeOf(letters);
-  const fits = USUAL.map(({ name, shape }) => ({ name, shape, cost: costOfMisreading(seen, shape) }));
-  const best = cheapest(
-    fits.filter(({ shape, cost }) => cost <= toleranceFor(shape) + 0.1),
-    ({ cost }) => cost,
-  );
+  const costOf = misreadingCosts(shapeOf(letters));
+  const fits = USUAL.map(({ name, shape }) => ({ name, cost: costOf(shape, toleranceFor(shape) + 0.1) }));
+  const best = cheapest(fits, ({ cost }) => cost);
   return best && { letters: [...best.name].map((text) => ({ text, x: 0, chance: 1 })), cost: best.cost };
 }
 

@@ -1,12 +1,13 @@
 import { heightOf, widthOf } from '../geometry';
+import { sum } from '../statistics';
 import { findHeaderWords } from './read-header';
 import type { SubjectSpeller } from './subject-speller';
 import { chanceOf, textOf, type Word } from './word';
 
 const NUMBER = /\d[\d./]*\d/g;
 const FIGURES = /^[\d./ ()%+-]*$|^[SA-F][1-3]?$/;
-/** Names of people, schools and universities, which no later step uses. */
-const UNWANTED = /^氏名|高等学校|..大学.*学部$/;
+/** Names of people, schools and universities, and the usual captions, whose every letter no later step needs. */
+const UNWANTED = /^氏名|高等学校|大学.*学部$|番号$|^実施日$|^(?:第\d|[設大])[問間]$|^成績(?:概況|推移)$|^志望校別/;
 
 export const isFigures = (word: Word): boolean => FIGURES.test(textOf(word.letters));
 
@@ -43,6 +44,7 @@ export function needsSecondReader(word: Word, spell: SubjectSpeller): boolean {
   if (gap > 2.3) return true;
   const subject = spell(letters);
   if (subject?.sure && subject.own && subject.cost <= 0.5 && subject.name.length > 3) return false;
-  const [header] = findHeaderWords(letters);
-  return gap > 1.25 || (chanceOf(letters) < 0.9 && !(header?.from === 0 && header.to === letters.length));
+  const headers = sum(findHeaderWords(letters).map(({ from, to }) => to - from));
+  const known = (subject?.sure && subject.cost < 0.1) || headers >= textOf(letters).replace(/[/・() ]/g, '').length;
+  return known && letters.length > 1 ? gap > 1.6 : gap > 1.25 || chanceOf(letters) < 0.9;
 }

@@ -1,6 +1,6 @@
 import { KNOWN_LABELS, meaningOfLabel } from '@grade/domain/catalog/match-label';
 import { cheapest } from '../statistics';
-import { costOfMisreading, shapeOf, shapeOfName, toleranceFor } from './misreading';
+import { misreadingCosts, shapeOf, shapeOfName, toleranceFor } from './misreading';
 import { type Letter, textOf } from './word';
 
 export interface Spelling {
@@ -48,9 +48,10 @@ export function subjectSpeller(subjects: readonly string[]): SubjectSpeller {
     const seen = shapeOf(letters);
     // Stray strokes come near to any short Latin name, such as IA.
     const japanese = /[^ -~Ⅰ-Ⅲ]/.test(textOf(seen));
+    const costOf = misreadingCosts(seen);
     const fits = entries.flatMap((entry) => {
-      const cost = japanese && entry.short ? Number.POSITIVE_INFINITY : costOfMisreading(seen, entry.shape);
-      return cost <= entry.tolerance ? [{ ...entry, cost }] : [];
+      const cost = japanese && entry.short ? Number.POSITIVE_INFINITY : costOf(entry.shape, entry.tolerance);
+      return Number.isFinite(cost) ? [{ ...entry, cost }] : [];
     });
     const best = cheapest(fits, ({ cost, meaning }) => cost - (own.has(meaning) ? OWN_SUBJECT_LEAD : 0));
 
