@@ -38,7 +38,8 @@ export function assignRoles(cells: readonly Cell[]): Fact[] {
     return {
       ...cell,
       ...(told ? { roles: told, guessed: false } : guessRoles(cell, alike)),
-      distance: sum(headers.map(({ distance }) => distance)) + (question ? FOREIGN : 0) + (vague ? 0.3 : 0),
+      distance:
+        sum(headers.map(({ distance }) => distance)) + (question ? FOREIGN : 0) + (vague ? 0.3 : told ? 0 : 0.02),
       sitting: sittings.size > 1 && orders.length > 0 ? orders.reduce((a, b) => a + b) : undefined,
     };
   });

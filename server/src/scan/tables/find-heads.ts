@@ -45,10 +45,19 @@ export function columnHeads({ rows, columns, above, beside, size }: Table): Text
     const open = slots.filter((slot) => slot.heads.length === 0);
     const first = open.length === slots.length;
     if (first && !level.some(isUnderstood) && heads.some(isUnderstood) && level.length < 2) continue;
+    // Over other headers, 全国 or 2学期 spans columns even where one lacks its own header. So does 偏差値 over 全国.
+    const needsRole = ([own]: readonly Text[]): boolean =>
+      own !== undefined && describesFigures(own) && own.header.roles.length === 0;
+    const spans = (text: Text, slot: (typeof slots)[number]): boolean =>
+      text.header.roles.length === 0
+        ? describesFigures(text)
+        : [-1, 1].some((by) => {
+            const heads = slots[slots.indexOf(slot) + by]?.heads ?? [];
+            return needsRole(heads) && heads.every(({ box }) => centreY(box) - centreY(text.box) > size);
+          });
     const { steps } = align(level, open, {
-      // Over other headers, 全国 or 2学期 spans columns, even where one of them lacks its own header.
       pair: (text, slot) =>
-        !first && describesFigures(text) && text.header.roles.length === 0
+        !first && spans(text, slot)
           ? Number.POSITIVE_INFINITY
           : costOfHeading(text.box, slot.box, columns) / size + misfit(text, slot),
       onlyFirst: (text) =>

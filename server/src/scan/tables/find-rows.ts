@@ -84,7 +84,9 @@ function isOrdinal(line: readonly Token[], at: number): boolean {
     return false;
   if (!before) return true;
   const nearer = after.box.left - own.box.right < own.box.left - before.box.right;
-  return own.text.length === 1 && !namesLine(after) && (nearer || /大学|学部/.test(after.text));
+  return (
+    own.text.length === 1 && !namesLine(after) && ((nearer && at + 2 < line.length) || /大学|学部/.test(after.text))
+  );
 }
 
 /** Whether texts side by side head columns, so that figures after them are a scale or belong to another table. */

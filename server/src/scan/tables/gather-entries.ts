@@ -51,6 +51,10 @@ export function gatherEntries(all: readonly Fact[]): Entry[] {
       const fits = ({ roles, box }: Fact): boolean => field !== 'full' || roles.length < 2 || box === sources.raw?.box;
       sources[field] = bestSource(group.filter(fits), field);
     }
+    // A column under 全国 whose role went unread may be the wanted one, and this a narrower scope's.
+    const national = facts.some((fact) => fact.label === label && fact.roles[0] === 'deviation' && fact.distance <= -1);
+    if (national && sources.deviation && sources.deviation.distance >= 0)
+      sources.deviation = { ...sources.deviation, doubt: 'contested' };
     const printedFull =
       label.full ?? group.find(({ roles }) => roles[0] === 'raw')?.heads.find((head) => head.full)?.full;
     if (printedFull && !sources.full?.figure)

@@ -15,6 +15,8 @@ export interface HeaderMeaning {
 export const FOREIGN = 10;
 
 const WORDS: readonly (readonly [HeaderMeaning, string])[] = [
+  // These mean nothing, but would be taken for a misread 前年.
+  [{}, '前半 午前'],
   [
     { role: 'raw' },
     '得点 素点 粗点 点数 考査点 試験点 テスト点 本人点 個人点 採点結果 スコア 評点 earned achieved awarded scored score scores rawscore rawmark rawmarks raw mark marks points result obtained',
@@ -37,7 +39,7 @@ const WORDS: readonly (readonly [HeaderMeaning, string])[] = [
     { role: 'other' },
     '順位 席次 人数 者数 標準偏差 単位 欠課 欠席 出席 時数 時間 時限 問題数 正答数 正解数 設問数 番号 コード 増減 前回比 前回差 得点差 点差 ' +
       '提出 小テスト 課題 宿題 出欠 遅刻 早退 日数 受験者 志願者 母数 上位 パーセンタイル 伸び 変化 変動 問数 誤答 無答 倍率 ページ ' +
-      'との差 z得点 観点 備考 分布 コメント 講評 アドバイス 教室 価格 金額 単価 数量 rank ranking position percentile candidates students standarddeviation stddev sd ' +
+      'との差 z得点 観点 観点別学習状況 知識 技能 思考 態度 主体性 備考 分布 コメント 講評 アドバイス 教室 価格 金額 単価 数量 rank ranking position percentile candidates students standarddeviation stddev sd ' +
       'credits change diff difference time room price qty no code attendance absences homework coursework effort entrants',
   ],
   [

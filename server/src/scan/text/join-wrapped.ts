@@ -12,7 +12,7 @@ const under = <T extends Token>({ box }: Text, texts: Iterable<T>): T | undefine
     const gap = -overlapY(box, text.box) / heightOf(box);
     const follows =
       centreY(text.box) > box.bottom &&
-      overlapX(box, text.box) > 0.5 * Math.min(widthOf(box), widthOf(text.box)) &&
+      overlapX(box, text.box) > (isText(text) ? 0.5 : 0) * Math.min(widthOf(box), widthOf(text.box)) &&
       gap < 0.6;
     return follows ? gap : Number.POSITIVE_INFINITY;
   });

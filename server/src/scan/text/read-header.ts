@@ -110,7 +110,7 @@ export function readHeader(letters: readonly Letter[]): Header {
     roles: carried,
     distance: Math.min(
       FOREIGN + 3,
-      meanings.reduce((total, meaning) => total + (meaning.distance ?? 0), 0),
+      sum(meanings.map(({ distance = 0 }) => distance)) + (/^(?:[県校組]|[高学自]校)(?:偏差値)?$/.test(text) ? 2 : 0),
     ),
     aside: meanings.some((meaning) => meaning.aside) || /第\d+[問間]|^[問Q]\d/.test(text),
     stub: meanings.some((meaning) => meaning.stub),
