@@ -1,5 +1,5 @@
 import { meaningOfLabel } from '@grade/domain/catalog/match-label';
-
+import { median } from '../statistics';
 import { FOREIGN } from '../text/header-words';
 import { isText, namesLine, type Token } from '../text/token';
 import { assignRoles } from './assign-roles';
@@ -35,7 +35,8 @@ export function findEntries(tokens: readonly Token[]): Entry[] {
     const entries = gatherEntries(facts.map((fact) => ({ ...fact, distance: fact.distance + scope })));
     const subjects = entries.filter(({ label }) => label.subject);
     // A caption such as 前回 can also be one header of the main table, and then it is about its own columns only.
-    const end = Math.max(...entries.map(({ box }) => box.right));
+    const rights = entries.map(({ box }) => box.right);
+    const end = table.rows.some(({ head }) => head?.subject) ? median(rights) : Math.max(...rights);
     const captions = table.above.filter((text) => {
       if (text.box.left > end) return false;
       const headed = cells.filter(({ heads, figure }) => figure && heads.includes(text)).length;

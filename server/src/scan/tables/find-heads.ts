@@ -40,6 +40,9 @@ export function columnHeads({ rows, columns, above, beside, size }: Table): Text
   const costOfSharing = (a: Text, b: Text): number =>
     a.header.roles[0] && b.header.roles[0] && !a.trails && !b.trails && !overPairs(a, b) ? 1.2 : 0.2;
 
+  const isOverWords = ({ header, box }: Text): boolean =>
+    header.roles[0] === 'other' && columns.every((column) => overlapX(column, box) < -size);
+
   let lowest: readonly Text[] = [];
   for (const level of levelsOf(heads, size).slice(0, MOST_LEVELS)) {
     const open = slots.filter((slot) => slot.heads.length === 0);
@@ -62,7 +65,7 @@ export function columnHeads({ rows, columns, above, beside, size }: Table): Text
           : costOfHeading(text.box, slot.box, columns) / size + misfit(text, slot),
       onlyFirst: (text) =>
         Math.min(
-          first && isUnderstood(text) ? 5 : 2.5,
+          isOverWords(text) ? 1 : first && isUnderstood(text) ? 5 : 2.5,
           ...level.flatMap((other) => (touches(text, other) ? [costOfSharing(text, other)] : [])),
         ),
       onlySecond: () => 0.8,
@@ -176,7 +179,8 @@ export function rowHeads({ rows, beside, size }: Table): Text[][] {
       level
         .map((text) => ({ text, from: text.box.top / size, to: text.box.bottom / size }))
         .sort((a, b) => a.from - b.from),
-      slots,
+      // A row whose own head starts where this level does, as 得点 does over 平均点, is spanned by none of it.
+      slots.map((slot) => ({ ...slot, closed: slot.heads.some((head) => overlapX(head.box, box) > 0.5 * size) })),
     );
   }
   return slots.map(({ heads }) => {

@@ -1,6 +1,6 @@
 import { type Box, centreX, centreY, heightOf, overlapX, overlapY, union } from '../geometry';
-import { median } from '../statistics';
-import { describesFigures, isLegend, isText, namesLine, type Text, type Token } from '../text/token';
+import { median, quantile } from '../statistics';
+import { describesFigures, isLegend, isText, isUnderstood, namesLine, type Text, type Token } from '../text/token';
 import { findColumns } from './find-columns';
 import { findRows, type Row } from './find-rows';
 import { joinAcrossWords } from './join-stacks';
@@ -54,13 +54,19 @@ export function findTables(tokens: readonly Token[]): Table[] {
 }
 
 const isStray = ([row, ...more]: readonly Row[]): boolean =>
-  more.length === 0 && row?.figures.length === 1 && !row.head && !row.figures[0]?.figure.text.includes('/');
+  more.length === 0 &&
+  row?.figures.length === 1 &&
+  !(row.head && isUnderstood(row.head)) &&
+  !row.figures[0]?.figure.text.includes('/');
 
 function textsBeside(rows: readonly Row[], others: readonly Row[], loose: readonly Text[], size: number): Text[] {
   const figures = union(rows.map(({ box }) => box));
   const level = (box: Box): boolean => centreY(box) > figures.top - 0.25 * size && centreY(box) < figures.bottom;
   const walls = others.filter(({ box }) => level(box) && box.right < figures.left).map(({ box }) => box.right);
-  const start = Math.max(...rows.map(({ box }) => box.left));
+  const start = quantile(
+    rows.map(({ box }) => box.left),
+    0.7,
+  );
   // In a list, the lines under a subject may come between it and a figure that is set far to its right.
   const leads = ({ box, subject }: Text): boolean =>
     subject !== undefined &&
@@ -86,9 +92,12 @@ function textsAbove(area: Box, others: readonly Row[], loose: readonly Text[], s
   return loose.filter(({ box }) => over(box) && centreY(box) > ceiling).sort((a, b) => centreY(b.box) - centreY(a.box));
 }
 
-/** A word such as 大問別 that stands over a subject's name is not about the first figures under that name. */
+/** A tab or a word such as 大問別 that stands over a subject's name is not about the first figures under that name. */
 const isAboutBlocks = ({ text, box }: Text, above: readonly Text[]): boolean =>
-  /[設大][問間]|分野/.test(text) &&
+  (/[設大][問間]|分野/.test(text) ||
+    above.some(
+      (other) => other.text.startsWith('今回の') && other.box.right < box.left && overlapY(other.box, box) > 0,
+    )) &&
   (text.includes('科目') || above.some((name) => name.subject && name.box.top > box.bottom));
 
 /** Tiles may print each subject under its figures. Such names stand nearer to them than any names over them do. */

@@ -60,6 +60,8 @@ function costOfJoining(stack: readonly Row[], row: Row, loose: readonly Text[]):
   if (
     parted ||
     startsAgain(stack, row) ||
+    (row.figures.some(({ keys }) => keys.length > 0) &&
+      stack.every(({ head, figures }) => !head && figures.length > 3)) ||
     amid(row, stack[0]) ||
     amid(stack[0], row) ||
     gap > WIDEST_ROW_GAP * heightOf(row.box) ||

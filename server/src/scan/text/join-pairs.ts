@@ -11,7 +11,9 @@ export function joinFigures(first: Figure, second: Figure, between = ' '): Figur
 }
 
 /** On a page or in a column of pairs such as 78/100, joins the halves of one that lost its slash. */
-export function joinPairs(tokens: readonly Token[]): Token[] {
+export function joinPairs(all: readonly Token[]): Token[] {
+  const slashes = all.flatMap((token) => misreadSlashAfter(token, all) ?? []);
+  const tokens = all.filter((token) => !slashes.includes(token));
   const figures = tokens.filter(isFigure);
   const pairs = figures.filter(({ text }) => FULL_MARKS.test(text.split(/\d ?\/ ?/)[1] ?? ''));
   const possible = figures.flatMap((first): Halves[] => {
@@ -24,6 +26,15 @@ export function joinPairs(tokens: readonly Token[]): Token[] {
   );
   const taken = new Set<Token>(halves.flat());
   return [...tokens.filter((token) => !taken.has(token)), ...halves.map((pair) => joinFigures(...pair, '/'))];
+}
+
+/** A wide slash that was found by itself is read as 1 or 7. */
+function misreadSlashAfter(score: Token, tokens: readonly Token[]): Token | undefined {
+  const slash = /^\d+$/.test(score.text) ? nextInLine(score, tokens) : undefined;
+  const full = slash && /^[17]$/.test(slash.text) ? nextInLine(slash, tokens) : undefined;
+  return full && FULL_MARKS.test(full.text) && full.box.left - score.box.right < 1.6 * heightOf(full.box)
+    ? slash
+    : undefined;
 }
 
 const linesUp = ([{ box: first }, { box: second }]: Halves, { box }: Figure): boolean =>

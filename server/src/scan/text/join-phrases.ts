@@ -1,4 +1,4 @@
-import { centreY, heightOf, union } from '../geometry';
+import { centreY, heightOf, overlapY, union } from '../geometry';
 import { median } from '../statistics';
 import { type Letter, textOf, type Word } from './word';
 
@@ -30,7 +30,9 @@ function follows({ box: a, letters: before }: Word, { box: b, letters: after }: 
   const gap = b.left - a.right;
   // A form prints the unit outside the box that holds the number.
   const reach = /\d$/.test(textOf(before)) && UNIT.test(textOf(after)) ? 1.5 : 0.5;
-  return Math.abs(centreY(a) - centreY(b)) < 0.4 * height && gap < reach * height && gap > -1.5 * height;
+  // Small print that runs into large shares its baseline, not its middle.
+  const level = Math.abs(centreY(a) - centreY(b)) < 0.4 * height || (gap < 0 && overlapY(a, b) > 0.7 * height);
+  return level && gap < reach * height && gap > -1.5 * height;
 }
 
 /** In a line of English, 100 is often read as 1o0. */

@@ -17,7 +17,7 @@ const NAME = [
   String.raw`[Ⅰ-ⅢIl12]+[ ・,]?[AB][ ・,]?C?(?![a-z\d])`,
   String.raw`第 ?\d|(?<=[a-z])[01](?=[a-z]{2})`,
   String.raw`\d{4}[/.-]\d\d?[/.-]\d\d?|\d+:\d\d|\d+ ?[~〜](?: ?\d+)?点?|\d+点?(?=以[上下]|未満|台)`,
-  String.raw`\d(?:-\d)?(?=[文理]系)|\d+ ?(?=[年月日回組番問間型限時]|教科|科目?(?! ?[\d平])|学期|段階評)|(?:[59]|10)(?=段階)`,
+  String.raw`\d(?:-\d)?(?=[文理]系)|\d+ ?(?=[年月日回組粗番問間型限時]|教科|科目?(?! ?[\d平])|学期|段階評)|(?:[59]|10)(?=段階)`,
   String.raw`(?:Test|Mock|Exam|Term|Round|Q|問) ?\d\b`,
 ].join('|');
 /** The readers drop most spaces, but 84/10061.0 and 8461.0 can only be a score and a figure with one decimal. */
