@@ -254,5 +254,51 @@ describe('one result in many layouts', () => {
       '科目 | % | 得点\n国語 | 71.0 | 142\n数学ⅠA | 76.0 | 76\n物理 | 55.0 | 55',
       RAW_ONLY,
     ],
+    [
+      'full marks in brackets after each score, across',
+      '科目 | 国語 | 数学ⅠA | 物理\n得点(配点) | 142(200) | 76(100) | 55(100)\n偏差値 | 58.4 | 63.2 | 48.9',
+      UNGRADED,
+    ],
+    [
+      'a scope that went unread between two others',
+      `| | 偏差値 | < | <
+       科目 | 得点/配点 | 全国 | | 校内
+       国語 | 142/200 | 58.4 | 55.0 | 52.0
+       数学ⅠA | 76/100 | 63.2 | 60.3 | 55.1
+       物理 | 55/100 | 48.9 | 46.2 | 44.7`,
+      UNGRADED,
+    ],
+    [
+      "a site's tabs over the headers",
+      `成績概要 | 設問別 | 志望校 | 過去の成績
+       科目 | 得点 | 満点 | 偏差値
+       国語 | 142 | 200 | 58.4
+       数学ⅠA | 76 | 100 | 63.2
+       物理 | 55 | 100 | 48.9`,
+      UNGRADED,
+    ],
+    [
+      'rows of scopes beside each score',
+      `科目 | 得点 | 配点 | 母集団 | 偏差値 | 順位
+       国語 | 142 | 200 | 校内~全国 | 52.0~58.4 | 80~812
+       数学ⅠA | 76 | 100 | 校内~全国 | 55.1~63.2 | 61~95
+       物理 | 55 | 100 | 校内~全国 | 44.7~48.9 | 70~2210`,
+      UNGRADED,
+    ],
+    [
+      'means that span their scopes, under the score',
+      `科目 | | 国語 | 数学ⅠA | 物理
+       得点 | | 142 | 76 | 55
+       平均点 | 校内~全国 | 120.1~110.5 | 58.3~51.0 | 60.2~57.3`,
+      RAW_ONLY,
+    ],
+    [
+      'letters for 観点 before the grade',
+      `科目 | 得点 | 知識 | 思考 | 評定
+       国語 | 142 | A | B | 4
+       数学ⅠA | 76 | A | A | 5
+       物理 | 55 | B | C | 3`,
+      ['国語 142 - - 4', '数ⅠA 76 - - 5', '物理 55 - - 3'],
+    ],
   ])('%s', async (_, page, lines) => expect(await read(page)).toEqual(lines));
 });

@@ -30,6 +30,11 @@ const card = fc
     synonym: fc.nat(11),
     across: fc.boolean(),
   })
+  // Beside リスニング, a score over 100 with no full marks is rightly doubted.
+  .filter(
+    ({ names, marks, others }) =>
+      others.includes('full') || !names.includes('リスニング') || marks.every(({ raw }) => raw <= 100),
+  )
   .map(({ names, marks, others, rawAt, synonym, across }) => {
     const kinds = others.toSpliced(rawAt, 0, 'raw');
     const printed = (kind, at) => (kinds.includes(kind) ? COLUMNS[kind][1](marks[at]) : '-');

@@ -55,6 +55,30 @@ describe('labels', () => {
     ]);
   });
 
+  test('a whole line of names with a total among them is parted', async () => {
+    const scores = ['84', '67', '151', '76', '142'].map((score, at) => wordAt(score, [15, 90, 170, 275, 345][at], 50));
+    const words = [wordAt('得点', -90, 50), wordAt('英語R 英語L 英語合計 数学ⅠA 国語'), ...scores];
+    const lines = await linesOf(words, ['英語R', '英語L', '数ⅠA', '国語']);
+    expect(lines.map(({ subject, raw }) => `${subject} ${raw}`)).toEqual([
+      '英語R 84',
+      '英語L 67',
+      '数ⅠA 76',
+      '国語 142',
+    ]);
+  });
+
+  test('a line of headers tells the figures of plain lines by their order', async () => {
+    const page = `科目 平均点 得点 偏差値
+      国語 110.5 142 58.4
+      リーディング 51.0 76 63.2
+      物理基礎 27.3 25 48.9`;
+    expect(await read(page, ['国語', '英語R', '物理基礎'])).toEqual([
+      '国語 142 - 58.4 -',
+      '英語R 76 - 63.2 -',
+      '物理基礎 25 - 48.9 -',
+    ]);
+  });
+
   test('a subject printed twice with two scores goes to one line, in doubt', async () => {
     const lines = await read('科目 | 得点\n国語 | 142\n国語 | 120\n物理 | 55');
     expect(lines).toEqual(['国語 142 - - - ?', '(国語) 120 - - - ?', '物理 55 - - -']);
@@ -77,6 +101,22 @@ describe('what a card tells twice', () => {
   ])('%s', async (_, row, line) => {
     expect(await read(card(row))).toEqual(['国語 142 200 58.4 B', line, '物理 55 100 48.9 D', '(化学) 60 100 53 C']);
   });
+});
+
+test("beside リスニング, a score over the common test's full marks is doubted", async () => {
+  expect(await read('科目 | 得点\nリスニング | 67\n数学ⅠA | 176', ['英語L', '数ⅠA'])).toEqual([
+    '英語L 67 - - -',
+    '数ⅠA 176 - - - ?',
+  ]);
+});
+
+test('a column of full marks is never taken for the scores, nor one of tick boxes for grades', async () => {
+  const subjects = ['物理', '化学', '生物', '地学', '倫理'];
+  const rows = subjects.map((name, at) => `${name} | ${61 + 3 * at} | 100 | D`);
+  const lines = await read(['科目 | | 得点 | 確認', ...rows].join('\n'), subjects);
+  expect(lines.map((line) => line.replace(' ?', ''))).toEqual(
+    subjects.map((name, at) => `${name} ${61 + 3 * at} 100 - -`),
+  );
 });
 
 test.each([

@@ -1,12 +1,12 @@
-import { type Box, heightOf, type Mapping, widthOf } from './geometry';
+import type { Box, Mapping } from './geometry';
 import { type GrayImage, soften } from './image/gray-image';
 import type { JapaneseReader } from './ocr/japanese-reader';
 import type { PaddleModels } from './ocr/paddle-models';
 import { type Crop, textReader } from './ocr/read-text';
 import { mergeReadings } from './text/merge-readings';
-import { needsSecondReader, stretchesOf } from './text/second-reading';
+import { needsCloserLook, needsSecondReader, stretchesOf } from './text/second-reading';
 import type { SubjectSpeller } from './text/subject-speller';
-import { chanceOf, type Word } from './text/word';
+import type { Word } from './text/word';
 
 export interface Readers {
   readonly paddle: PaddleModels;
@@ -17,13 +17,10 @@ export interface Readers {
 export type WordReader = (crops: readonly Omit<Crop, 'toImage'>[], soft?: boolean) => Promise<Word[]>;
 
 export interface PageReader {
-  /** Reads every box quickly, and the short ones that came out weak again closely. */
+  /** Reads every box quickly, and those that came out weak again closely. */
   readonly skim: (boxes: readonly Box[]) => Promise<Word[]>;
   readonly read: WordReader;
 }
-
-/** A longer word is weak for its kana, which a closer look does not mend. */
-const isWeak = ({ letters, box }: Word): boolean => chanceOf(letters) < 0.8 && widthOf(box) < 4.5 * heightOf(box);
 
 /** Reads crops of the flattened page with PP-OCRv4, and their kana and doubtful letters with Tesseract too. */
 export function pageReader(
@@ -50,9 +47,9 @@ export function pageReader(
 
   function skim(boxes: readonly Box[]): Promise<Word[]> {
     const quick = textReader(paddle, photo)(boxes.map((box) => ({ box, toImage, quick: true })));
-    const closer = Promise.all(quick).then((words) => read(words.filter(isWeak).map(({ box }) => ({ box }))));
+    const closer = Promise.all(quick).then((words) => read(words.filter(needsCloserLook).map(({ box }) => ({ box }))));
     const clear = Promise.all(
-      quick.map((reading) => reading.then(async (word) => (isWeak(word) ? [] : withKana(word, photo)))),
+      quick.map((reading) => reading.then(async (word) => (needsCloserLook(word) ? [] : withKana(word, photo)))),
     );
     return Promise.all([clear, closer]).then((words) => words.flat(2));
   }

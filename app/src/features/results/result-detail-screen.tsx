@@ -88,7 +88,7 @@ export function ResultDetailScreen({ route }: RouteProps<'ResultDetail'>): React
 }
 
 /** The most that a small phone's title bar is sure to show. */
-const TITLE_ROOM = 15;
+const TITLE_ROOM = 11;
 
 function Summary({ result }: { readonly result: Result }): ReactElement {
   const { t } = useTranslation(['results', 'common']);

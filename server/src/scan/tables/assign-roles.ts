@@ -113,7 +113,7 @@ function guessRoles(cell: Cell, alike: readonly Cell[]): Pick<Fact, 'roles' | 'g
   if (figure?.unit === 'points') return { roles: ['raw'], guessed: named };
   // A column of tick boxes is read as D or C all the way down.
   const ticks =
-    named && alike.length > 3 && new Set(alike.flatMap((each) => each.figure?.text.match(/[A-Z]/i) ?? [])).size === 1;
+    alike.length > 3 && new Set(alike.flatMap((each) => each.figure?.text.match(/[A-Z]/i) ?? [])).size === 1;
   if (ticks && most(alike, /^[CDc0]$/)) return { roles: ['other'], guessed: true };
   if (LETTER_GRADE.test(text) || most(alike, LETTER_GRADE)) return { roles: ['grade'], guessed: named };
   if (alike.length > 2 && most(alike, /^(50|[12]00)$/)) return { roles: ['full'], guessed: named };

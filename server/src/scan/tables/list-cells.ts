@@ -1,5 +1,5 @@
 import { type Box, centreY, heightOf, overlapX, union } from '../geometry';
-import { cheapest } from '../statistics';
+import { cheapest, median } from '../statistics';
 import { describesFigures, isUnderstood, namesLine, type Text } from '../text/token';
 import { columnHeads, headsInOrder, rowHeads } from './find-heads';
 import { type Place, placesAlong, placesIn } from './find-places';
@@ -15,7 +15,7 @@ export interface Cell extends Pick<Place, 'box' | 'figure'> {
   /** Its keys and headers, the most telling first. */
   readonly heads: readonly Text[];
   /** Cells of one kind share this: their column, or their row where subjects run across. */
-  readonly series: number;
+  readonly series: string;
 }
 
 /** `labels` are all the subjects and totals of the page. */
@@ -63,7 +63,8 @@ export function listCells(table: Table, labels: readonly Text[]): Cell[] {
       const own = heads.filter(
         (text) => text !== label && !text.subject && (across || isUnderstood(text) || !ofRow.includes(text)),
       );
-      return label ? [{ ...place, label, heads: own, series: across ? rowAt : column + (tier?.upper ? 0.5 : 0) }] : [];
+      const series = across ? `${rowAt} ${ofColumn[0]?.header.roles ?? ''}` : `${column} ${tier?.upper ?? false}`;
+      return label ? [{ ...place, label, heads: own, series }] : [];
     });
   });
 }
@@ -76,7 +77,8 @@ const isAligned = ({ rows, columns }: Table): boolean =>
 /** Each row's figures start where its name ends, however long that is. */
 function isRagged({ rows, size }: Table): boolean {
   const starts = rows.flatMap(({ head, box }) => (head && box.left - head.box.right < 2 * size ? [box.left] : []));
-  return starts.length > 0.7 * rows.length && Math.max(...starts) - Math.min(...starts) > 1.5 * size;
+  const astray = starts.filter((start) => Math.abs(start - median(starts)) > 0.6 * size);
+  return starts.length > 0.7 * rows.length && astray.length > Math.max(1, 0.25 * starts.length);
 }
 
 /** Each figure stands where its bar ends, so what stands over them is a legend. */

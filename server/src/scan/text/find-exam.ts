@@ -13,7 +13,7 @@ export interface Exam {
 
 const EXAM_WORD = /模試|模擬|テスト|考査|試験|オープン|実戦|\b(?:mock|exam|examination|test)\b/i;
 const NOT_A_TITLE = /換算|判定|[。、]|前回|得点|受験番号/;
-const KIND_OF_SHEET = /\s*(?:個人|今回)?の?(?:成績|結果|自己採点).{0,5}$|\s*(?:score )?(?:report|results?)$/i;
+const KIND_OF_SHEET = /\s*(?:個 ?人 ?|今回)?の?(?:成 ?績|結 ?果|自己採点).{0,5}$|\s*(?:score )?(?:report|results?)$/i;
 const DATE = /(?:(20\d\d)|(?:.和|R)(\d\d?))[年/.-](\d\d?)[月/.-](\d\d?)/g;
 const OTHER_DATE = /(?:生年月日|発行日?|返却日?|作成日?|印刷日?|born|birth|issued|printed)\W*$/i;
 const REIWA_ZERO = 2018;

@@ -15,10 +15,11 @@ export function joinPhrases(words: readonly Word[]): Word[] {
   }
   return phrases.map((phrase) => {
     const letters = phrase.flatMap((word, at) => {
-      // Boxes that overlap both read the letter between them.
+      // Boxes that overlap both read the letter between them, and a letter that an edge cuts is read off its place.
       const end = phrase[at - 1]?.letters.at(-1)?.x ?? Number.NEGATIVE_INFINITY;
       const all = spaced(word);
-      const own = all.filter(({ x }) => x > end + 0.2 * heightOf(word.box));
+      const height = heightOf(word.box);
+      const own = all.filter(({ x }) => x > end + (x < word.box.left + 0.2 * height ? 0.35 : 0.2) * height);
       return at > 0 && own.length === all.length ? [space(word.box.left), ...own] : own;
     });
     return { box: union(phrase.map((word) => word.box)), letters: withZeros(letters) };

@@ -30,14 +30,26 @@ export function stretchesOf({ box, letters }: Word): Word[] {
   return stretches;
 }
 
+/** In heights of the line. PP-OCRv4 passes over what it cannot read, which shows only as a gap. */
+function widestGap({ letters, box }: Word): number {
+  const height = heightOf(box);
+  const places = [box.left - 0.3 * height, ...letters.map(({ x }) => x), box.right + 0.3 * height];
+  return Math.max(...places.map((x, at) => x - (places[at - 1] ?? x))) / height;
+}
+
+/** A long word is mostly weak for its kana, which a closer look does not mend, so only its digits count. */
+export function needsCloserLook(word: Word): boolean {
+  const short = widthOf(word.box) < 4.5 * heightOf(word.box);
+  const weak = word.letters.some(({ text, chance }) => chance < 0.8 && (short ? /\S/ : /\d/).test(text));
+  return weak || (short && (word.letters.length === 0 || widestGap(word) > 1.6));
+}
+
 /** Whether Tesseract can add anything: it knows more Japanese than PP-OCRv4, and reads figures worse. */
 export function needsSecondReader(word: Word, spell: SubjectSpeller): boolean {
   const { letters, box } = word;
   const height = heightOf(box);
   if (widthOf(box) < 1.2 * height || UNWANTED.test(textOf(letters))) return false;
-  // PP-OCRv4 passes over what it cannot write, which shows only as a gap.
-  const places = [box.left - 0.3 * height, ...letters.map(({ x }) => x), box.right + 0.3 * height];
-  const gap = Math.max(...places.map((x, at) => x - (places[at - 1] ?? x))) / height;
+  const gap = widestGap(word);
   if (isFigures(word))
     return gap > 2.2 || (letters.length < 6 && chanceOf(letters) < 0.6 && widthOf(box) > 1.8 * height);
   if (/^[ -~]{5,}$/.test(textOf(letters))) return chanceOf(letters) < 0.7;
