@@ -2,7 +2,7 @@ import { overlapY } from '../geometry';
 import { groupBy, sum } from '../statistics';
 import { FOREIGN, LONE_SCORE_WORDS, type Role } from '../text/header-words';
 import { describesFigures, isUnderstood, type Text } from '../text/token';
-import { isFullMarks } from '../values/parse-figure';
+import { isFullMarks, USUAL_FULL_MARKS } from '../values/parse-figure';
 import type { Cell } from './list-cells';
 import { areFullMarks, belie, endsInFullMarks, LETTER_GRADE, most, PAIR, startsWithLarger } from './looks-of-figures';
 
@@ -51,7 +51,7 @@ function lostItsSlash(score: Fact | undefined, { label, roles, figure, heads: [h
   const key = score?.heads[0];
   const keyed = key && overlapY(key.box, box) > 0 && (!head || head.box.left <= key.box.left);
   const scores = score?.label === label && [score.roles, roles].every((each) => each.join() === 'raw');
-  return Boolean(keyed && scores && /^(?:[12]00|50)$/.test(figure?.text ?? ''));
+  return Boolean(keyed && scores && USUAL_FULL_MARKS.test(figure?.text ?? ''));
 }
 
 /** A gauge prints 78 over /100. */
@@ -116,7 +116,7 @@ function guessRoles(cell: Cell, alike: readonly Cell[]): Pick<Fact, 'roles' | 'g
     alike.length > 3 && new Set(alike.flatMap((each) => each.figure?.text.match(/[A-Z]/i) ?? [])).size === 1;
   if (ticks && most(alike, /^[CDc0]$/)) return { roles: ['other'], guessed: true };
   if (LETTER_GRADE.test(text) || most(alike, LETTER_GRADE)) return { roles: ['grade'], guessed: named };
-  if (alike.length > 2 && most(alike, /^(50|[12]00)$/)) return { roles: ['full'], guessed: named };
+  if (alike.length > 2 && most(alike, USUAL_FULL_MARKS)) return { roles: ['full'], guessed: named };
   // Percentages of 100 or 200 marks all end in .0 or .5.
   const round = alike.length > 2 && alike.every((each) => !/\.[1-46-9]/.test(each.figure?.text ?? ''));
   if (!named && !round && most(alike, /^[2-8]\d\.\d$/)) return { roles: ['deviation'], guessed: true };

@@ -2,6 +2,7 @@ import { type Box, centreX, overlapX } from '../geometry';
 import { cheapest } from '../statistics';
 import { joinFigures } from '../text/join-pairs';
 import type { Figure, Text } from '../text/token';
+import { USUAL_FULL_MARKS } from '../values/parse-figure';
 import type { Row } from './find-rows';
 import type { Table } from './find-tables';
 
@@ -58,7 +59,7 @@ export function placesAlong({ figures }: Row, { size }: Table): Place[] {
   for (const { figure, keys } of figures) {
     const last = places.at(-1);
     const near = last && keys.length === 0 && figure.box.left - last.box.right < 0.7 * size;
-    if (near && last.figure && isHalfOf(last.figure, figure) && /^(?:[12]00|50)$/.test(figure.text) && !figure.unit)
+    if (near && last.figure && isHalfOf(last.figure, figure) && USUAL_FULL_MARKS.test(figure.text) && !figure.unit)
       places[places.length - 1] = { ...last, ...joined(last.figure, figure) };
     else places.push({ box: figure.box, figure, keys, column: places.length });
   }

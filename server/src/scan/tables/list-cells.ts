@@ -1,11 +1,13 @@
 import { type Box, centreY, heightOf, overlapX, union } from '../geometry';
 import { cheapest, median } from '../statistics';
 import { describesFigures, isUnderstood, namesLine, type Text } from '../text/token';
-import { columnHeads, headsInOrder, rowHeads } from './find-heads';
+import { columnHeads } from './column-heads';
 import { type Place, placesAlong, placesIn } from './find-places';
 import type { Row } from './find-rows';
 import type { Table } from './find-tables';
 import { findTiers, headsOfTier } from './find-tiers';
+import { headsInOrder } from './header-lines';
+import { rowHeads } from './row-heads';
 import { withoutNotes, withSubjectSums } from './tidy-heads';
 
 /** One place in a table, with everything that is said about it. */

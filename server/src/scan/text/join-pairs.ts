@@ -1,9 +1,8 @@
 import { heightOf, overlapX, overlapY, union, widthOf } from '../geometry';
+import { USUAL_FULL_MARKS } from '../values/parse-figure';
 import { type Figure, isFigure, nextInLine, type Token } from './token';
 
 type Halves = readonly [Figure, Figure];
-
-const FULL_MARKS = /^(?:[12]00|50)$/;
 
 export function joinFigures(first: Figure, second: Figure, between = ' '): Figure {
   const [box, chance] = [union([first.box, second.box]), Math.min(first.chance, second.chance)];
@@ -15,10 +14,12 @@ export function joinPairs(all: readonly Token[]): Token[] {
   const slashes = all.flatMap((token) => misreadSlashAfter(token, all) ?? []);
   const tokens = all.filter((token) => !slashes.includes(token));
   const figures = tokens.filter(isFigure);
-  const pairs = figures.filter(({ text }) => FULL_MARKS.test(text.split(/\d ?\/ ?/)[1] ?? ''));
+  const pairs = figures.filter(({ text }) => USUAL_FULL_MARKS.test(text.split(/\d ?\/ ?/)[1] ?? ''));
   const possible = figures.flatMap((first): Halves[] => {
     const second = /^\d+$/.test(first.text) && !first.unit ? nextInLine(first, tokens) : undefined;
-    return second?.kind === 'figure' && !second.bracketed && FULL_MARKS.test(second.text) ? [[first, second]] : [];
+    return second?.kind === 'figure' && !second.bracketed && USUAL_FULL_MARKS.test(second.text)
+      ? [[first, second]]
+      : [];
   });
   const close = possible.filter(([a, b]) => b.box.left - a.box.right < heightOf(a.box));
   const halves = possible.filter(
@@ -32,7 +33,7 @@ export function joinPairs(all: readonly Token[]): Token[] {
 function misreadSlashAfter(score: Token, tokens: readonly Token[]): Token | undefined {
   const slash = /^\d+$/.test(score.text) ? nextInLine(score, tokens) : undefined;
   const full = slash && /^[17]$/.test(slash.text) ? nextInLine(slash, tokens) : undefined;
-  return full && FULL_MARKS.test(full.text) && full.box.left - score.box.right < 1.6 * heightOf(full.box)
+  return full && USUAL_FULL_MARKS.test(full.text) && full.box.left - score.box.right < 1.6 * heightOf(full.box)
     ? slash
     : undefined;
 }

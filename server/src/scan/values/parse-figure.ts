@@ -9,6 +9,9 @@ export interface Guess<T> {
 
 export const isFullMarks = (value: number): boolean => value >= 10 && value <= FULL_MARKS_MAX && value % 5 === 0;
 
+/** Those of nearly every paper. */
+export const USUAL_FULL_MARKS = /^(?:[12]00|50)$/;
+
 const tidy = (text: string): string =>
   text
     .trim()

@@ -3,6 +3,7 @@ import { cheapest } from '../statistics';
 import { align } from '../text/align';
 import { describesFigures, isUnderstood, namesLine, type Text } from '../text/token';
 import type { Table } from './find-tables';
+import { levelsOf } from './header-lines';
 import { belie, most, PAIR } from './looks-of-figures';
 import { type Slot, spreadHeads } from './spread-heads';
 
@@ -106,20 +107,6 @@ export function columnHeads({ rows, columns, above, beside, size }: Table): Text
   return slots.map((slot) => slot.heads);
 }
 
-/** Over plain lines, a line such as 科目/得点/偏差値 tells their figures by order and not by place. */
-export function headsInOrder({ above, rows, size }: Table): Text[][] {
-  const line = levelsOf(above, size).find((level) => level.filter(describesFigures).length > 1) ?? [];
-  const paired = rows[0]?.figures.map(({ figure }) => figure.text.includes('/')) ?? [];
-  const heads: Text[][] = [];
-  for (const text of line.filter(describesFigures)) {
-    const last = heads.at(-1);
-    const told = last?.filter(({ header }) => header.roles.length > 0).length;
-    if (last && (told === 0 || (told === 1 && paired[heads.length - 1] && text.trails))) last.push(text);
-    else heads.push([text]);
-  }
-  return heads;
-}
-
 const differ = ({ header: a }: Text, { header: b }: Text): boolean =>
   a.sitting !== undefined && b.sitting !== undefined && a.sitting !== b.sitting;
 
@@ -132,61 +119,4 @@ function costOfHeading(head: Box, column: Box, columns: readonly Box[]): number 
   const beyond = (before && centreX(head) < centreX(before)) || (after && centreX(head) > centreX(after));
   const gap = Math.max(0, -overlapX(head, column)) * (centreX(head) > centreX(column) ? 1.5 : 1);
   return beyond ? Number.POSITIVE_INFINITY : gap + 0.1 * Math.abs(centreX(head) - centreX(column));
-}
-
-/** The lines of headers, lowest first. A name that wraps goes by its last line. */
-function levelsOf(texts: readonly Text[], size: number): Text[][] {
-  const placeOf = ({ box, subject }: Text): number =>
-    Math.max(centreY(box), subject ? box.bottom - 0.6 * size : box.top);
-  const levels: Text[][] = [];
-  for (const text of texts.toSorted((a, b) => placeOf(b) - placeOf(a))) {
-    const level = levels.at(-1);
-    if (level?.[0] && placeOf(level[0]) - placeOf(text) < 0.42 * size) level.push(text);
-    else levels.push([text]);
-  }
-  return levels.map((level) => level.sort((a, b) => a.box.left - b.box.left));
-}
-
-/** The heads of each row, nearest first. */
-export function rowHeads({ rows, beside, size }: Table): Text[][] {
-  // A subject that spans rows headed 全国 and 校内 may be level with a figure that spans them too.
-  const describing = rows.flatMap(({ head }) => (head && describesFigures(head) ? [head.box.left] : []));
-  const spans = (text: Text): boolean =>
-    namesLine(text) && describing.length > rows.length / 2 && text.box.right < Math.min(...describing);
-  const slots = rows.map(({ box, head }) => ({
-    from: box.top / size,
-    to: box.bottom / size,
-    heads: head && !spans(head) ? [head] : [],
-  }));
-  const inner = slots.flatMap(({ heads }) => heads);
-  const listEnd = rows.every(({ head }) => head?.subject)
-    ? Math.max(...inner.map(({ box }) => box.left)) + size
-    : Number.POSITIVE_INFINITY;
-  let outer = beside.filter((text) => !inner.includes(text) && text.box.left < listEnd);
-
-  // A name among the rows' own heads is a row without figures, or half of a name that wraps.
-  outer = outer.filter((text) => {
-    const own = rows.findIndex((row) => Math.abs(centreY(row.box) - centreY(text.box)) < 0.4 * size);
-    const among = inner.filter((head) => overlapX(head.box, text.box) > 0.5 * size).length > inner.length / 2;
-    if (among && own >= 0) slots[own]?.heads.push(text);
-    return !among;
-  });
-  for (let next = outer[0]; next; next = outer[0]) {
-    const { box } = cheapest(outer, (text) => -text.box.right) ?? next;
-    const level = outer.filter((text) => text.box === box || overlapX(text.box, box) > 0);
-    outer = outer.filter((text) => !level.includes(text));
-    spreadHeads(
-      level
-        .map((text) => ({ text, from: text.box.top / size, to: text.box.bottom / size }))
-        .sort((a, b) => a.from - b.from),
-      // A row whose own head starts where this level does, as 得点 does over 平均点, is spanned by none of it.
-      slots.map((slot) => ({ ...slot, closed: slot.heads.some((head) => overlapX(head.box, box) > 0.5 * size) })),
-    );
-  }
-  return slots.map(({ heads }) => {
-    const [near, far, ...rest] = heads;
-    return near?.trails && far?.header.roles[0] && overlapY(near.box, far.box) > 0.5 * size
-      ? [far, near, ...rest]
-      : heads;
-  });
 }
