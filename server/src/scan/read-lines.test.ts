@@ -95,6 +95,7 @@ describe('what a card tells twice', () => {
   test.each([
     ['a lost decimal point is restored', '数学ⅠA | 76 | 100 | 76.0 | 632 | A', '数ⅠA 76 100 63.2 A'],
     ['a score over its full marks is doubted', '数学ⅠA | 176 | 100 | | 63.2 | A', '数ⅠA 176 100 63.2 A ?'],
+    ['a score in tenths is doubted', '数学ⅠA | 76.3 | 100 | | 63.2 | A', '数ⅠA 76.3 100 63.2 A ?'],
     ['a score that its percentage belies is doubted', '数学ⅠA | 78 | 100 | 76.0 | 63.2 | A', '数ⅠA 78 100 63.2 A ?'],
     ['a grade that its deviation belies is doubted', '数学ⅠA | 76 | 100 | 76.0 | 63.2 | F', '数ⅠA 76 100 63.2 F ?'],
     ['a value that every other line has is missed', '数学ⅠA | 76 | 100 | 76.0 | | A', '数ⅠA 76 100 - A ?'],

@@ -23,14 +23,14 @@ export function assignRoles(cells: readonly Cell[]): Fact[] {
   const series = new Map(groupBy(cells, (cell) => cell.series).map((group) => [group[0]?.series, group]));
   const facts = cells.map((cell): Fact => {
     const alike = series.get(cell.series) ?? [];
-    const told = toldRoles(cell, alike) ?? (isOverFullMarks(cell, cells) ? (['raw'] as const) : undefined);
+    const told = toldRoles(cell, alike);
     // Over pairs, the 平均点 of 得点/平均点 speaks only of the second figure.
     const [first, second] = cell.heads;
     const ofSecond = told?.[1] === 'other' && first && second && overlapY(first.box, second.box) > 0;
     const headers = cell.heads.filter((head) => !ofSecond || head !== second).map(({ header }) => header);
     const orders = headers.flatMap(({ sitting }) => sitting ?? []);
     const question = cell.heads.some(
-      (head, at) => (at === 0 && head.header.aside && !describesFigures(head)) || /[設大][問間]/.test(head.text),
+      (head, at) => (at === 0 && head.header.aside && !describesFigures(head)) || /[設大][問間](?!別)/.test(head.text),
     );
     // A sum may add class work to the exam, and 本人 may span anything, so a plainly headed score comes first.
     const vague =
@@ -52,12 +52,6 @@ function lostItsSlash(score: Fact | undefined, { label, roles, figure, heads: [h
   const keyed = key && overlapY(key.box, box) > 0 && (!head || head.box.left <= key.box.left);
   const scores = score?.label === label && [score.roles, roles].every((each) => each.join() === 'raw');
   return Boolean(keyed && scores && USUAL_FULL_MARKS.test(figure?.text ?? ''));
-}
-
-/** A gauge prints 78 over /100. */
-function isOverFullMarks(cell: Cell, cells: readonly Cell[]): boolean {
-  const own = cells.filter(({ label }) => label === cell.label);
-  return /^\/ ?(?:[12]00|50)$/.test(own[own.indexOf(cell) + 1]?.figure?.text ?? '');
 }
 
 function toldRoles(cell: Cell, alike: readonly Cell[]): readonly Role[] | undefined {

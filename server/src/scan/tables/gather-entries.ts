@@ -1,5 +1,5 @@
 import { type Box, union } from '../geometry';
-import { groupBy } from '../statistics';
+import { groupBy, sum } from '../statistics';
 import { FOREIGN, type Role } from '../text/header-words';
 import type { Figure, Text } from '../text/token';
 import type { Fact } from './assign-roles';
@@ -48,7 +48,8 @@ export function gatherEntries(all: readonly Fact[]): Entry[] {
     const sources: Partial<Record<Field, Source>> = {};
     for (const field of FIELDS) {
       // Another pair than the score's, such as a rank under a misread header, says nothing of its full marks.
-      const fits = ({ roles, box }: Fact): boolean => field !== 'full' || roles.length < 2 || box === sources.raw?.box;
+      const fits = ({ roles, box, figure }: Fact): boolean =>
+        field !== 'full' || roles.length < 2 || (figure?.lines?.[0].box ?? box) === sources.raw?.box;
       sources[field] = bestSource(group.filter(fits), field);
     }
     // A column under 全国 whose role went unread may be the wanted one, and this a narrower scope's.
@@ -78,6 +79,17 @@ function bestSource(facts: readonly Fact[], field: Field): Source | undefined {
   );
   // So many scores of one subject are those of its single questions.
   if (rivals.length > 1 && rivals.every(({ series }) => series === best.series)) return undefined;
-  const doubt = rivals.length > 0 ? 'contested' : best.guessed ? 'guessed' : undefined;
-  return { box: best.box, figure: best.figure, roles: best.roles, distance: best.distance, doubt };
+  const parts = [best, ...others].filter((part) => costOf(part) === costOf(best));
+  const whole = parts.length > 1 && others.find((other) => isSumOf(parts, other));
+  if (whole) return sourceOf(whole, field);
+  return { ...sourceOf(best, field), doubt: rivals.length > 0 ? 'contested' : best.guessed ? 'guessed' : undefined };
+}
+
+const isSumOf = (parts: readonly Fact[], { heads, figure }: Fact): boolean =>
+  heads.some(({ total }) => total) &&
+  Number.parseInt(figure?.text ?? '', 10) === sum(parts.map((part) => Number.parseInt(part.figure?.text ?? '', 10)));
+
+function sourceOf({ box, figure, roles, distance }: Fact, field: Field): Source {
+  const line = figure?.lines?.[roles.indexOf(field)];
+  return line ? { box: line.box, figure: line, roles: [field], distance } : { box, figure, roles, distance };
 }

@@ -61,6 +61,7 @@ function dropTabs(tokens: readonly Token[]): Token[] {
     .filter(
       (line) =>
         line.some(({ text }) => TAB.test(text)) ||
+        line.length > 4 ||
         sum(line.map(({ box }) => widthOf(box))) > 0.6 * widthOf(union(line.map(({ box }) => box))),
     )
     .filter(

@@ -1,4 +1,4 @@
-import { centreY, heightOf, overlapX, overlapY, union, widthOf } from '../geometry';
+import { boxAt, centreX, centreY, heightOf, overlapX, overlapY, union, widthOf } from '../geometry';
 import { cheapest } from '../statistics';
 import { findHeaderWords, readHeader } from './read-header';
 import type { SubjectSpeller } from './subject-speller';
@@ -7,7 +7,7 @@ import { chanceOf, textOf } from './word';
 
 const MOST_LINES = 3;
 
-const under = <T extends Token>({ box }: Text, texts: Iterable<T>): T | undefined =>
+const under = <T extends Token>({ box }: Token, texts: Iterable<T>): T | undefined =>
   cheapest(texts, (text) => {
     const gap = -overlapY(box, text.box) / heightOf(box);
     const follows =
@@ -35,6 +35,28 @@ export function joinFullMarks(tokens: readonly Token[]): Token[] {
     })
     .filter((token) => !taken.has(token));
 }
+
+/** Makes one figure of 78 over /100, level with the cells beside it. */
+export function joinWrappedPairs(tokens: readonly Token[]): Token[] {
+  const seconds = tokens.filter(isFigure).filter(({ text }) => text.startsWith('/'));
+  const taken = new Set<Token>();
+  return tokens
+    .map((first): Token => {
+      const second = /^\d+$/.test(first.text) && under(first, seconds);
+      if (!isFigure(first) || !second || tokens.some((other) => leadsUpTo(other, second))) return first;
+      taken.add(second);
+      const both = union([first.box, second.box]);
+      const box = boxAt({ x: centreX(both), y: centreY(both) }, widthOf(both), heightOf(first.box));
+      return { ...first, box, text: first.text + second.text, lines: [first, second] };
+    })
+    .filter((token) => !taken.has(token));
+}
+
+const leadsUpTo = ({ box, text }: Token, second: Token): boolean =>
+  /^\d+$/.test(text) &&
+  overlapY(box, second.box) > heightOf(second.box) / 2 &&
+  box.left < second.box.left &&
+  second.box.left - box.right < 1.5 * heightOf(box);
 
 /** Makes one header of a word that wraps, since 得点 over 率 is no score and 標準 over 偏差 no deviation value. */
 export function joinWrappedHeaders(tokens: readonly Token[]): Token[] {

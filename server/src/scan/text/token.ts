@@ -17,6 +17,8 @@ export interface Figure extends Printed {
   /** What its own unit says that it is, as in 58位 or B判定. */
   readonly unit?: Role | 'points';
   readonly bracketed?: boolean;
+  /** The two lines of a pair that wraps at its slash. */
+  readonly lines?: readonly [Figure, Figure];
 }
 
 export interface Text extends Printed {

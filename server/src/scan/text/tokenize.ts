@@ -3,7 +3,7 @@ import { dropClutter, isProse } from './drop-clutter';
 import { joinPairs } from './join-pairs';
 import { joinPhrases } from './join-phrases';
 import { joinSpaced } from './join-spaced';
-import { joinFullMarks, joinWrappedHeaders, joinWrappedNames } from './join-wrapped';
+import { joinFullMarks, joinWrappedHeaders, joinWrappedNames, joinWrappedPairs } from './join-wrapped';
 import { restoreGrades } from './restore-grades';
 import type { SubjectSpeller } from './subject-speller';
 import { type Figure, isFullMarksOf, type Token } from './token';
@@ -55,7 +55,7 @@ export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[]
       addText(match.index);
       done = match.index + match[0].length;
       // In 61→76 the first is an earlier exam's.
-      if (/^ ?[→⇒] ?\w/.test(textOf(phrase.letters.slice(done)))) continue;
+      if (/^ ?[→⇒]\W{0,2}\w/.test(textOf(phrase.letters.slice(done)))) continue;
       const { box, letters } = partOf(phrase, ...span);
       const unit = /[¥$]/.test(match[0]) ? 'other' : UNITS.find((_, at) => match[at + 3] !== undefined)?.[1];
       const bracketed = match[1] !== undefined;
@@ -71,7 +71,8 @@ export function tokenize(words: readonly Word[], spell: SubjectSpeller): Token[]
     addText(phrase.letters.length);
     return isProse(tokens) ? [] : tokens;
   });
-  return joinWrappedHeaders(joinWrappedNames(joinFullMarks(restoreGrades(joinPairs(dropClutter(all)))), spell));
+  const paired = joinWrappedPairs(joinPairs(dropClutter(all)));
+  return joinWrappedHeaders(joinWrappedNames(joinFullMarks(restoreGrades(paired)), spell));
 }
 
 /** A misread name can hold what looks like a figure, as 数学和・B・C does. */

@@ -43,7 +43,7 @@ function checkRanges(line: Values, scale: number): Values {
   return {
     ...line,
     full,
-    raw: mustPass(line.raw, (raw) => raw <= most),
+    raw: mustPass(line.raw, (raw) => raw <= most && Number.isInteger(2 * raw)),
     deviation: mustPass(line.deviation, (value) => value >= DEVIATION_USUAL.min && value <= DEVIATION_USUAL.max),
   };
 }
